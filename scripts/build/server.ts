@@ -1,0 +1,23 @@
+import { readFileSync } from 'node:fs';
+import { build } from 'esbuild';
+import type { Target } from './target';
+
+export const server: Target = {
+  name: 'server',
+  inputs: ['backend/src', 'packages/core/src'],
+  output: 'backend/dist',
+  async build() {
+    const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
+      dependencies: Record<string, string>;
+    };
+    await build({
+      entryPoints: ['backend/src/cli.ts'],
+      outdir: 'backend/dist',
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      external: Object.keys(dependencies),
+    });
+  },
+};
