@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import { personSchema } from './directory';
+import { churchSchema, userSchema } from './user';
+
+const decision = {
+  reason: z.string().nullable(),
+  createdAt: z.string(),
+  decidedBy: z.string().nullable(),
+  decidedAt: z.string().nullable(),
+};
+
+export const applicationSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  name: z.string(),
+  phone: z.string(),
+  message: z.string().nullable(),
+  status: z.enum(['pending', 'approved', 'rejected']),
+  ...decision,
+});
+export type Application = z.infer<typeof applicationSchema>;
+
+export const changeRequestSchema = z.object({
+  id: z.string(),
+  personId: z.string(),
+  requestedBy: z.string(),
+  /** New values by field: a person's details, `photoUrl` and `familyPhotoUrl`. */
+  changes: z.record(z.string(), z.string().nullable()),
+  baseVersion: z.number(),
+  /** A stale request still awaits its decision. */
+  status: z.enum(['pending', 'approved', 'rejected', 'stale']),
+  ...decision,
+});
+export type ChangeRequest = z.infer<typeof changeRequestSchema>;
+
+export const deletionRequestSchema = z.object({
+  id: z.string(),
+  userId: z.string(),
+  status: z.enum(['open', 'done']),
+  createdAt: z.string(),
+});
+export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
+
+export const meReply = z.object({
+  user: userSchema,
+  church: churchSchema.nullable(),
+  /** With every field, hidden ones too, so devices hold it in memory only. */
+  person: personSchema.nullable(),
+  /** The latest one. */
+  application: applicationSchema.nullable(),
+  pendingRequest: changeRequestSchema.nullable(),
+  lastDecidedRequest: changeRequestSchema.nullable(),
+  deletionRequest: deletionRequestSchema.nullable(),
+});
+export type Me = z.infer<typeof meReply>;

@@ -1,0 +1,43 @@
+import { z } from 'zod';
+import { problem } from '../problems';
+import { emailField, lineField, nameField, timeZoneField } from './fields';
+
+/** Sent by the web app, whose refresh token lives in an HttpOnly cookie and never in a body. */
+export const COOKIE_SESSION_HEADER = 'x-cookie-session';
+
+export const codeRequest = z.object({ email: emailField });
+
+export const codeAnswer = codeRequest.extend({
+  code: z
+    .string(problem('signInCode'))
+    .overwrite((typed) => typed.replace(/[\s-]/g, ''))
+    .regex(/^\d{6}$/, problem('signInCode')),
+});
+
+export const tokensReply = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string().optional(),
+});
+export type Tokens = z.infer<typeof tokensReply>;
+
+export const refreshRequest = z.object({ refreshToken: z.string().max(200).optional() });
+
+export const signInOptions = z.object({
+  mailIsSetUp: z.boolean(),
+  hasChurch: z.boolean(),
+  /** The name on the social login's button, or `null` when the server has no provider. */
+  socialProvider: z.string().nullable(),
+});
+export type SignInOptions = z.infer<typeof signInOptions>;
+
+export const churchDetails = z.object({ name: lineField(100), timeZone: timeZoneField });
+
+export const setupRequest = z.object({
+  token: z.string().regex(/^[\w-]{0,200}$/),
+  churchName: churchDetails.shape.name,
+  timeZone: timeZoneField,
+  firstName: nameField,
+  lastName: nameField,
+  email: emailField,
+});
+export type SetupRequest = z.infer<typeof setupRequest>;
