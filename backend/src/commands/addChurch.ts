@@ -1,0 +1,32 @@
+import { churchDetails, emailField, explainProblems, problemsOf } from '@church-directory/core';
+import type { Config } from '../config';
+import { createContext } from '../context';
+import { openDatabase } from '../database/connect';
+import { OperatorError } from '../operatorError';
+import { addChurch } from '../services/churches';
+
+const options = churchDetails.extend({ adminEmail: emailField });
+
+export async function addChurchCommand(config: Config, given: unknown): Promise<void> {
+  const parsed = options.safeParse(given);
+  if (!parsed.success) {
+    const flag = (field: string) => `--${field.replace(/[A-Z]/g, '-$&').toLowerCase()}`;
+    const problems = Object.entries(explainProblems(problemsOf(parsed.error), 'en'));
+    throw new OperatorError(
+      problems.map(([field, message]) => `${flag(field)}: ${message}`).join('\n'),
+    );
+  }
+  const { adminEmail, ...details } = parsed.data;
+  const database = await openDatabase(config);
+  try {
+    const { church } = await addChurch(await createContext(config, database), {
+      ...details,
+      admin: { email: adminEmail },
+    });
+    console.log(
+      `Added ${church.name}. Its join code is ${church.joinCode}. ${adminEmail} can now sign in as its admin.`,
+    );
+  } finally {
+    await database.close();
+  }
+}

@@ -1,0 +1,3 @@
+import type { RefusalWording } from './wording';
+
+export const csvRefusals = {} satisfies RefusalWording;

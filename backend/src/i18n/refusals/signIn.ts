@@ -1,0 +1,34 @@
+import type { RefusalWording } from './wording';
+
+export const signInRefusals = {
+  wrong_code: {
+    status: 400,
+    en: 'That code is wrong or has run out. Check the newest e-mail, or send a new code.',
+    es: 'El código no es correcto o ya caducó. Revisa el correo más reciente o pide un código nuevo.',
+  },
+  too_many_codes: {
+    status: 429,
+    en: 'Five codes were already sent to this address. Use the newest one, or try again in an hour.',
+    es: 'Ya se enviaron cinco códigos a este correo. Usa el más reciente o inténtalo en una hora.',
+  },
+  mail_unavailable: {
+    status: 503,
+    en: 'The e-mail could not be sent. Please try again in a few minutes.',
+    es: 'No se pudo enviar el correo. Inténtalo en unos minutos.',
+  },
+  suspended: {
+    status: 403,
+    en: 'This account is suspended. Please ask the church office.',
+    es: 'Esta cuenta está suspendida. Consulta en la oficina de la iglesia.',
+  },
+  setup_link_used: {
+    status: 400,
+    en: 'This set-up link no longer works. If the church is set up, sign in. If not, use the link that the server printed last.',
+    es: 'Este enlace ya no funciona. Si la iglesia ya está creada, inicia sesión. Si no, usa el último enlace que mostró el servidor.',
+  },
+  already_in_church: {
+    status: 409,
+    en: 'That e-mail address already belongs to a church.',
+    es: 'Ese correo ya pertenece a una iglesia.',
+  },
+} satisfies RefusalWording;

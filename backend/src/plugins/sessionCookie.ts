@@ -1,0 +1,33 @@
+import { COOKIE_SESSION_HEADER, type Tokens } from '@church-directory/core';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { Config } from '../config';
+import { SESSION_IDLE_MS } from '../services/sessions';
+
+const COOKIE = 'session';
+const PATH = '/auth';
+
+/** Another site cannot set this header, so it cannot make use of the cookie either. */
+function usesCookie(request: FastifyRequest): boolean {
+  return COOKIE_SESSION_HEADER in request.headers;
+}
+
+export function refreshTokenOf(request: FastifyRequest, body: { refreshToken?: string }): string {
+  return (usesCookie(request) ? request.cookies[COOKIE] : body.refreshToken) ?? '';
+}
+
+/** Browsers have no secure store, so their refresh token goes where no script can read it. */
+export function handOver(reply: FastifyReply, config: Config, tokens: Required<Tokens>): Tokens {
+  if (!usesCookie(reply.request)) return tokens;
+  reply.setCookie(COOKIE, tokens.refreshToken, {
+    path: PATH,
+    httpOnly: true,
+    sameSite: 'strict',
+    secure: config.publicUrl.startsWith('https:'),
+    maxAge: SESSION_IDLE_MS / 1000,
+  });
+  return { accessToken: tokens.accessToken };
+}
+
+export function dropCookie(reply: FastifyReply): void {
+  if (usesCookie(reply.request)) reply.clearCookie(COOKIE, { path: PATH });
+}

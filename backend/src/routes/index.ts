@@ -1,0 +1,78 @@
+import type { FastifyInstance } from 'fastify';
+import type { Context } from '../context';
+import { admitOnly, type Audience } from '../plugins/access';
+import { announcementRoutes } from './admin/announcements';
+import { churchRoutes } from './admin/church';
+import { csvRoutes } from './admin/csv';
+import { dashboardRoutes } from './admin/dashboard';
+import { familyRoutes } from './admin/families';
+import { groupRoutes } from './admin/groups';
+import { inboxRoutes } from './admin/inbox';
+import { logRoutes } from './admin/log';
+import { peopleRoutes } from './admin/people';
+import { userRoutes } from './admin/users';
+import { visibilityRoutes } from './admin/visibility';
+import { applicationRoutes } from './applications';
+import { changeRequestRoutes } from './changeRequests';
+import { deletionRequestRoutes } from './deletionRequests';
+import { deviceRoutes } from './devices';
+import { followRoutes } from './follows';
+import { meRoutes } from './me';
+import { photoRoutes } from './photos';
+import { preferenceRoutes } from './preferences';
+import { signInRoutes } from './signIn';
+import { socialSignInRoutes } from './socialSignIn';
+import { statusRoutes } from './status';
+import { syncRoutes } from './sync';
+import type { Routes } from './routes';
+
+/** Who may call what. A route is guarded by where it is listed, not by its own code. */
+const scopes: { audience: Audience | 'anyone'; prefix?: string; routes: Routes[] }[] = [
+  { audience: 'anyone', routes: [statusRoutes, signInRoutes, socialSignInRoutes] },
+  { audience: 'signedIn', routes: [meRoutes, applicationRoutes, deletionRequestRoutes] },
+  {
+    audience: 'members',
+    routes: [
+      syncRoutes,
+      preferenceRoutes,
+      changeRequestRoutes,
+      photoRoutes,
+      followRoutes,
+      deviceRoutes,
+    ],
+  },
+  {
+    audience: 'admins',
+    prefix: '/admin',
+    routes: [
+      inboxRoutes,
+      peopleRoutes,
+      familyRoutes,
+      groupRoutes,
+      userRoutes,
+      visibilityRoutes,
+      churchRoutes,
+      dashboardRoutes,
+      logRoutes,
+      announcementRoutes,
+      csvRoutes,
+    ],
+  },
+];
+
+export async function registerRoutes(app: FastifyInstance, context: Context): Promise<void> {
+  for (const { audience, prefix, routes } of scopes) {
+    await app.register(
+      (scope, _options, done) => {
+        scope.addHook('onRequest', (_request, reply, next) => {
+          reply.header('cache-control', 'no-store');
+          next();
+        });
+        if (audience !== 'anyone') scope.addHook('onRequest', admitOnly(audience, context));
+        for (const declare of routes) declare(scope, context);
+        done();
+      },
+      { prefix },
+    );
+  }
+}

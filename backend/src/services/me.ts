@@ -1,0 +1,43 @@
+import type { Me } from '@church-directory/core';
+import type { Context } from '../context';
+import type { Caller } from './caller';
+import { FULL_SIGHT, viewPerson } from './personView';
+import { UNDECIDED, viewApplication, viewChangeRequest, viewDeletionRequest } from './requestViews';
+
+export async function describeCaller({ db }: Context, caller: Caller): Promise<Me> {
+  const { church, hiddenFields, followedPersonIds, ...user } = caller;
+  const [person, application, deletion] = await Promise.all([
+    user.personId
+      ? db.person.findUnique({
+          where: { id: user.personId },
+          include: {
+            changeRequests: {
+              where: { OR: [{ requestedBy: user.id }, { status: { in: UNDECIDED } }] },
+              orderBy: [{ createdAt: 'desc' }, { decidedAt: { sort: 'desc', nulls: 'first' } }],
+              take: 2,
+            },
+          },
+        })
+      : null,
+    db.application.findFirst({
+      where: { userId: user.id },
+      orderBy: [{ createdAt: 'desc' }, { decidedAt: { sort: 'desc', nulls: 'first' } }],
+    }),
+    db.deletionRequest.findFirst({ where: { userId: user.id, status: 'open' } }),
+  ]);
+  const requests = person?.changeRequests.map(viewChangeRequest) ?? [];
+  return {
+    user,
+    church: church && {
+      id: church.id,
+      name: church.name,
+      timeZone: church.timeZone,
+      ...(user.role === 'admin' && { joinCode: church.joinCode }),
+    },
+    person: person && viewPerson(person, FULL_SIGHT),
+    application: application && viewApplication(application),
+    pendingRequest: requests.find(({ status }) => UNDECIDED.includes(status)) ?? null,
+    lastDecidedRequest: requests.find(({ status }) => !UNDECIDED.includes(status)) ?? null,
+    deletionRequest: deletion && viewDeletionRequest(deletion, user.id),
+  };
+}

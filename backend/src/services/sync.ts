@@ -1,0 +1,112 @@
+import {
+  NOTICES_KEPT,
+  utcOffsetMinutes,
+  type SyncReply,
+  type Viewer,
+} from '@church-directory/core';
+import type { Context } from '../context';
+import type { Family as FamilyRow } from '../generated/client';
+import { found } from '../refusal';
+import type { Member } from './caller';
+import { viewFamily, viewPerson, type ViewablePerson } from './personView';
+
+type Changes = Pick<
+  SyncReply,
+  'relations' | 'milestones' | 'groups' | 'groupMembers' | 'notices'
+> & {
+  people: ViewablePerson[];
+  families: Pick<FamilyRow, 'id' | 'name' | 'photoId'>[];
+};
+
+const NO_CHANGES: Changes = {
+  people: [],
+  families: [],
+  relations: [],
+  milestones: [],
+  groups: [],
+  groupMembers: [],
+  notices: [],
+};
+const ISO_TIME = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+
+/** One statement, so one snapshot. JSON built by the database crosses several times faster than rows. */
+async function readChanges({ db }: Context, member: Member, since: Date): Promise<Changes> {
+  const { churchId } = member;
+  const seesArchived = member.role === 'admin';
+  const [changes] = await db.$queryRaw<Changes[]>`
+    WITH changed AS (
+      SELECT "id", "firstName", "lastName", "email", "phone", "address", "birthday", "anniversary",
+        "baptismDate", "joinDate", "photoId", "familyId", "status", "version",
+        to_char("updatedAt", ${ISO_TIME}) AS "updatedAt"
+      FROM "Person"
+      WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND (${seesArchived} OR "status" = 'active')
+    )
+    SELECT
+      (SELECT coalesce(json_agg(changed), '[]') FROM changed) AS "people",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT "id", "name", "photoId" FROM "Family" WHERE "churchId" = ${churchId} AND "stamp" > ${since}
+      ) item) AS "families",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT "id", "name", "type", "description" FROM "Group"
+        WHERE "churchId" = ${churchId} AND "stamp" > ${since}
+      ) item) AS "groups",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT r."personId", r."relatedPersonId", r."kind"
+        FROM changed
+        JOIN "Relation" r ON r."personId" = changed."id"
+        JOIN "Person" related ON related."id" = r."relatedPersonId"
+        WHERE ${seesArchived} OR related."status" = 'active'
+      ) item) AS "relations",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT m."id", m."personId", m."label", m."date"
+        FROM changed JOIN "Milestone" m ON m."personId" = changed."id"
+      ) item) AS "milestones",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT g."groupId", g."personId", g."isLeader"
+        FROM changed JOIN "GroupMember" g ON g."personId" = changed."id"
+      ) item) AS "groupMembers",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT "id", "kind", "title", "body", "personId", to_char("createdAt", ${ISO_TIME}) AS "createdAt"
+        FROM "Notice" WHERE "userId" = ${member.id} AND "stamp" > ${since}
+        ORDER BY "stamp" DESC, "id" LIMIT ${NOTICES_KEPT}
+      ) item) AS "notices"`;
+  return found(changes);
+}
+
+function viewerOf(member: Member, now: Date): Viewer {
+  const { language, birthdayAlerts, announcementAlerts, announcementEmails } = member;
+  const { id, name, timeZone } = member.church;
+  return {
+    userId: member.id,
+    personId: member.personId,
+    role: member.role,
+    hiddenFields: member.hiddenFields,
+    preferences: { language, birthdayAlerts, announcementAlerts, announcementEmails },
+    church: { id, name, timeZone, utcOffsetMinutes: utcOffsetMinutes(timeZone, now) },
+  };
+}
+
+/**
+ * The reply's stamp was read together with the member's role and hidden fields, before the rows.
+ * Whatever is committed in between is therefore sent again next time, never skipped.
+ */
+export async function syncFor(
+  context: Context,
+  member: Member,
+  since?: string,
+): Promise<SyncReply> {
+  const { stamp, resetStamp } = member.church;
+  const held = since === undefined ? 0 : Date.parse(since);
+  const full = held < resetStamp || held > stamp;
+  const { people, families, ...rest } =
+    held === stamp ? NO_CHANGES : await readChanges(context, member, new Date(full ? 0 : held));
+  return {
+    stamp: new Date(stamp).toISOString(),
+    full,
+    viewer: viewerOf(member, context.clock()),
+    people: people.map((row) => viewPerson(row, member)),
+    families: families.map(viewFamily),
+    ...rest,
+    follows: member.followedPersonIds.map((personId) => ({ userId: member.id, personId })),
+  };
+}
