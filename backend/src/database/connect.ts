@@ -24,6 +24,7 @@ async function connect(
 ): Promise<Database> {
   const pool = new pg.Pool({
     ...options,
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg awaits it, though its types say void
     onConnect: (connection) => connection.query(SESSION_SETTINGS),
   });
   // The pool replaces a connection that broke while idle; unheard, the event would end the process.

@@ -19,7 +19,7 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
       preCompressed: true,
       cacheControl: false,
       setHeaders: (reply, path) =>
-        reply.header(
+        void reply.header(
           'cache-control',
           HASHED_FILE.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
         ),
