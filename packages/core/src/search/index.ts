@@ -1,1 +1,5 @@
-export {};
+export { indexDirectory, type DirectoryIndex } from './directoryIndex';
+export { foldName } from './fold';
+export { highlight, type NameSegment } from './highlight';
+export { letterHeading, letterSections, type LetterSection } from './sections';
+export type { DirectorySource, MatchReasons, SearchFilters, SearchResult } from './types';

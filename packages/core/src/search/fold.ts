@@ -1,0 +1,99 @@
+import anyAscii from 'any-ascii';
+import { hangulKeystrokes } from './hangul';
+
+/** Splits a name into words, and vanishes from a query. */
+const JOINER = '-';
+/** Splits both. */
+const SEPARATOR = ' ';
+
+const PLAIN = /^[A-Za-z0-9 ]*$/;
+const WORD_BREAK = /[ -]/;
+const HAN = /[\u3400-\u4dbf\u4e00-\u9fff]/;
+const LATIN = /\p{Script=Latin}/u;
+const LETTER_OR_DIGIT = /[\p{L}\p{M}\p{N}]/u;
+const APOSTROPHE = /['`´‘’‛′＇｀׳ʹʻʼʽʾʿ]/;
+/** With the invisible characters that come along when text is pasted. */
+const HYPHEN = /[-־－\u2010-\u2013\u00ad\u061c\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/;
+/** Accents, Hebrew and Arabic points, and variation selectors. Other scripts' marks are letters. */
+const IGNORED_MARKS = [
+  [0x0300, 0x036f],
+  [0x0483, 0x0489],
+  [0x0591, 0x05c7],
+  [0x0610, 0x061a],
+  [0x0640, 0x0640],
+  [0x064b, 0x065f],
+  [0x0670, 0x0670],
+  [0x06d6, 0x06ed],
+  [0x08ca, 0x08ff],
+  [0x1ab0, 0x1aff],
+  [0x1dc0, 0x1dff],
+  [0x20d0, 0x20ff],
+  [0xfe00, 0xfe2f],
+  [0xe0100, 0xe01ef],
+] as const;
+
+function punctuation(character: string): string | undefined {
+  if (APOSTROPHE.test(character) || HYPHEN.test(character)) return JOINER;
+  return LETTER_OR_DIGIT.test(character) ? undefined : SEPARATOR;
+}
+
+function foldDecomposed(character: string): string {
+  const code = character.codePointAt(0)!;
+  if (IGNORED_MARKS.some(([first, last]) => code >= first && code <= last)) return '';
+  if (character === 'ς') return 'σ';
+  if (code < 0x80 || !LATIN.test(character)) return hangulKeystrokes(character) ?? character;
+  return anyAscii(character)
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, JOINER);
+}
+
+function foldCharacter(character: string): string {
+  if (HAN.test(character)) return character;
+  return (
+    punctuation(character) ??
+    [...character.normalize('NFKD').toLowerCase()]
+      .map((part) => punctuation(part) ?? foldDecomposed(part))
+      .join('')
+  );
+}
+
+/** A directory has few distinct characters, and on Android each `normalize` crosses into Java. */
+const foldedCharacters = new Map<string, string>();
+
+function fold(text: string): string {
+  if (PLAIN.test(text)) return text.toLowerCase();
+  let folded = '';
+  for (const character of text) {
+    let piece = foldedCharacters.get(character);
+    if (piece === undefined) foldedCharacters.set(character, (piece = foldCharacter(character)));
+    folded += piece;
+  }
+  return folded;
+}
+
+/** `O’Dell-Muñoz` is `o`, `dell` and `munoz`. A break at either end leaves an empty word there. */
+export function foldPieces(name: string): string[] {
+  return fold(name).split(WORD_BREAK);
+}
+
+/** A name without case, accents or separators: `de la Cruz` is `delacruz`. */
+export function foldName(name: string): string {
+  return foldPieces(name).join('');
+}
+
+/** What a term may be the start of: `delacruz`, `lacruz` and `cruz`. The whole name comes first. */
+export function nameKeys(name: string): string[] {
+  const folded = fold(name);
+  return WORD_BREAK.test(folded) ? runOn(folded.split(WORD_BREAK)) : [folded];
+}
+
+/** Each word with all that follow it. */
+export function runOn(words: string[]): string[] {
+  const keys = words.filter(Boolean);
+  for (let at = keys.length - 2; at >= 0; at--) keys[at] += keys[at + 1]!;
+  return keys.length > 0 ? keys : [''];
+}
+
+export function queryTerms(text: string): string[] {
+  return fold(text).replaceAll(JOINER, '').split(SEPARATOR).filter(Boolean);
+}

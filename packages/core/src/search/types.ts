@@ -1,0 +1,46 @@
+import type { Named } from '../names';
+
+export interface PersonRow extends Named {
+  id: string;
+  familyId?: string | null;
+}
+
+/** A family or a group. */
+export interface NamedRow {
+  id: string;
+  name: string;
+}
+
+export interface MemberRow {
+  groupId: string;
+  personId: string;
+}
+
+export interface DirectorySource<Person, Family, Group> {
+  people: readonly Person[];
+  families: readonly Family[];
+  groups: readonly Group[];
+  groupMembers: readonly MemberRow[];
+}
+
+/** The chips. Each that is set narrows the people found. */
+export interface SearchFilters {
+  groupId?: string | null;
+  familyId?: string | null;
+}
+
+/** Every list is in alphabetical order, and a person is in one at most. Never change them in place. */
+export interface SearchResult<Person, Family, Group> {
+  byName: Person[];
+  byFamily: Person[];
+  byGroup: Person[];
+  /** Those whose own name matches every term, whatever the chips. None while there are no terms. */
+  families: Family[];
+  groups: Group[];
+}
+
+/** What matched the terms that a person's own name did not. */
+export interface MatchReasons<Family, Group> {
+  family: Family | null;
+  groups: Group[];
+}
