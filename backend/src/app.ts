@@ -5,7 +5,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { Context } from './context';
-import { replyWithError, useErrorFormat } from './plugins/errors';
+import { refuseConnection, replyWithError, useErrorFormat } from './plugins/errors';
 import { useSchemas } from './plugins/schemas';
 import { useSecurityHeaders } from './plugins/security';
 import { serveWebApp } from './plugins/webApp';
@@ -21,6 +21,10 @@ export async function createApp(
     logController: new LogController({ disableRequestLogging: true }),
     trustProxy: context.config.trustProxy,
     frameworkErrors: replyWithError,
+    clientErrorHandler: refuseConnection,
+    requestTimeout: 120_000,
+    // A request that arrives while the server stops is still answered, on a closing connection.
+    return503OnClosing: false,
   });
   useErrorFormat(app);
   await useSchemas(app);

@@ -1,10 +1,33 @@
 #!/usr/bin/env node
+import { resolve } from 'node:path';
 import { program } from 'commander';
 import { addChurchCommand } from './commands/addChurch';
+import { backupCommand } from './commands/backup';
 import { serve } from './commands/serve';
 import { readConfig } from './config';
-import { OperatorError } from './operatorError';
+import { isOutage } from './database/failures';
+import { describeForLog } from './errorLog';
+import { OperatorError, reasonOf } from './operatorError';
 import { Refusal } from './refusal';
+
+/** `npm run cli` moves to the checkout's root, but a path means what it meant where it was typed. */
+function typedPath(path: string): string {
+  const { npm_lifecycle_event: script, INIT_CWD: typedIn = '' } = process.env;
+  return resolve(script === 'cli' ? typedIn : '', path);
+}
+
+function explain(error: unknown): string {
+  if (error instanceof OperatorError || error instanceof Refusal) return error.message;
+  if (isOutage(error)) return `The database cannot be used: ${reasonOf(error)}`;
+  const { message, stack } = describeForLog(error);
+  return `Church Directory stopped on an unexpected error: ${message}\n${stack}`;
+}
+
+// Node itself would print the whole error, with any member's details that it quotes.
+process.on('uncaughtException', (error) => {
+  console.error(explain(error));
+  process.exit(1);
+});
 
 program
   .name('church-directory')
@@ -23,10 +46,10 @@ program
   .requiredOption('--admin-email <address>', 'the address its admin signs in with')
   .action((options: unknown) => addChurchCommand(readConfig(process.env), options));
 
-try {
-  await program.parseAsync();
-} catch (error) {
-  if (!(error instanceof OperatorError || error instanceof Refusal)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
-}
+program
+  .command('backup')
+  .description('write every church, photos included, to one file')
+  .argument('<file>', 'a file that does not exist yet', typedPath)
+  .action((file: string) => backupCommand(readConfig(process.env), file));
+
+await program.parseAsync();

@@ -4,6 +4,11 @@ import { OperatorError } from './operatorError';
 
 const port = { error: 'must be a number from 0 to 65535' };
 
+/** Trusting every address (`/0`) would let any caller choose their own. */
+const proxy = z
+  .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])])
+  .refine((address) => !address.endsWith('/0'));
+
 const settings = z
   .object({
     PORT: z.coerce.number(port).int(port).min(0, port).max(65535, port).default(3000),
@@ -16,7 +21,12 @@ const settings = z
       })
       .refine((url) => new URL(url).pathname === '/', { error: 'must have no path' })
       .optional(),
-    TRUST_PROXY: z.string().optional(),
+    TRUST_PROXY: z
+      .string()
+      .refine((list) => list.split(',').every((item) => proxy.safeParse(item.trim()).success), {
+        error: "must list the proxies' addresses, such as 127.0.0.1 or 10.0.0.0/8, with commas",
+      })
+      .optional(),
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: z
       .string()

@@ -26,6 +26,8 @@ function smtpMailer(config: Config, url: string): Mailer {
   // Together under the app's own 15 s, so that the user hears the reason.
   const transport = createTransport({
     url,
+    // Otherwise whoever hides the server's offer of STARTTLS is sent the password in the clear.
+    requireTLS: new URL(url).password !== '',
     connectionTimeout: 4000,
     greetingTimeout: 4000,
     socketTimeout: 6000,

@@ -1,7 +1,9 @@
+import { causesOf } from './causes';
+
 /** Something that whoever runs the server can mend. The CLI prints its message and no stack. */
 export class OperatorError extends Error {}
 
+/** The innermost reason, which is the plainest. */
 export function reasonOf(error: unknown): string {
-  if (error instanceof AggregateError) return reasonOf(error.errors[0]);
-  return error instanceof Error ? error.message : String(error);
+  return causesOf(error).findLast((cause) => cause.message)?.message ?? String(error);
 }

@@ -1,9 +1,8 @@
 import { churchDetails, emailField, explainProblems, problemsOf } from '@church-directory/core';
 import type { Config } from '../config';
-import { createContext } from '../context';
-import { openDatabase } from '../database/connect';
 import { OperatorError } from '../operatorError';
 import { addChurch } from '../services/churches';
+import { withContext } from './withContext';
 
 const options = churchDetails.extend({ adminEmail: emailField });
 
@@ -17,16 +16,10 @@ export async function addChurchCommand(config: Config, given: unknown): Promise<
     );
   }
   const { adminEmail, ...details } = parsed.data;
-  const database = await openDatabase(config);
-  try {
-    const { church } = await addChurch(await createContext(config, database), {
-      ...details,
-      admin: { email: adminEmail },
-    });
-    console.log(
-      `Added ${church.name}. Its join code is ${church.joinCode}. ${adminEmail} can now sign in as its admin.`,
-    );
-  } finally {
-    await database.close();
-  }
+  const { church } = await withContext(config, (context) =>
+    addChurch(context, { ...details, admin: { email: adminEmail } }),
+  );
+  console.log(
+    `Added ${church.name}. Its join code is ${church.joinCode}. ${adminEmail} can now sign in as its admin.`,
+  );
 }

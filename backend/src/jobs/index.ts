@@ -1,27 +1,39 @@
 import cron from 'node-cron';
 import type { Context } from '../context';
+import { cleanUpJob, upkeepJob } from './housekeeping';
 import type { Job } from './job';
+import { nightlyBackupJob } from './nightlyBackup';
 import { noticeJobs } from './notices';
 
-const jobs: Job[] = [...noticeJobs];
+const everyServer = [...noticeJobs, cleanUpJob];
+/** A PostgreSQL server tends itself, and its backups are its operator's to schedule. */
+const embeddedOnly = [upkeepJob, nightlyBackupJob];
+
+/** A long query holds up the embedded server's timers; the job should then run late, not be dropped. */
+const PATIENT = { missedExecutionTolerance: 55_000, suppressMissedWarning: true };
 
 /** Returns the function that stops the jobs and waits for those under way. */
 export function startJobs(
   context: Context,
   onFailure: (job: Job, error: unknown) => void,
 ): () => Promise<void> {
+  const jobs = context.config.databaseUrl ? everyServer : [...everyServer, ...embeddedOnly];
   const running = new Map<Job, Promise<void>>();
   const tasks = jobs.map((job) =>
-    cron.schedule(job.schedule, () => {
-      if (running.has(job)) return;
-      running.set(
-        job,
-        job
-          .run(context)
-          .catch((error: unknown) => onFailure(job, error))
-          .finally(() => running.delete(job)),
-      );
-    }),
+    cron.schedule(
+      job.schedule,
+      () => {
+        if (running.has(job)) return;
+        running.set(
+          job,
+          job
+            .run(context)
+            .catch((error: unknown) => onFailure(job, error))
+            .finally(() => running.delete(job)),
+        );
+      },
+      PATIENT,
+    ),
   );
   return async () => {
     for (const task of tasks) await task.destroy();

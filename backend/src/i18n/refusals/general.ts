@@ -42,4 +42,9 @@ export const generalRefusals = {
     en: 'Something went wrong on the server. Please try again.',
     es: 'Algo falló en el servidor. Inténtalo de nuevo.',
   },
+  database_unavailable: {
+    status: 503,
+    en: 'The server cannot reach its database just now. Please try again in a moment.',
+    es: 'El servidor no puede acceder a su base de datos ahora. Inténtalo de nuevo en un momento.',
+  },
 } satisfies RefusalWording;

@@ -1,0 +1,16 @@
+import { Prisma } from '../generated/client';
+
+/** Who is signed in and what signs them in. Left out, a stolen backup opens no running server. */
+const NOT_BACKED_UP: string[] = [
+  'Secret',
+  'Session',
+  'SignInCode',
+  'Attempt',
+  'ImportPreview',
+] satisfies Prisma.ModelName[];
+
+export const ALL_TABLES: string[] = Object.values(Prisma.ModelName);
+export const BACKED_UP_TABLES = ALL_TABLES.filter((table) => !NOT_BACKED_UP.includes(table));
+
+/** How much of a table is held in memory at a time. */
+export const BATCH_BYTES = 1_000_000;
