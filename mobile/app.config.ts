@@ -1,0 +1,63 @@
+import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
+
+const fonts = [
+  { weight: 400, name: '400Regular' },
+  { weight: 600, name: '600SemiBold' },
+  { weight: 700, name: '700Bold' },
+  { weight: 900, name: '900Black' },
+].map(({ weight, name }) => ({
+  weight,
+  path: `../node_modules/@expo-google-fonts/nunito/${name}/Nunito_${name}.ttf`,
+}));
+
+const config: ExpoConfig = {
+  name: 'Church Directory',
+  slug: 'church-directory',
+  scheme: 'churchdirectory',
+  version: '0.1.0',
+  icon: './assets/icon.png',
+  userInterfaceStyle: 'light',
+  ios: {
+    bundleIdentifier: 'org.churchdirectory.app',
+    supportsTablet: true,
+    infoPlist: { LSApplicationQueriesSchemes: ['tel', 'sms', 'mailto'] },
+  },
+  android: {
+    package: 'org.churchdirectory.app',
+    // The local copy must stay out of cloud backups.
+    allowBackup: false,
+    adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#006e94' },
+  },
+  web: { output: 'single' },
+  plugins: [
+    [
+      'expo-font',
+      {
+        ios: { fonts: fonts.map(({ path }) => path) },
+        android: { fonts: [{ fontFamily: 'Nunito', fontDefinitions: fonts }] },
+      },
+    ],
+    [
+      'expo-image-picker',
+      {
+        photosPermission: 'Choose a profile or family photo.',
+        cameraPermission: false,
+        microphonePermission: false,
+      },
+    ],
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
+    'expo-background-task',
+  ],
+};
+
+// Android's default of 6 MB would not hold a large church twice, as a save briefly does.
+export default withGradleProperties(config, (gradle) => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  gradle.modResults = gradle.modResults.filter(
+    (item) => item.type !== 'property' || item.key !== key,
+  );
+  gradle.modResults.push({ type: 'property', key, value: '200' });
+  return gradle;
+});

@@ -1,0 +1,24 @@
+import type { SetupRequest, SignInOptions, Tokens } from '@church-directory/core';
+import axios from 'axios';
+import { send } from './transport';
+
+/** A call that needs no token. */
+export function postPublic<Reply>(url: string, data: unknown): Promise<Reply> {
+  return send(axios, { method: 'POST', url, data });
+}
+
+export function fetchSignInOptions(serverAddress: string): Promise<SignInOptions> {
+  return send(axios, { baseURL: serverAddress, url: '/auth/options' });
+}
+
+export function requestCode(email: string): Promise<void> {
+  return postPublic('/auth/otp/request', { email });
+}
+
+export function verifyCode(email: string, code: string): Promise<Tokens> {
+  return postPublic('/auth/otp/verify', { email, code });
+}
+
+export function setUpChurch(request: SetupRequest): Promise<Tokens> {
+  return postPublic('/auth/setup', request);
+}

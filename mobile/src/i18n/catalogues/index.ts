@@ -1,0 +1,44 @@
+import type { Language } from '@church-directory/core';
+import * as actionLog from './actionLog';
+import * as announce from './announce';
+import * as celebrations from './celebrations';
+import * as common from './common';
+import * as csv from './csv';
+import * as directory from './directory';
+import * as editors from './editors';
+import * as inbox from './inbox';
+import * as joining from './joining';
+import * as notices from './notices';
+import * as office from './office';
+import * as profile from './profile';
+import * as queue from './queue';
+import * as screens from './screens';
+import * as settings from './settings';
+import * as signIn from './signIn';
+
+const areas = {
+  actionLog,
+  announce,
+  celebrations,
+  common,
+  csv,
+  directory,
+  editors,
+  inbox,
+  joining,
+  notices,
+  office,
+  profile,
+  queue,
+  screens,
+  settings,
+  signIn,
+};
+
+export type Catalogue = { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };
+
+export function catalogueIn(language: Language): Catalogue {
+  return Object.fromEntries(
+    Object.entries(areas).map(([area, texts]) => [area, texts[language]]),
+  ) as Catalogue;
+}

@@ -1,0 +1,3 @@
+// A phone has one window, with no document around it.
+export const announceAccountChange: () => void = () => {};
+export const setDocumentLanguage: (language: string) => void = () => {};

@@ -1,0 +1,9 @@
+export function watchNetwork(onChange: (isConnected: boolean) => void): () => void {
+  const report = () => onChange(navigator.onLine);
+  addEventListener('online', report);
+  addEventListener('offline', report);
+  return () => {
+    removeEventListener('online', report);
+    removeEventListener('offline', report);
+  };
+}

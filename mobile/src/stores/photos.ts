@@ -1,0 +1,31 @@
+import type { LocalCopy } from '@church-directory/core';
+import { api } from '@/api/client';
+import { photoFiles } from '@/platform/photoFiles';
+
+export type PhotoSize = 'thumbnail' | 'full';
+
+const loading = new Map<string, Promise<string>>();
+
+const idOf = (photoUrl: string) => photoUrl.slice(photoUrl.lastIndexOf('/') + 1);
+
+/** An address on this device for a photo. It is fetched once; after that it shows offline too. */
+export function loadPhoto(photoUrl: string, size: PhotoSize): Promise<string> {
+  const name = `${idOf(photoUrl)}.${size}.jpg`;
+  const load = async () =>
+    (await photoFiles.read(name)) ??
+    photoFiles.write(
+      name,
+      await api.get<ArrayBuffer>(photoUrl, { params: { size }, responseType: 'arraybuffer' }),
+    );
+  const address = loading.get(name) ?? load().finally(() => loading.delete(name));
+  loading.set(name, address);
+  return address;
+}
+
+/** Removes the photos that `copy` no longer mentions: all of them, when there is none. */
+export function prunePhotos(copy: LocalCopy | null): Promise<void> {
+  const wanted = new Set<string>();
+  for (const { photoUrl } of copy ? [...copy.people, ...copy.families] : [])
+    if (photoUrl) wanted.add(idOf(photoUrl));
+  return photoFiles.removeUnless((name) => wanted.has(name.slice(0, name.indexOf('.'))));
+}
