@@ -1,0 +1,50 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { Confirmations } from '@/components/Confirmations';
+import { Toasts } from '@/components/Toasts';
+import { useKeepFresh } from '@/hooks/useKeepFresh';
+import { useNoticeDelivery } from '@/hooks/useNoticeDelivery';
+import { useQueueSending } from '@/hooks/useQueueSending';
+import { Navigator } from '@/navigation/Navigator';
+import { GestureRoot } from '@/platform/GestureRoot';
+import { keepAppOffline } from '@/platform/offlineShell';
+import { loadTypeface } from '@/platform/typeface';
+import { FirstSyncScreen } from '@/screens/signIn/FirstSyncScreen';
+import { queryClient } from '@/stores/queryClient';
+import { useSession } from '@/stores/session';
+import { useSync } from '@/stores/sync';
+
+loadTypeface();
+
+function Screens(): ReactElement {
+  const account = useSession((session) => session.account);
+  const hasCopy = useSync(({ copy }) => copy !== null);
+  useKeepFresh();
+  useQueueSending();
+  useNoticeDelivery();
+  useEffect(keepAppOffline, []);
+
+  if (account?.isMember && !hasCopy) return <FirstSyncScreen />;
+  const standing = !account ? 'stranger' : account.isMember ? 'member' : 'applicant';
+  return <Navigator key={standing} standing={standing} />;
+}
+
+export function App(): ReactElement {
+  const isRestored = useSession((session) => session.isRestored);
+  return (
+    <GestureRoot>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="dark" />
+        {isRestored && (
+          <QueryClientProvider client={queryClient}>
+            <Screens />
+            <Confirmations />
+            <Toasts />
+          </QueryClientProvider>
+        )}
+      </SafeAreaProvider>
+    </GestureRoot>
+  );
+}

@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, space } from '@/constants/theme';
+import { useIsOnline } from '@/stores/connection';
+import { refreshAccount } from '@/stores/session';
+import { Badge } from './Badge';
+import { Banner } from './Banner';
+import { Button } from './Button';
+import { Column, Row } from './Stack';
+import { Words } from './Words';
+
+const widths = { text: 760, wide: 1200 };
+
+interface PageProps {
+  title: string;
+  /** A tab's own page, which has no way back. */
+  isTab?: boolean;
+  /** Buttons beside the title. */
+  actions?: ReactNode;
+  width?: keyof typeof widths;
+  /** For content that scrolls by itself. It gets the page's whole height. */
+  holdsList?: boolean;
+  /** Offline, says that the page needs a connection. Other pages only show the badge. */
+  needsConnection?: boolean;
+  children: ReactNode;
+}
+
+/** The frame of every screen. */
+export function Page({
+  title,
+  isTab,
+  actions,
+  width = 'text',
+  holdsList,
+  needsConnection,
+  children,
+}: PageProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  const isOnline = useIsOnline();
+  const column = [styles.column, { maxWidth: widths[width] }];
+  const bottom = isTab ? 0 : insets.bottom;
+  const offlineNote = needsConnection && !isOnline && (
+    <Banner mood="warning" message={t('common.needsConnection')}>
+      <Button kind="secondary" label={t('common.retry')} onPress={() => void refreshAccount()} />
+    </Banner>
+  );
+
+  return (
+    <KeyboardAvoidingView
+      role="main"
+      behavior="padding"
+      style={[
+        styles.page,
+        { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
+      ]}
+    >
+      <Column style={[column, styles.head]}>
+        {!isTab && (
+          <Button
+            kind="plain"
+            icon="arrow-left"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+            style={styles.back}
+          />
+        )}
+        <Row wrap style={styles.titleRow}>
+          <Row wrap gap="md" style={styles.title}>
+            <Words look="pageTitle" level={1} style={styles.titleText}>
+              {title}
+            </Words>
+            {!isOnline && <Badge mood="warning" icon="wifi-off" label={t('common.offline')} />}
+          </Row>
+          {actions}
+        </Row>
+      </Column>
+      {holdsList ? (
+        <Column grow gap="md" style={[column, { paddingBottom: bottom }]}>
+          {offlineNote}
+          {children}
+        </Column>
+      ) : (
+        <ScrollView
+          focusable
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content, { paddingBottom: bottom + space.xxl }]}
+        >
+          {offlineNote}
+          {children}
+        </ScrollView>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: color.ground },
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
+  head: { paddingTop: space.sm, paddingBottom: space.sm },
+  back: { alignSelf: 'flex-start', marginLeft: -space.sm },
+  titleRow: { minHeight: 48 },
+  title: { flexGrow: 1, flexShrink: 1 },
+  titleText: { flexShrink: 1 },
+  content: { gap: space.lg, paddingTop: space.xs },
+});

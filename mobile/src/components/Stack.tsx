@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewProps } from 'react-native';
+import { space } from '@/constants/theme';
+
+interface StackProps extends ViewProps {
+  gap?: keyof typeof space;
+  /** Takes the room that is left in its parent. */
+  grow?: boolean;
+}
+
+export function Column({ gap, grow, style, ...props }: StackProps): ReactElement {
+  return <View style={[gap && { gap: space[gap] }, grow && styles.grow, style]} {...props} />;
+}
+
+export function Row({
+  gap = 'sm',
+  wrap,
+  style,
+  ...props
+}: StackProps & { wrap?: boolean }): ReactElement {
+  return <Column gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  grow: { flex: 1, minWidth: 0 },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

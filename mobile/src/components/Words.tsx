@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { color, typography } from '@/constants/theme';
+
+interface WordsProps extends TextProps {
+  look?: keyof typeof typography;
+  tone?: keyof typeof color;
+  /** Makes it a heading for screen readers. */
+  level?: 1 | 2 | 3;
+  centered?: boolean;
+}
+
+const looks = StyleSheet.create(typography);
+
+export function Words({
+  look = 'body',
+  tone,
+  level,
+  centered,
+  style,
+  ...props
+}: WordsProps): ReactElement {
+  return (
+    <Text
+      {...(level && { role: 'heading', 'aria-level': level })}
+      style={[looks[look], tone && { color: color[tone] }, centered && styles.centered, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ centered: { textAlign: 'center' } });

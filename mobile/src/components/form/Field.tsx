@@ -1,0 +1,96 @@
+import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { color, radius, space, typography } from '@/constants/theme';
+import { Column } from '../Stack';
+import { Words } from '../Words';
+
+export interface FieldWords {
+  label: string;
+  hint?: string;
+  error?: string;
+}
+
+/** A label above an input, and its hint or error below. */
+export function Field({
+  label,
+  hint,
+  error,
+  noteId,
+  children,
+}: FieldWords & { noteId: string; children: ReactNode }): ReactElement {
+  return (
+    <Column gap="xs">
+      <Words look="label">{label}</Words>
+      {children}
+      {error ? (
+        <Words
+          key="error"
+          id={noteId}
+          role="alert"
+          accessibilityLiveRegion="polite"
+          look="label"
+          tone="danger"
+        >
+          {error}
+        </Words>
+      ) : hint ? (
+        <Words id={noteId} look="caption">
+          {hint}
+        </Words>
+      ) : null}
+    </Column>
+  );
+}
+
+export type InputProps = TextInputProps & { ref?: Ref<TextInput> };
+
+export function Input({
+  isInvalid,
+  noteId,
+  style,
+  ...props
+}: InputProps & { isInvalid?: boolean; noteId?: string }): ReactElement {
+  const forBrowsers = { 'aria-invalid': isInvalid, 'aria-describedby': noteId };
+  return (
+    <TextInput
+      placeholderTextColor={color.quiet}
+      style={[
+        styles.input,
+        props.multiline && styles.multiline,
+        isInvalid && styles.invalid,
+        style,
+      ]}
+      {...forBrowsers}
+      {...props}
+    />
+  );
+}
+
+export function TextField({ label, hint, error, ...props }: FieldWords & InputProps): ReactElement {
+  const noteId = useId();
+  return (
+    <Field label={label} hint={hint} error={error} noteId={noteId}>
+      <Input
+        aria-label={label}
+        isInvalid={Boolean(error)}
+        noteId={error || hint ? noteId : undefined}
+        {...props}
+      />
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.body,
+    minHeight: 48,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: color.outline,
+    borderRadius: radius.input,
+    backgroundColor: color.card,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
+  invalid: { borderColor: color.danger, borderWidth: 2 },
+});

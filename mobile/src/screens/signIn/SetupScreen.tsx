@@ -1,0 +1,79 @@
+import { setupRequest } from '@church-directory/core';
+import { getCalendars } from 'expo-localization';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { setUpChurch } from '@/api/signIn';
+import { Button } from '@/components/Button';
+import { Doorway } from '@/components/Doorway';
+import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
+import { Words } from '@/components/Words';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import type { ScreenProps } from '@/navigation/routes';
+import { signIn } from '@/stores/session';
+
+const schema = setupRequest.omit({ token: true });
+
+export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactElement {
+  const { t } = useTranslation();
+  const form = useSchemaForm({
+    schema,
+    defaults: {
+      churchName: '',
+      timeZone: getCalendars()[0].timeZone ?? '',
+      firstName: '',
+      lastName: '',
+      email: '',
+    },
+    onSubmit: async (details) =>
+      signIn(await setUpChurch({ ...details, token: route.params?.token ?? '' })),
+  });
+  return (
+    <Doorway title={t('screens.Setup')}>
+      <Words>{t('signIn.setupIntro')}</Words>
+      <FormText
+        form={form}
+        name="churchName"
+        label={t('signIn.churchName')}
+        autoFocus
+        {...keypads.name}
+      />
+      <FormText
+        form={form}
+        name="timeZone"
+        label={t('signIn.timeZone')}
+        hint={t('signIn.timeZoneHint')}
+        {...keypads.exact}
+      />
+      <FormText
+        form={form}
+        name="firstName"
+        label={t('common.field.firstName')}
+        autoComplete="given-name"
+        {...keypads.name}
+      />
+      <FormText
+        form={form}
+        name="lastName"
+        label={t('common.field.lastName')}
+        autoComplete="family-name"
+        {...keypads.name}
+      />
+      <FormText
+        form={form}
+        name="email"
+        label={t('common.field.email')}
+        hint={t('signIn.setupEmailHint')}
+        autoComplete="email"
+        {...keypads.email}
+      />
+      <FormSubmit form={form} label={t('signIn.createChurch')} />
+      {form.failure ? (
+        <Button
+          kind="plain"
+          label={t('signIn.toSignIn')}
+          onPress={() => navigation.popTo('SignIn')}
+        />
+      ) : null}
+    </Doorway>
+  );
+}

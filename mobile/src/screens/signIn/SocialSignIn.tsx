@@ -1,0 +1,1 @@
+export const SocialSignIn: (props: { provider: string }) => null = () => null;
