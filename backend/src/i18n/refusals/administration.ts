@@ -1,3 +1,19 @@
 import type { RefusalWording } from './wording';
 
-export const administrationRefusals = {} satisfies RefusalWording;
+export const administrationRefusals = {
+  last_admin: {
+    status: 409,
+    en: 'The church needs at least one admin. Make someone else an admin first.',
+    es: 'La iglesia necesita al menos un administrador. Nombra primero a otra persona.',
+  },
+  person_has_account: {
+    status: 409,
+    en: '{{name}} is already linked to {{email}}. Unlink that account first.',
+    es: '{{name}} ya tiene vinculada la cuenta {{email}}. Desvincúlala primero.',
+  },
+  account_person_archived: {
+    status: 409,
+    en: '{{name}} is archived. Restore them under People first.',
+    es: 'La ficha de {{name}} está archivada. Restáurala primero en Personas.',
+  },
+} satisfies RefusalWording;
