@@ -1,4 +1,5 @@
 import type * as wire from '../contracts/directory';
+import { CloseIndex } from './close/closeIndex';
 import { queryTerms } from './fold';
 import { listByName, listPeople, type Listing } from './listing';
 import { Matcher } from './matcher';
@@ -24,6 +25,7 @@ export class DirectoryIndex<
   private familyListing?: Listing<Family>;
   private groupListing?: Listing<Group>;
   private builtMatcher?: Matcher;
+  private closeIndex?: CloseIndex;
 
   constructor(
     private readonly source: DirectorySource<Person, Family, Group>,
@@ -34,6 +36,7 @@ export class DirectoryIndex<
     const { familyListing, groupListing } = previous;
     this.familyListing = familyListing && listByName(source.families, familyListing);
     this.groupListing = groupListing && listByName(source.groups, groupListing);
+    if (this.people.ranking === previous.people.ranking) this.closeIndex = previous.closeIndex;
     if (this.isLinkedLike(previous)) this.builtMatcher = previous.builtMatcher;
   }
 
@@ -51,9 +54,19 @@ export class DirectoryIndex<
 
   /** People whom the text may mean but does not match, best first. Call it after painting the matches. */
   closeMatches(text: string, filters: SearchFilters = {}): Person[] {
-    void text;
-    void filters;
-    return [];
+    const terms = queryTerms(text);
+    if (terms.length === 0) return [];
+    const within = this.narrow(filters);
+    const { byName, byFamily, byGroup } = this.matcher.match(this.people.rows, terms, within);
+    const matches = new Set(byName.concat(byFamily, byGroup));
+    const allowed = within && new Set(within);
+    const { rows } = this.people;
+    this.closeIndex ??= new CloseIndex(rows);
+    const closest = this.closeIndex.find(text, {
+      withTypos: matches.size === 0,
+      isWanted: (rank) => (allowed?.has(rank) ?? true) && !matches.has(rows[rank]!),
+    });
+    return pick(this.people, closest);
   }
 
   /** The families whose own name matches, in order; all of them when there are no terms. */

@@ -60,15 +60,36 @@ function foldCharacter(character: string): string {
 /** A directory has few distinct characters, and on Android each `normalize` crosses into Java. */
 const foldedCharacters = new Map<string, string>();
 
+function remembered(character: string): string {
+  let folded = foldedCharacters.get(character);
+  if (folded === undefined) foldedCharacters.set(character, (folded = foldCharacter(character)));
+  return folded;
+}
+
 function fold(text: string): string {
   if (PLAIN.test(text)) return text.toLowerCase();
   let folded = '';
-  for (const character of text) {
-    let piece = foldedCharacters.get(character);
-    if (piece === undefined) foldedCharacters.set(character, (piece = foldCharacter(character)));
-    folded += piece;
-  }
+  for (const character of text) folded += remembered(character);
   return folded;
+}
+
+function splitAsSpelled(text: string, joinerBecomes: string): string[] {
+  const spaced = text.replace(/[^A-Za-z0-9]/gu, (character) => {
+    const folded = remembered(character);
+    if (folded === JOINER) return joinerBecomes;
+    return folded === SEPARATOR ? SEPARATOR : character;
+  });
+  return spaced.split(SEPARATOR).filter(Boolean);
+}
+
+/** A name's words, not folded. */
+export function spelledWords(name: string): string[] {
+  return splitAsSpelled(name, SEPARATOR);
+}
+
+/** A query's terms, not folded. */
+export function spelledTerms(text: string): string[] {
+  return splitAsSpelled(text, '');
 }
 
 /** `O’Dell-Muñoz` is `o`, `dell` and `munoz`. A break at either end leaves an empty word there. */

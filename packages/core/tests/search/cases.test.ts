@@ -15,3 +15,10 @@ test.each(cases.matches)(
     }
   },
 );
+
+test.each(cases.closeMatches)(
+  '$query has $includes among its close matches',
+  ({ query, includes }) => {
+    expect(ids(index.closeMatches(query))).toContain(includes);
+  },
+);
