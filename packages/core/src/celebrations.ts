@@ -1,1 +1,118 @@
-export {};
+import { addDays, calendarDate, dateParts, daysInMonth, type CalendarDate } from './calendar';
+import type { Person, Relation } from './contracts/directory';
+import { foldName } from './search';
+
+/** Today and this many days after it. */
+export const CELEBRATION_DAYS = 30;
+
+export interface Celebration {
+  kind: 'birthday' | 'anniversary';
+  date: CalendarDate;
+  /** Two for a couple's anniversary. */
+  people: [Person] | [Person, Person];
+  /** The age reached or the years married. Members' birthdays come without a year, and have none. */
+  years: number | null;
+}
+
+/** 29 February falls on the 28th in a year that lacks it. */
+function occurrenceIn(year: number, date: CalendarDate): CalendarDate {
+  const { month, day } = dateParts(date);
+  return calendarDate({ year, month, day: Math.min(day, daysInMonth(year, month)) });
+}
+
+const yearOf = (date: CalendarDate) => Number(date.slice(0, 4));
+
+/** Today has not passed, and a planned date first comes round on the day itself. */
+export function nextOccurrence(date: CalendarDate, today: CalendarDate): CalendarDate {
+  const year = Math.max(yearOf(today), dateParts(date).year ?? 0);
+  const first = occurrenceIn(year, date);
+  return first >= today ? first : occurrenceIn(year + 1, date);
+}
+
+/** Whole years since `date`, or `null` if it has no year or is yet to come. */
+export function ageOn(date: CalendarDate, today: CalendarDate): number | null {
+  const { year } = dateParts(date);
+  if (year === null || date > today) return null;
+  return yearOf(today) - year - (occurrenceIn(yearOf(today), date) > today ? 1 : 0);
+}
+
+/** The `MM-DD` of the dates that are celebrated on `day`. */
+export function monthDaysOn(day: CalendarDate): string[] {
+  const own = day.slice(-5);
+  return own !== '02-29' && occurrenceIn(yearOf(day), '--02-29') === day ? [own, '02-29'] : [own];
+}
+
+function daysAhead(today: CalendarDate): Map<string, CalendarDate> {
+  const days = new Map<string, CalendarDate>();
+  for (let ahead = 0; ahead <= CELEBRATION_DAYS; ahead++) {
+    const day = addDays(today, ahead);
+    for (const monthDay of monthDaysOn(day)) days.set(monthDay, day);
+  }
+  return days;
+}
+
+/** Two who share a wedding date are a couple if they are spouses, or else if they are of one family. */
+function pairUp(married: Person[], relations: readonly Relation[]): Celebration['people'][] {
+  const single = new Map(married.map((person) => [person.id, person]));
+  const couples: [Person, Person][] = [];
+  function pair(one: Person | undefined, other: Person | undefined) {
+    if (!one || !other || one.anniversary !== other.anniversary) return;
+    single.delete(one.id);
+    single.delete(other.id);
+    couples.push(sortKey(one) < sortKey(other) ? [one, other] : [other, one]);
+  }
+
+  for (const { kind, personId, relatedPersonId } of relations)
+    if (kind === 'spouse' && single.has(personId))
+      pair(single.get(personId), single.get(relatedPersonId));
+
+  // An import brings families but no relations.
+  const households = new Map<string, Person[]>();
+  for (const person of single.values()) {
+    if (!person.familyId) continue;
+    const key = `${person.familyId} ${person.anniversary}`;
+    const household = households.get(key);
+    if (household) household.push(person);
+    else households.set(key, [person]);
+  }
+  for (const [one, other, third] of households.values()) if (!third) pair(one, other);
+
+  return [...couples, ...Array.from(single.values(), (person): [Person] => [person])];
+}
+
+function sortKey({ lastName, firstName, id }: Person): string {
+  return `${foldName(lastName)}\t${foldName(firstName)}\t${id}`;
+}
+
+/** By date, then birthdays before anniversaries, then by name. */
+export function upcomingCelebrations(
+  { people, relations }: { people: readonly Person[]; relations: readonly Relation[] },
+  today: CalendarDate,
+): Celebration[] {
+  const days = daysAhead(today);
+  const dayOf = (date: CalendarDate | null | undefined) => {
+    const day = date ? days.get(date.slice(-5)) : undefined;
+    return date && day && date <= day ? day : undefined;
+  };
+  const active = people.filter(({ status }) => status === 'active');
+  const born = active.filter(({ birthday }) => dayOf(birthday));
+  const married = active.filter(({ anniversary }) => dayOf(anniversary));
+
+  const entry = (kind: Celebration['kind'], rank: number) => (who: Celebration['people']) => {
+    const since = who[0][kind]!;
+    const date = dayOf(since)!;
+    const celebration: Celebration = { kind, date, people: who, years: ageOn(since, date) };
+    return { celebration, order: `${date}${rank}${sortKey(who[0])}` };
+  };
+  return [
+    ...born.map((person): [Person] => [person]).map(entry('birthday', 0)),
+    ...pairUp(married, relations).map(entry('anniversary', 1)),
+  ]
+    .sort((left, right) => (left.order < right.order ? -1 : 1))
+    .map(({ celebration }) => celebration);
+}
+
+/** The Sunday on or before `day`: a congregation's week begins with its service. */
+export function startOfWeek(day: CalendarDate): CalendarDate {
+  return addDays(day, -new Date(day).getUTCDay());
+}

@@ -1,1 +1,48 @@
-export {};
+import { z } from 'zod';
+import { problem } from '../problems';
+import { idField, lineField, textField } from './fields';
+
+export * from '../birthdayAlerts';
+export * from './devices';
+
+export const ANNOUNCEMENT_LIMITS = { title: 80, body: 500 };
+
+export const announcementDraft = z.strictObject({
+  title: lineField(ANNOUNCEMENT_LIMITS.title),
+  body: textField(ANNOUNCEMENT_LIMITS.body).min(1, problem('required')),
+  /** Everyone, when there is none. */
+  groupId: idField.nullable().optional(),
+});
+export type AnnouncementDraft = z.infer<typeof announcementDraft>;
+
+const reach = {
+  /** Active users, who each get a notice. */
+  recipients: z.number(),
+  /** People of the audience who have no active user, and so get nothing. */
+  withoutAccount: z.number(),
+};
+
+export const announcementSchema = z.object({
+  id: z.string(),
+  title: z.string(),
+  body: z.string(),
+  groupId: z.string().nullable(),
+  groupName: z.string().nullable(),
+  sentBy: z.string().nullable(),
+  sentAt: z.string(),
+  deliveryStatus: z.enum(['queued', 'sent', 'failed']),
+  failureReason: z.enum(['no_recipients', 'group_removed']).nullable(),
+  ...reach,
+});
+export type Announcement = z.infer<typeof announcementSchema>;
+
+export const announcementsReply = z.object({
+  /** The latest ones, newest first. */
+  announcements: z.array(announcementSchema),
+  mailIsSetUp: z.boolean(),
+});
+export type AnnouncementsReply = z.infer<typeof announcementsReply>;
+
+export const reachQuery = z.object({ groupId: idField.optional() });
+export const reachReply = z.object(reach);
+export type Reach = z.infer<typeof reachReply>;

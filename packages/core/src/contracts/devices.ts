@@ -1,0 +1,8 @@
+import { z } from 'zod';
+
+export const deviceRegistration = z.strictObject({
+  /** Apple's device token on iOS. Elsewhere a token needs a vendor, so it is a random installation id. */
+  token: z.string().regex(/^[\w-]{16,200}$/),
+  platform: z.enum(['ios', 'android', 'web']),
+});
+export type DeviceRegistration = z.infer<typeof deviceRegistration>;
