@@ -1,3 +1,45 @@
+import {
+  familyDetails,
+  familyEdit,
+  familySchema,
+  idParams,
+  personSchema,
+  withPersonParams,
+} from '@church-directory/core';
+import { memberOf } from '../../plugins/access';
+import {
+  createFamily,
+  removeFamily,
+  renameFamily,
+  setFamilyMember,
+} from '../../services/familyEditor';
 import type { Routes } from '../routes';
 
-export const familyRoutes: Routes = () => {};
+export const familyRoutes: Routes = (api, context) => {
+  const oneFamily = { params: idParams, response: { 200: familySchema } };
+  const oneMember = { params: withPersonParams, response: { 200: personSchema } };
+
+  api.post(
+    '/families',
+    { schema: { body: familyDetails, response: { 201: familySchema } } },
+    async (request, reply) =>
+      reply.status(201).send(await createFamily(context, memberOf(request), request.body)),
+  );
+
+  api.patch('/families/:id', { schema: { ...oneFamily, body: familyEdit } }, (request) =>
+    renameFamily(context, memberOf(request), request.params.id, request.body),
+  );
+
+  api.delete('/families/:id', { schema: { params: idParams } }, async (request, reply) => {
+    await removeFamily(context, memberOf(request), request.params.id);
+    return reply.status(204).send();
+  });
+
+  api.put('/families/:id/members/:personId', { schema: oneMember }, (request) =>
+    setFamilyMember(context, memberOf(request), request.params, 'join'),
+  );
+
+  api.delete('/families/:id/members/:personId', { schema: oneMember }, (request) =>
+    setFamilyMember(context, memberOf(request), request.params, 'leave'),
+  );
+};

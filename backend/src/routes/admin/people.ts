@@ -1,3 +1,93 @@
+import {
+  archiveOptions,
+  idParams,
+  milestoneDetails,
+  milestoneParams,
+  milestoneSchema,
+  newPerson,
+  personEdit,
+  personSchema,
+  relationDetails,
+  restoreReply,
+  withPersonParams,
+} from '@church-directory/core';
+import { memberOf } from '../../plugins/access';
+import { addMilestone, removeMilestone } from '../../services/milestones';
+import {
+  archivePerson,
+  createPerson,
+  editPerson,
+  erasePerson,
+  restorePerson,
+} from '../../services/peopleEditor';
+import { setRelation } from '../../services/relations';
 import type { Routes } from '../routes';
 
-export const peopleRoutes: Routes = () => {};
+export const peopleRoutes: Routes = (api, context) => {
+  const onePerson = { params: idParams, response: { 200: personSchema } };
+
+  api.post(
+    '/people',
+    { schema: { body: newPerson, response: { 201: personSchema } } },
+    async (request, reply) =>
+      reply.status(201).send(await createPerson(context, memberOf(request), request.body)),
+  );
+
+  api.patch('/people/:id', { schema: { ...onePerson, body: personEdit } }, (request) =>
+    editPerson(context, memberOf(request), request.params.id, request.body),
+  );
+
+  api.delete('/people/:id', { schema: { params: idParams } }, async (request, reply) => {
+    await erasePerson(context, memberOf(request), request.params.id);
+    return reply.status(204).send();
+  });
+
+  api.post('/people/:id/archive', { schema: { ...onePerson, body: archiveOptions } }, (request) =>
+    archivePerson(context, memberOf(request), request.params.id, request.body),
+  );
+
+  api.post(
+    '/people/:id/restore',
+    { schema: { params: idParams, response: { 200: restoreReply } } },
+    (request) => restorePerson(context, memberOf(request), request.params.id),
+  );
+
+  api.put(
+    '/people/:id/relations/:personId',
+    { schema: { params: withPersonParams, body: relationDetails } },
+    async (request, reply) => {
+      const { id, personId } = request.params;
+      await setRelation(context, memberOf(request), [id, personId], request.body.kind);
+      return reply.status(204).send();
+    },
+  );
+
+  api.delete(
+    '/people/:id/relations/:personId',
+    { schema: { params: withPersonParams } },
+    async (request, reply) => {
+      const { id, personId } = request.params;
+      await setRelation(context, memberOf(request), [id, personId], null);
+      return reply.status(204).send();
+    },
+  );
+
+  api.post(
+    '/people/:id/milestones',
+    { schema: { params: idParams, body: milestoneDetails, response: { 201: milestoneSchema } } },
+    async (request, reply) =>
+      reply
+        .status(201)
+        .send(await addMilestone(context, memberOf(request), request.params.id, request.body)),
+  );
+
+  api.delete(
+    '/people/:id/milestones/:milestoneId',
+    { schema: { params: milestoneParams } },
+    async (request, reply) => {
+      const { id, milestoneId } = request.params;
+      await removeMilestone(context, memberOf(request), id, milestoneId);
+      return reply.status(204).send();
+    },
+  );
+};

@@ -1,0 +1,68 @@
+import type { DeletionRequest } from '@church-directory/core';
+import type { Queries } from '../database/connect';
+import type { Erasure } from '../generated/client';
+import { found, Refusal } from '../refusal';
+import type { ChurchWrite, Logged } from './churchWrite';
+import { keepAnAdmin } from './lastAdmin';
+import { viewDeletionRequest } from './requestViews';
+
+/** A church's write, or a plain transaction for a user who has no church. */
+type ErasingWrite = Pick<ChurchWrite, 'tx' | 'now'> & { churchId: string | null };
+
+/** Answers the ids that the log may know the user by. */
+async function deleteUser(tx: Queries, userId: string): Promise<string[]> {
+  const applications = await tx.application.findMany({ where: { userId }, select: { id: true } });
+  await tx.deletionRequest.updateMany({ where: { userId }, data: { status: 'done' } });
+  await tx.user.deleteMany({ where: { id: userId } });
+  return [userId, ...applications.map(({ id }) => id)];
+}
+
+/** Answers the ids that the log may know the person by. */
+async function deletePerson(tx: Queries, personId: string): Promise<string[]> {
+  const person = await tx.person.findUnique({ where: { id: personId } });
+  await tx.person.deleteMany({ where: { id: personId } });
+  if (!person?.familyId) return [personId];
+  const emptied = await tx.family.deleteMany({
+    where: { id: person.familyId, people: { none: {} } },
+  });
+  return emptied.count > 0 ? [personId, person.familyId] : [personId];
+}
+
+/**
+ * Removes a user, a person or both; the database's cascades take what hangs on them. It never
+ * refuses and passes over what is already gone, since restoring a backup replays it.
+ */
+export async function eraseRecords(
+  { tx, churchId, now }: ErasingWrite,
+  { userId, personId }: Pick<Erasure, 'userId' | 'personId'>,
+): Promise<Erasure> {
+  const ids = [
+    ...(userId ? await deleteUser(tx, userId) : []),
+    ...(personId ? await deletePerson(tx, personId) : []),
+  ];
+  // In every church: one that once rejected their application has it in its log.
+  await tx.$executeRaw`
+    UPDATE "ActionLog" SET "label" = NULL, "before" = NULL, "after" = NULL
+    WHERE "about" && ${ids}::text[]`;
+  if (churchId) await tx.importPreview.deleteMany({ where: { churchId } });
+  return tx.erasure.create({ data: { churchId, userId, personId, at: now } });
+}
+
+export async function completeDeletionRequest(
+  write: ChurchWrite,
+  id: string,
+): Promise<Logged<DeletionRequest>> {
+  const { user, ...request } = found(
+    await write.tx.deletionRequest.findFirst({
+      where: { id, churchId: write.churchId },
+      include: { user: true },
+    }),
+  );
+  if (!user) throw new Refusal('already_erased');
+  await eraseRecords(write, { userId: user.id, personId: user.personId });
+  await keepAnAdmin(write);
+  return {
+    result: viewDeletionRequest({ ...request, status: 'done' }, user.id),
+    log: [{ action: 'erase', entity: 'deletionRequest', entityId: id }],
+  };
+}
