@@ -1,1 +1,62 @@
-export {};
+import { z } from 'zod';
+import { hasYear, isCalendarDate } from '../calendar';
+import { problem } from '../problems';
+import { personDetails, type PersonDetails } from './directory';
+import { idField, versionField } from './fields';
+
+export const MAX_PHOTO_MEGABYTES = 5;
+export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
+/** The longest side of a stored photo, in pixels. */
+export const PHOTO_SIDE = 1024;
+
+/** A repeat of a call with the same key gets the first one's result. */
+export const idempotencyHeaders = z.looseObject({ 'idempotency-key': idField.optional() });
+
+export const personChanges = personDetails.partial();
+export type PersonChanges = z.infer<typeof personChanges>;
+
+export const newChangeRequest = z.strictObject({
+  changes: personChanges,
+  baseVersion: versionField,
+});
+export type NewChangeRequest = z.infer<typeof newChangeRequest>;
+
+/** A file in a multipart form. */
+export const photoField = z
+  .custom<Uint8Array>((part) => part instanceof Uint8Array, problem('required'))
+  .meta({ type: 'string', format: 'binary' });
+
+/** A multipart form holds text, so its other values come as JSON. */
+function fromJson(part: unknown): unknown {
+  try {
+    return typeof part === 'string' ? JSON.parse(part) : part;
+  } catch {
+    return part;
+  }
+}
+
+export const newPhotoRequest = z.strictObject({
+  photo: photoField.optional(),
+  familyPhoto: photoField.optional(),
+  changes: z.preprocess(fromJson, personChanges).optional(),
+  /** The person's current version, if left out. */
+  baseVersion: z.preprocess(fromJson, versionField).optional(),
+});
+export type NewPhotoRequest = z.infer<typeof newPhotoRequest>;
+
+export const photoQuery = z.object({ size: z.enum(['thumbnail', 'full']).default('full') });
+
+/**
+ * The values that `changes` would leave in a record. A birthday without a year keeps the stored
+ * year, unless that year had no such day.
+ */
+export function valuesAfter(
+  changes: PersonChanges,
+  current: Pick<PersonDetails, 'birthday'>,
+): PersonChanges {
+  const { birthday } = changes;
+  if (!birthday || hasYear(birthday) || !current.birthday || !hasYear(current.birthday))
+    return changes;
+  const dated = current.birthday.slice(0, 4) + birthday.slice(1);
+  return isCalendarDate(dated) ? { ...changes, birthday: dated } : changes;
+}

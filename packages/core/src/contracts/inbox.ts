@@ -1,1 +1,38 @@
-export {};
+import { z } from 'zod';
+import { problem } from '../problems';
+import { familySchema, personSchema } from './directory';
+import { idField, nameField, textField, versionField } from './fields';
+import { applicationSchema, changeRequestSchema, deletionRequestSchema } from './me';
+
+/** Each list is oldest first. */
+export const inboxReply = z.object({
+  applications: z.array(applicationSchema.extend({ email: z.string() })),
+  /** With the person and their family as they are now. */
+  changeRequests: z.array(
+    changeRequestSchema.extend({ person: personSchema, family: familySchema.nullable() }),
+  ),
+  deletionRequests: z.array(
+    deletionRequestSchema.extend({ email: z.string(), name: z.string().nullable() }),
+  ),
+});
+export type Inbox = z.infer<typeof inboxReply>;
+
+export const confirmedName = z.strictObject({ firstName: nameField, lastName: nameField });
+
+export const approval = z.strictObject({
+  /** For an application: the person to link. Without it, one is created. */
+  personId: idField.optional(),
+  /** For an application: the created person's name, in place of the one applied with. */
+  ...confirmedName.partial().shape,
+  /** For a stale change request: the version of the person that it was checked against. */
+  version: versionField.optional(),
+});
+export type Approval = z.infer<typeof approval>;
+
+export const rejection = z.strictObject({ reason: textField(500).min(1, problem('required')) });
+
+export const decisionReply = z.object({
+  id: z.string(),
+  status: z.enum(['approved', 'rejected', 'done']),
+});
+export type Decision = z.infer<typeof decisionReply>;

@@ -1,0 +1,36 @@
+import { useMemo } from 'react';
+import type { QueuedWrite } from '@/api/queuedWrites';
+import { useQueue } from '@/stores/queue';
+import type { QueueEntry } from '@/stores/queueStorage';
+import { useCopy } from './useCopy';
+
+type EntryOf<Kind> = QueueEntry<Extract<QueuedWrite, { kind: Kind }>>;
+
+/** The writes of one kind that wait or were refused, other than one that a form is submitting. */
+export function useQueued<Kind extends QueuedWrite['kind']>(kind: Kind): EntryOf<Kind>[] {
+  const { entries, inHand } = useQueue();
+  return (entries ?? []).filter(
+    (entry): entry is EntryOf<Kind> =>
+      entry.write.kind === kind && !inHand.includes(entry.idempotencyKey),
+  );
+}
+
+/** How many writes signing out would lose. */
+export function useUnsentCount(): number {
+  return useQueue(({ entries }) => entries?.length ?? 0);
+}
+
+/** Whom the user follows, counting the follows and unfollows that are still on their way. */
+export function useFollowedIds(): ReadonlySet<string> {
+  const follows = useCopy((copy) => copy.follows);
+  const entries = useQueue((queue) => queue.entries);
+  return useMemo(() => {
+    const followed = new Set(follows.map(({ personId }) => personId));
+    for (const { write, refusal } of entries ?? []) {
+      if (write.kind !== 'follow' || refusal) continue;
+      if (write.isFollowing) followed.add(write.personId);
+      else followed.delete(write.personId);
+    }
+    return followed;
+  }, [follows, entries]);
+}
