@@ -1,4 +1,10 @@
-import type { SetupRequest, SignInOptions, Tokens } from '@church-directory/core';
+import type {
+  SetupRequest,
+  SignInOptions,
+  SocialProof,
+  SocialProvider,
+  Tokens,
+} from '@church-directory/core';
 import axios from 'axios';
 import { send } from './transport';
 
@@ -21,4 +27,12 @@ export function verifyCode(email: string, code: string): Promise<Tokens> {
 
 export function setUpChurch(request: SetupRequest): Promise<Tokens> {
   return postPublic('/auth/setup', request);
+}
+
+export function fetchSocialProvider(): Promise<SocialProvider> {
+  return send(axios, { url: '/auth/social' });
+}
+
+export function proveSocialSignIn(proof: SocialProof): Promise<Tokens> {
+  return postPublic('/auth/social', proof);
 }

@@ -1,3 +1,4 @@
+import type { SocialReturn } from '@church-directory/core';
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
@@ -28,7 +29,7 @@ export type AdminRoutes = {
 };
 
 export type Routes = AdminRoutes & {
-  SignIn: undefined;
+  SignIn: SocialReturn | undefined;
   Setup: { token?: string } | undefined;
   Join: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;

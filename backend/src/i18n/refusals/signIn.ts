@@ -16,6 +16,21 @@ export const signInRefusals = {
     en: 'The e-mail could not be sent. Please try again in a few minutes.',
     es: 'No se pudo enviar el correo. Inténtalo en unos minutos.',
   },
+  social_refused: {
+    status: 400,
+    en: 'That sign-in could not be confirmed. Try again, or use an e-mail code.',
+    es: 'No se pudo confirmar ese inicio de sesión. Inténtalo de nuevo o usa un código por correo.',
+  },
+  email_unverified: {
+    status: 400,
+    en: 'That account has no verified e-mail address. Please use an e-mail code.',
+    es: 'Esa cuenta no tiene un correo verificado. Usa un código por correo.',
+  },
+  provider_unavailable: {
+    status: 503,
+    en: 'The sign-in provider cannot be reached. Try again, or use an e-mail code.',
+    es: 'No se puede conectar con el proveedor. Inténtalo de nuevo o usa un código por correo.',
+  },
   suspended: {
     status: 403,
     en: 'This account is suspended. Please ask the church office.',

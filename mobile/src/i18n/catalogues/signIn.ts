@@ -11,6 +11,8 @@ export const en = {
   sendAgain: 'Send a new code',
   sentAgain: 'A new code is on its way.',
   changeEmail: 'Use another e-mail',
+  social: 'Sign in with {{provider}}',
+  socialUnfinished: 'That sign-in was not finished. Try again, or use an e-mail code.',
   mailNotSetUp:
     "E-mail is not set up on this server. Codes are written to the server's outbox folder; ask whoever runs it.",
   noChurch:
@@ -38,6 +40,9 @@ export const es: typeof en = {
   sendAgain: 'Enviar un código nuevo',
   sentAgain: 'Ya va un código nuevo.',
   changeEmail: 'Usar otro correo',
+  social: 'Iniciar sesión con {{provider}}',
+  socialUnfinished:
+    'No se completó ese inicio de sesión. Inténtalo de nuevo o usa un código por correo.',
   mailNotSetUp:
     'Este servidor no tiene el correo configurado. Los códigos se guardan en su carpeta outbox; pregunta a quien lo administra.',
   noChurch: 'Aún no hay ninguna iglesia. Abre el enlace que mostró el servidor al arrancar.',

@@ -41,3 +41,31 @@ export const setupRequest = z.object({
   email: emailField,
 });
 export type SetupRequest = z.infer<typeof setupRequest>;
+
+/** Where the app sends the browser to begin a social login. */
+export const socialProviderReply = z.object({
+  authorizationEndpoint: z.string(),
+  clientId: z.string(),
+  redirectUri: z.string(),
+});
+export type SocialProvider = z.infer<typeof socialProviderReply>;
+
+/** A `state` that starts so came from a phone app, to which the browser must return. */
+export const PHONE_STATE_PREFIX = 'phone.';
+export const PHONE_RETURN_URL = 'churchdirectory://sign-in';
+
+const providerText = z.string().min(1).max(16_000);
+
+/** What the provider sends the browser back with: no code if the user declined. */
+export const socialReturn = z.object({
+  code: providerText.optional(),
+  state: providerText.optional(),
+});
+export type SocialReturn = z.infer<typeof socialReturn>;
+
+/** The provider's code with its PKCE verifier, or an ID token that it issued to this server's client. */
+export const socialProof = z.union([
+  z.object({ code: providerText, codeVerifier: providerText, nonce: providerText }),
+  z.object({ idToken: providerText }),
+]);
+export type SocialProof = z.infer<typeof socialProof>;
