@@ -32,6 +32,8 @@ async function writeServiceWorker(folder: string): Promise<void> {
     maximumFileSizeToCacheInBytes: 8_000_000,
     inlineWorkboxRuntime: true,
     cleanupOutdatedCaches: true,
+    // An open page goes on with the code it has; the next launch gets the new build.
+    skipWaiting: true,
     clientsClaim: true,
     sourcemap: false,
   });

@@ -1,7 +1,11 @@
-import { Component, Suspense, type ReactNode } from 'react';
+import { reloadAppAsync } from 'expo';
+import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
 import { LoadFailure, Loading } from '@/components/Placeholder';
 
-/** Keeps a screen that fails from taking the whole app with it. */
+/**
+ * Keeps a screen that fails from taking the whole app with it. Retry starts the app afresh, which
+ * also mends a page whose admin script was replaced by a newer build.
+ */
 export class ScreenBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
   override state = { error: null };
 
@@ -11,11 +15,11 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { error: 
 
   override render(): ReactNode {
     const { error } = this.state;
-    if (error) return <LoadFailure error={error} onRetry={() => this.setState({ error: null })} />;
+    if (error) return <LoadFailure error={error} onRetry={() => void reloadAppAsync()} />;
     return <Suspense fallback={<Loading />}>{this.props.children}</Suspense>;
   }
 }
 
-export function withinBoundary({ children }: { children: ReactNode }): React.JSX.Element {
+export function withinBoundary({ children }: { children: ReactNode }): ReactElement {
   return <ScreenBoundary>{children}</ScreenBoundary>;
 }

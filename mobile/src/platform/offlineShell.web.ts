@@ -1,7 +1,15 @@
-/** Browsers allow a service worker over HTTPS and on localhost only. */
+/** Installs the service worker, which browsers allow over HTTPS and on localhost only. */
 export function keepAppOffline(): void {
   if (!('serviceWorker' in navigator)) return;
-  navigator.serviceWorker.register('/service-worker.js').catch(() => {
-    // Offline, the worker that is already there goes on serving.
-  });
+  // With no network this fails, and the worker that is already there goes on serving.
+  const seekNewBuild = () => {
+    if (document.hidden) return;
+    navigator.serviceWorker
+      .register('/service-worker.js')
+      .then((registration) => registration.update())
+      .catch(() => {});
+  };
+  seekNewBuild();
+  // An app on a home screen can stay open for weeks.
+  document.addEventListener('visibilitychange', seekNewBuild);
 }
