@@ -6,7 +6,12 @@ export const administrationRefusals = {
     en: 'The church needs at least one admin. Make someone else an admin first.',
     es: 'La iglesia necesita al menos un administrador. Nombra primero a otra persona.',
   },
-  person_has_account: {
+  admins_see_all: {
+    status: 400,
+    en: 'Admins always see every field.',
+    es: 'Los administradores siempre ven todos los datos.',
+  },
+  person_linked_elsewhere: {
     status: 409,
     en: '{{name}} is already linked to {{email}}. Unlink that account first.',
     es: '{{name}} ya tiene vinculada la cuenta {{email}}. Desvincúlala primero.',

@@ -1,3 +1,10 @@
+import { dashboardReply } from '@church-directory/core';
+import { memberOf } from '../../plugins/access';
+import { readDashboard } from '../../services/dashboard';
 import type { Routes } from '../routes';
 
-export const dashboardRoutes: Routes = () => {};
+export const dashboardRoutes: Routes = (api, context) => {
+  api.get('/dashboard', { schema: { response: { 200: dashboardReply } } }, (request) =>
+    readDashboard(context, memberOf(request)),
+  );
+};

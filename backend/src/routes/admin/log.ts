@@ -1,3 +1,10 @@
+import { logQuery, logReply } from '@church-directory/core';
+import { memberOf } from '../../plugins/access';
+import { readLog } from '../../services/actionLog';
 import type { Routes } from '../routes';
 
-export const logRoutes: Routes = () => {};
+export const logRoutes: Routes = (api, context) => {
+  api.get('/log', { schema: { querystring: logQuery, response: { 200: logReply } } }, (request) =>
+    readLog(context, memberOf(request), request.query),
+  );
+};

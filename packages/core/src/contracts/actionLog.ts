@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { clearable, dateField, idField } from './fields';
 
 export const logActions = [
   'create',
@@ -41,6 +42,44 @@ export const loggedValues = z.record(
   z.union([z.string(), z.number(), z.boolean(), z.null()]),
 );
 export type LoggedValues = z.infer<typeof loggedValues>;
+
+export const logEntrySchema = z.object({
+  id: z.string(),
+  /** `null` when the server acted by itself. */
+  actorUserId: z.string().nullable(),
+  /** The actor's present name, else their address. `null` once they are erased. */
+  actorName: z.string().nullable(),
+  action: z.enum(logActions),
+  entity: z.enum(logEntities),
+  entityId: z.string(),
+  /** What the entity was called then. Erasing someone blanks it, with `before` and `after`. */
+  label: z.string().nullable(),
+  before: loggedValues.nullable(),
+  after: loggedValues.nullable(),
+  at: z.string(),
+  /** `at` on the church's clock, as `YYYY-MM-DDTHH:mm`: some phones lack some time zones. */
+  churchTime: z.string(),
+});
+export type LogEntry = z.infer<typeof logEntrySchema>;
+
+/** The first and last day to show, by the church's calendar. */
+export const logDays = z.object({ from: clearable(dateField), to: clearable(dateField) });
+
+export const logQuery = logDays.extend({
+  /** Who acted. */
+  userId: idField.optional(),
+  entity: z.enum(logEntities).optional(),
+  /** The `next` of the page before. */
+  cursor: z
+    .string()
+    .regex(/^\d{1,13}-\d{1,18}$/)
+    .optional(),
+});
+export type LogQuery = z.infer<typeof logQuery>;
+
+/** Newest first. */
+export const logReply = z.object({ entries: z.array(logEntrySchema), next: z.string().nullable() });
+export type LogPage = z.infer<typeof logReply>;
 
 /** The fields of `wanted` that differ from `current`, or `null` if none does. */
 export function differences<Values extends object>(
