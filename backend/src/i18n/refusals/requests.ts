@@ -8,13 +8,13 @@ export const requestsRefusals = {
   },
   photo_too_large: {
     status: 413,
-    en: 'That photo is larger than {megabytes} MB. Please choose a smaller one.',
-    es: 'Esa foto pesa más de {megabytes} MB. Elige una más pequeña.',
+    en: 'That photo is larger than {{megabytes}} MB. Please choose a smaller one.',
+    es: 'Esa foto pesa más de {{megabytes}} MB. Elige una más pequeña.',
   },
   photo_too_many_pixels: {
     status: 400,
-    en: 'That photo has more than {megapixels} megapixels. Please choose a smaller one.',
-    es: 'Esa foto tiene más de {megapixels} megapíxeles. Elige una más pequeña.',
+    en: 'That photo has more than {{megapixels}} megapixels. Please choose a smaller one.',
+    es: 'Esa foto tiene más de {{megapixels}} megapíxeles. Elige una más pequeña.',
   },
   nothing_to_change: {
     status: 400,
