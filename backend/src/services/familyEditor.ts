@@ -1,4 +1,4 @@
-import type { Family, FamilyDetails, FamilyEdit, Person } from '@church-directory/core';
+import type { Family, FamilyEdit, NewFamily, Person } from '@church-directory/core';
 import type { Context } from '../context';
 import type { Family as FamilyRow } from '../generated/client';
 import { found } from '../refusal';
@@ -20,14 +20,16 @@ export function aboutFamily(family: FamilyRow): Pick<LogDraft, 'entity' | 'entit
 export function createFamily(
   context: Context,
   admin: Member,
-  details: FamilyDetails,
+  { name, personId }: NewFamily,
 ): Promise<Family> {
-  return writeAsAdmin(context, admin, async ({ tx, churchId }) => {
-    const family = await tx.family.create({ data: { ...details, churchId } });
-    return {
-      result: viewFamily(family),
-      log: [{ action: 'create', ...aboutFamily(family), after: details }],
-    };
+  return writeAsAdmin(context, admin, async (write) => {
+    const family = await write.tx.family.create({ data: { name, churchId: write.churchId } });
+    const log: LogDraft[] = [{ action: 'create', ...aboutFamily(family), after: { name } }];
+    if (personId) {
+      const person = await findPerson(write, personId);
+      log.push(...(await changeAndLog(write, person, { familyId: family.id })).log);
+    }
+    return { result: viewFamily(family), log };
   });
 }
 

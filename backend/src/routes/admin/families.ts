@@ -1,18 +1,21 @@
 import {
-  familyDetails,
+  newFamily,
   familyEdit,
   familySchema,
   idParams,
+  photoUpload,
   personSchema,
   withPersonParams,
 } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
+import { readPhotoForm } from '../../plugins/photoForm';
 import {
   createFamily,
   removeFamily,
   renameFamily,
   setFamilyMember,
 } from '../../services/familyEditor';
+import { setFamilyPhoto } from '../../services/photoEditor';
 import type { Routes } from '../routes';
 
 export const familyRoutes: Routes = (api, context) => {
@@ -21,9 +24,8 @@ export const familyRoutes: Routes = (api, context) => {
 
   api.post(
     '/families',
-    { schema: { body: familyDetails, response: { 201: familySchema } } },
-    async (request, reply) =>
-      reply.status(201).send(await createFamily(context, memberOf(request), request.body)),
+    { schema: { body: newFamily, response: { 200: familySchema } } },
+    (request) => createFamily(context, memberOf(request), request.body),
   );
 
   api.patch('/families/:id', { schema: { ...oneFamily, body: familyEdit } }, (request) =>
@@ -41,5 +43,18 @@ export const familyRoutes: Routes = (api, context) => {
 
   api.delete('/families/:id/members/:personId', { schema: oneMember }, (request) =>
     setFamilyMember(context, memberOf(request), request.params, 'leave'),
+  );
+
+  api.put(
+    '/families/:id/photo',
+    {
+      preValidation: readPhotoForm,
+      schema: { ...oneFamily, consumes: ['multipart/form-data'], body: photoUpload },
+    },
+    (request) => setFamilyPhoto(context, memberOf(request), request.params.id, request.body.photo),
+  );
+
+  api.delete('/families/:id/photo', { schema: oneFamily }, (request) =>
+    setFamilyPhoto(context, memberOf(request), request.params.id, null),
   );
 };

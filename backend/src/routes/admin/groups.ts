@@ -20,9 +20,8 @@ import type { Routes } from '../routes';
 export const groupRoutes: Routes = (api, context) => {
   api.post(
     '/groups',
-    { schema: { body: groupDetails, response: { 201: groupSchema } } },
-    async (request, reply) =>
-      reply.status(201).send(await createGroup(context, memberOf(request), request.body)),
+    { schema: { body: groupDetails, response: { 200: groupSchema } } },
+    (request) => createGroup(context, memberOf(request), request.body),
   );
 
   api.patch(

@@ -1,6 +1,7 @@
 import {
   archiveOptions,
   idParams,
+  photoUpload,
   milestoneDetails,
   milestoneParams,
   milestoneSchema,
@@ -12,6 +13,7 @@ import {
   withPersonParams,
 } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
+import { readPhotoForm } from '../../plugins/photoForm';
 import { addMilestone, removeMilestone } from '../../services/milestones';
 import {
   archivePerson,
@@ -21,16 +23,14 @@ import {
   restorePerson,
 } from '../../services/peopleEditor';
 import { setRelation } from '../../services/relations';
+import { setPersonPhoto } from '../../services/photoEditor';
 import type { Routes } from '../routes';
 
 export const peopleRoutes: Routes = (api, context) => {
   const onePerson = { params: idParams, response: { 200: personSchema } };
 
-  api.post(
-    '/people',
-    { schema: { body: newPerson, response: { 201: personSchema } } },
-    async (request, reply) =>
-      reply.status(201).send(await createPerson(context, memberOf(request), request.body)),
+  api.post('/people', { schema: { body: newPerson, response: { 200: personSchema } } }, (request) =>
+    createPerson(context, memberOf(request), request.body),
   );
 
   api.patch('/people/:id', { schema: { ...onePerson, body: personEdit } }, (request) =>
@@ -74,11 +74,8 @@ export const peopleRoutes: Routes = (api, context) => {
 
   api.post(
     '/people/:id/milestones',
-    { schema: { params: idParams, body: milestoneDetails, response: { 201: milestoneSchema } } },
-    async (request, reply) =>
-      reply
-        .status(201)
-        .send(await addMilestone(context, memberOf(request), request.params.id, request.body)),
+    { schema: { params: idParams, body: milestoneDetails, response: { 200: milestoneSchema } } },
+    (request) => addMilestone(context, memberOf(request), request.params.id, request.body),
   );
 
   api.delete(
@@ -89,5 +86,18 @@ export const peopleRoutes: Routes = (api, context) => {
       await removeMilestone(context, memberOf(request), id, milestoneId);
       return reply.status(204).send();
     },
+  );
+
+  api.put(
+    '/people/:id/photo',
+    {
+      preValidation: readPhotoForm,
+      schema: { ...onePerson, consumes: ['multipart/form-data'], body: photoUpload },
+    },
+    (request) => setPersonPhoto(context, memberOf(request), request.params.id, request.body.photo),
+  );
+
+  api.delete('/people/:id/photo', { schema: onePerson }, (request) =>
+    setPersonPhoto(context, memberOf(request), request.params.id, null),
   );
 };

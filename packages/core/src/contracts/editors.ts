@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { problem } from '../problems';
+import { photoField } from './changeRequests';
 import { groupTypes, personDetails, personSchema, relationKinds } from './directory';
 import { dateField, idField, lineField, nameField, textField, versionField } from './fields';
 
@@ -23,6 +24,8 @@ export type RestoreReply = z.infer<typeof restoreReply>;
 export const withPersonParams = z.object({ id: idField, personId: idField });
 export const milestoneParams = z.object({ id: idField, milestoneId: idField });
 
+export const photoUpload = z.strictObject({ photo: photoField });
+
 export const relationDetails = z.strictObject({ kind: z.enum(relationKinds, problem('required')) });
 export type RelationDetails = z.infer<typeof relationDetails>;
 
@@ -36,7 +39,10 @@ export type MilestoneDetails = z.infer<typeof milestoneDetails>;
 const formerText = z.string().optional();
 
 export const familyDetails = z.strictObject({ name: nameField });
-export type FamilyDetails = z.infer<typeof familyDetails>;
+
+/** `personId` is its first member. */
+export const newFamily = familyDetails.extend({ personId: idField.optional() });
+export type NewFamily = z.infer<typeof newFamily>;
 
 export const familyEdit = familyDetails
   .partial()
