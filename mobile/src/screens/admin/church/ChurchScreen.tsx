@@ -1,6 +1,79 @@
-import type { ReactElement } from 'react';
+import { churchDetails, differences } from '@church-directory/core';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changeChurch, renewJoinCode } from '@/api/administration';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { askFirst } from '@/components/Confirmations';
+import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
 import { Page } from '@/components/Page';
+import { Row } from '@/components/Stack';
+import { toast } from '@/components/Toasts';
+import { useAction } from '@/hooks/useAction';
+import { useViewer } from '@/hooks/useCopy';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { JoinCode } from './JoinCode';
+
+function DetailsForm(): ReactElement {
+  const { t } = useTranslation();
+  const { name, timeZone } = useViewer().church;
+  const form = useSchemaForm({
+    schema: churchDetails,
+    defaults: { name, timeZone },
+    async onSubmit(details) {
+      await changeChurch(differences({ name, timeZone }, details)?.after ?? {});
+      form.fields.reset(details);
+      toast(t('common.saved'));
+    },
+  });
+  useLeaveGuard(form);
+
+  // Another admin's change shows in the fields that were left alone, so saving cannot undo it.
+  const { reset } = form.fields;
+  useEffect(() => reset({ name, timeZone }, { keepDirtyValues: true }), [reset, name, timeZone]);
+
+  return (
+    <Card>
+      <FormText form={form} name="name" label={t('signIn.churchName')} {...keypads.name} />
+      <FormText
+        form={form}
+        name="timeZone"
+        label={t('signIn.timeZone')}
+        hint={t('signIn.timeZoneHint')}
+        {...keypads.exact}
+      />
+      <FormSubmit form={form} label={t('common.save')} />
+    </Card>
+  );
+}
 
 export function ChurchScreen(): ReactElement {
-  return <Page title="Church">{null}</Page>;
+  const { t } = useTranslation();
+  const renewal = useAction(async () => {
+    const agreed = await askFirst({
+      title: t('office.renewTitle'),
+      message: t('office.renewMessage'),
+      action: t('office.renewCode'),
+    });
+    if (!agreed) return;
+    await renewJoinCode();
+    toast(t('office.renewed'));
+  });
+  return (
+    <Page title={t('screens.Church')} needsConnection>
+      <DetailsForm />
+      <JoinCode>
+        <Row>
+          <Button
+            kind="secondary"
+            icon="refresh-cw"
+            label={t('office.renewCode')}
+            isBusy={renewal.isBusy}
+            onPress={renewal.run}
+          />
+        </Row>
+      </JoinCode>
+    </Page>
+  );
 }

@@ -1,0 +1,92 @@
+import { fullName, type AccountChange, type Person } from '@church-directory/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changeAccount, signOutEverywhere } from '@/api/administration';
+import { Button } from '@/components/Button';
+import { askFirst } from '@/components/Confirmations';
+import { PersonPicker } from '@/components/pickers/PersonPicker';
+import { Row } from '@/components/Stack';
+import { toast } from '@/components/Toasts';
+import { useAction } from '@/hooks/useAction';
+import { useViewer } from '@/hooks/useCopy';
+import type { NamedAccount } from './useAccounts';
+
+const changing = (change: AccountChange) => (id: string) => changeAccount(id, change);
+
+const deeds = {
+  promote: { isHarmless: true, send: changing({ role: 'admin' }) },
+  demote: { isHarmless: false, send: changing({ role: 'member' }) },
+  suspend: { isHarmless: false, send: changing({ status: 'suspended' }) },
+  reactivate: { isHarmless: true, send: changing({ status: 'active' }) },
+  signOut: { isHarmless: false, send: signOutEverywhere },
+  unlink: { isHarmless: false, send: changing({ personId: null }) },
+  link: {
+    isHarmless: true,
+    send: (id: string, person?: Person) => changeAccount(id, { personId: person?.id }),
+  },
+};
+type Deed = keyof typeof deeds;
+
+/** Asks, does it, and says that it is done. */
+function useDeed(deed: Deed, account: NamedAccount) {
+  const { t } = useTranslation();
+  const isOwn = useViewer().userId === account.id;
+  return useAction(async (person?: Person) => {
+    const names = { name: account.name, email: account.email, person: person && fullName(person) };
+    const message = t(`office.account.${deed}.message`, names);
+    const agreed = await askFirst({
+      title: t(`office.account.${deed}.title`, names),
+      message: isOwn ? `${t('office.ownAccount')} ${message}` : message,
+      action: t(`office.account.${deed}.action`),
+      isHarmless: deeds[deed].isHarmless,
+    });
+    if (!agreed) return;
+    await deeds[deed].send(account.id, person);
+    toast(t(`office.account.${deed}.done`, names));
+  });
+}
+
+function DeedButton({ deed, account }: { deed: Deed; account: NamedAccount }): ReactElement {
+  const { t } = useTranslation();
+  const { run, isBusy } = useDeed(deed, account);
+  return (
+    <Button
+      kind={deed === 'suspend' ? 'danger' : 'secondary'}
+      label={t(`office.account.${deed}.action`)}
+      isBusy={isBusy}
+      onPress={run}
+    />
+  );
+}
+
+export function AccountActions({ account }: { account: NamedAccount }): ReactElement {
+  const { t } = useTranslation();
+  const [isPicking, setPicking] = useState(false);
+  const link = useDeed('link', account);
+  const { role, status, personId, email } = account;
+  return (
+    <Row wrap>
+      <DeedButton deed={role === 'admin' ? 'demote' : 'promote'} account={account} />
+      <Button
+        kind="secondary"
+        label={t(personId ? 'office.changeLink' : 'office.account.link.action')}
+        isBusy={link.isBusy}
+        onPress={() => setPicking(true)}
+      />
+      {personId ? <DeedButton deed="unlink" account={account} /> : null}
+      {status === 'active' && <DeedButton deed="signOut" account={account} />}
+      <DeedButton deed={status === 'active' ? 'suspend' : 'reactivate'} account={account} />
+      {isPicking && (
+        <PersonPicker
+          title={t('office.pickPerson', { email })}
+          exclude={personId ? [personId] : []}
+          onClose={() => setPicking(false)}
+          onPick={(person) => {
+            setPicking(false);
+            link.run(person);
+          }}
+        />
+      )}
+    </Row>
+  );
+}
