@@ -3,6 +3,7 @@ import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyG
 import { z } from 'zod';
 import type { Config } from '../config';
 import type { Context } from '../context';
+import { OperatorError } from '../operatorError';
 import { found, Refusal } from '../refusal';
 
 type Settings = NonNullable<Config['oidc']>;
@@ -24,7 +25,8 @@ const discovered = new WeakMap<Settings, Discovery>();
 async function ask(url: string, init?: RequestInit): Promise<unknown> {
   try {
     const reply = await fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
-    if (reply.status >= 500) throw new Error(`The OpenID provider answered ${reply.status}`);
+    if (reply.status >= 500)
+      throw new OperatorError(`The OpenID provider answered ${reply.status}`);
     return await reply.json();
   } catch (cause) {
     throw new Refusal('provider_unavailable', { cause });
@@ -41,7 +43,7 @@ async function discover(settings: Settings): Promise<Discovery> {
   );
   if (!data || bare(data.issuer) !== bare(settings.issuer)) {
     throw new Refusal('provider_unavailable', {
-      cause: new Error('OIDC_ISSUER does not lead to an OpenID provider of that name'),
+      cause: new OperatorError('OIDC_ISSUER does not lead to an OpenID provider of that name'),
     });
   }
   const discovery = {
@@ -94,7 +96,7 @@ async function redeem(
     .safeParse(reply);
   if (data?.error === 'invalid_client') {
     throw new Refusal('provider_unavailable', {
-      cause: new Error('The OpenID provider refuses OIDC_CLIENT_ID or OIDC_CLIENT_SECRET'),
+      cause: new OperatorError('The OpenID provider refuses OIDC_CLIENT_ID or OIDC_CLIENT_SECRET'),
     });
   }
   if (!data?.id_token) throw new Refusal('social_refused');
