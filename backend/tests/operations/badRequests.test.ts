@@ -12,7 +12,9 @@ const { paths } = (await server.anonymous.get('/openapi.json')).body;
 const routes = Object.entries(paths).flatMap(([path, methods]) =>
   Object.entries(methods).map(([method, operation]) => ({ path, method, operation })),
 );
-const takingJson = routes.filter(({ operation }) => operation.requestBody?.content['application/json']);
+const takingJson = routes.filter(
+  ({ operation }) => operation.requestBody?.content['application/json'],
+);
 const JSON_TYPE = { 'content-type': 'application/json' };
 
 function expectRefusal(reply, statuses, what) {
@@ -60,7 +62,10 @@ test('no route fails on an id that no database could hold', async () => {
   const { admin } = await server.church();
   for (const { method, path } of routes.filter((route) => route.path.includes('{'))) {
     for (const id of ['%00', '%ff', 'x'.repeat(5000)]) {
-      const reply = await admin[method](path.replace(/\{.*?\}/g, id), method === 'get' ? undefined : {});
+      const reply = await admin[method](
+        path.replace(/\{.*?\}/g, id),
+        method === 'get' ? undefined : {},
+      );
       expectRefusal(reply, [400, 404], `${method} ${path} ${id.slice(0, 5)}`);
     }
   }

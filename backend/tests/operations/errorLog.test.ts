@@ -56,7 +56,9 @@ test('an error is logged by its kind and place, without the values that it quote
 test("the mail server's password is not sent without encryption", async () => {
   const passwords = [];
   const send = await mailerTo(
-    { onAuth: ({ password }, _session, done) => (passwords.push(password), done(null, { user: 1 })) },
+    {
+      onAuth: ({ password }, _session, done) => (passwords.push(password), done(null, { user: 1 })),
+    },
     'office:hunter2@',
   );
   expect(describeForLog(await failureOf(send)).message).toContain('ETLS');
