@@ -7,3 +7,14 @@ export class OperatorError extends Error {}
 export function reasonOf(error: unknown): string {
   return causesOf(error).findLast((cause) => cause.message)?.message ?? String(error);
 }
+
+/** Turns any failure of `work` into one line for the operator. */
+export async function explaining<Result>(failure: string, work: Promise<Result>): Promise<Result> {
+  try {
+    return await work;
+  } catch (error) {
+    throw error instanceof OperatorError
+      ? error
+      : new OperatorError(`${failure}: ${reasonOf(error)}`);
+  }
+}

@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { writeBackup } from '../backup/writeBackup';
 import type { Config } from '../config';
 import { embeddedFolder } from '../database/embedded';
-import { OperatorError, reasonOf } from '../operatorError';
+import { explaining, OperatorError } from '../operatorError';
 import { withContext } from './withContext';
 
 export async function backupCommand(config: Config, file: string): Promise<void> {
@@ -15,9 +15,7 @@ export async function backupCommand(config: Config, file: string): Promise<void>
 
   await withContext(config, async (context) => {
     if ((await context.db.church.count()) === 0) throw nothingThere;
-    await writeBackup(context, file).catch((error: unknown) => {
-      throw new OperatorError(`The backup could not be written: ${reasonOf(error)}`);
-    });
+    await explaining('The backup could not be written', writeBackup(context, file));
   });
   console.log(`Saved ${file}. It holds every member's details, so keep it private.`);
 }
