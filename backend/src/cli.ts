@@ -3,6 +3,7 @@ import { resolve } from 'node:path';
 import { program } from 'commander';
 import { addChurchCommand } from './commands/addChurch';
 import { backupCommand } from './commands/backup';
+import { restoreCommand } from './commands/restore';
 import { serve } from './commands/serve';
 import { readConfig } from './config';
 import { isOutage } from './database/failures';
@@ -51,5 +52,14 @@ program
   .description('write every church, photos included, to one file')
   .argument('<file>', 'a file that does not exist yet', typedPath)
   .action((file: string) => backupCommand(readConfig(process.env), file));
+
+program
+  .command('restore')
+  .description('fill the database from a backup, and sign everyone out')
+  .argument('<file>', 'a backup of either database', typedPath)
+  .option('--overwrite', 'replace the churches that are there', false)
+  .action((file: string, options: { overwrite: boolean }) =>
+    restoreCommand(readConfig(process.env), file, options),
+  );
 
 await program.parseAsync();
