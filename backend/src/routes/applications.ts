@@ -10,10 +10,14 @@ export const applicationRoutes: Routes = (api, context) => {
       schema: {
         headers: idempotencyHeaders,
         body: newApplication,
-        response: { 200: applicationSchema },
+        response: { 201: applicationSchema },
       },
     },
-    (request) =>
-      applyToJoin(context, callerOf(request), request.body, request.headers['idempotency-key']),
+    async (request, reply) => {
+      const key = request.headers['idempotency-key'];
+      return reply
+        .status(201)
+        .send(await applyToJoin(context, callerOf(request), request.body, key));
+    },
   );
 };

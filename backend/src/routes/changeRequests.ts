@@ -10,10 +10,14 @@ export const changeRequestRoutes: Routes = (api, context) => {
       schema: {
         headers: idempotencyHeaders,
         body: newChangeRequest,
-        response: { 200: changeRequestSchema },
+        response: { 201: changeRequestSchema },
       },
     },
-    (request) =>
-      requestChange(context, memberOf(request), request.body, request.headers['idempotency-key']),
+    async (request, reply) => {
+      const key = request.headers['idempotency-key'];
+      return reply
+        .status(201)
+        .send(await requestChange(context, memberOf(request), request.body, key));
+    },
   );
 };

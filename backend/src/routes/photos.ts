@@ -21,11 +21,15 @@ export const photoRoutes: Routes = (api, context) => {
         consumes: ['multipart/form-data'],
         headers: idempotencyHeaders,
         body: newPhotoRequest,
-        response: { 200: changeRequestSchema },
+        response: { 201: changeRequestSchema },
       },
     },
-    (request) =>
-      requestChange(context, memberOf(request), request.body, request.headers['idempotency-key']),
+    async (request, reply) => {
+      const key = request.headers['idempotency-key'];
+      return reply
+        .status(201)
+        .send(await requestChange(context, memberOf(request), request.body, key));
+    },
   );
 
   api.get(

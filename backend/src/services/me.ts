@@ -4,6 +4,9 @@ import type { Caller } from './caller';
 import { FULL_SIGHT, viewPerson } from './personView';
 import { UNDECIDED, viewApplication, viewChangeRequest, viewDeletionRequest } from './requestViews';
 
+/** One that awaits its decision comes before them all. */
+const LATEST_FIRST = { decidedAt: { sort: 'desc', nulls: 'first' } } as const;
+
 export async function describeCaller({ db }: Context, caller: Caller): Promise<Me> {
   const { church, hiddenFields, followedPersonIds, ...user } = caller;
   const [person, application, deletion] = await Promise.all([
@@ -13,7 +16,7 @@ export async function describeCaller({ db }: Context, caller: Caller): Promise<M
           include: {
             changeRequests: {
               where: { OR: [{ requestedBy: user.id }, { status: { in: UNDECIDED } }] },
-              orderBy: [{ createdAt: 'desc' }, { decidedAt: { sort: 'desc', nulls: 'first' } }],
+              orderBy: LATEST_FIRST,
               take: 2,
             },
           },
@@ -21,7 +24,7 @@ export async function describeCaller({ db }: Context, caller: Caller): Promise<M
       : null,
     db.application.findFirst({
       where: { userId: user.id },
-      orderBy: [{ createdAt: 'desc' }, { decidedAt: { sort: 'desc', nulls: 'first' } }],
+      orderBy: LATEST_FIRST,
     }),
     db.deletionRequest.findFirst({ where: { userId: user.id, status: 'open' } }),
   ]);

@@ -4,13 +4,13 @@ import { useQueue } from '@/stores/queue';
 import type { QueueEntry } from '@/stores/queueStorage';
 import { useCopy } from './useCopy';
 
-type EntryOf<Kind> = QueueEntry<Extract<QueuedWrite, { kind: Kind }>>;
+export type Queued<Kind> = QueueEntry<Extract<QueuedWrite, { kind: Kind }>>;
 
 /** The writes of one kind that wait or were refused, other than one that a form is submitting. */
-export function useQueued<Kind extends QueuedWrite['kind']>(kind: Kind): EntryOf<Kind>[] {
+export function useQueued<Kind extends QueuedWrite['kind']>(kind: Kind): Queued<Kind>[] {
   const { entries, inHand } = useQueue();
   return (entries ?? []).filter(
-    (entry): entry is EntryOf<Kind> =>
+    (entry): entry is Queued<Kind> =>
       entry.write.kind === kind && !inHand.includes(entry.idempotencyKey),
   );
 }

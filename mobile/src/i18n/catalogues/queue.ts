@@ -10,7 +10,7 @@ export const en = {
   discard: 'Discard',
   discardTitle: 'Discard this?',
   discardMessage: 'It will be removed from this device.',
-  follow: 'Birthday alerts for {{name}}',
+  followNotSent: 'Not sent: your change to birthday alerts for {{name}}. {{reason}}',
   someone: 'someone',
 };
 
@@ -26,6 +26,6 @@ export const es: typeof en = {
   discard: 'Descartar',
   discardTitle: '¿Descartarlo?',
   discardMessage: 'Se borrará de este dispositivo.',
-  follow: 'Alertas de cumpleaños de {{name}}',
+  followNotSent: 'No se envió tu cambio en las alertas de cumpleaños de {{name}}. {{reason}}',
   someone: 'alguien',
 };

@@ -1,10 +1,64 @@
-import type { ReactElement } from 'react';
-import { Page } from '@/components/Page';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Doorway } from '@/components/Doorway';
+import { Loading } from '@/components/Placeholder';
+import { Column } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { useMe } from '@/hooks/useMe';
+import { useQueued } from '@/hooks/useQueued';
+import { useQueue } from '@/stores/queue';
+import { useSession } from '@/stores/session';
+import { JoinForm } from './JoinForm';
+import { Rejected, Unsent, Waiting } from './Waiting';
 
+/** The form, and then the application's status. Once it is approved, the directory takes over. */
 export function JoinScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const email = useSession(({ account }) => account?.email);
+  const { data: me, error, isFetched, refetch } = useMe();
+  const isQueueRead = useQueue(({ entries }) => entries !== null);
+  const [queued] = useQueued('application');
+  const [readRejectionId, setReadRejectionId] = useState<string>();
+  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+
+  const application = me?.application;
+  const applyAgain = () => setReadRejectionId(application?.id);
+  function currentStep(): { title?: string; content: ReactElement } {
+    if (application?.status === 'pending')
+      return { title: t('joining.waiting'), content: <Waiting application={application} /> };
+    if (queued && !queued.refusal)
+      return { title: t('queue.waitingToSend'), content: <Unsent entry={queued} /> };
+    if (!isFetched || !isQueueRead || application?.status === 'approved')
+      return { content: <Loading /> };
+    if (application?.status === 'rejected' && application.id !== readRejectionId && !queued) {
+      return {
+        title: t('joining.rejected'),
+        content: <Rejected application={application} onApplyAgain={applyAgain} />,
+      };
+    }
+    return { content: <JoinForm refused={queued} earlier={application} onSubmit={applyAgain} /> };
+  }
+  const { title = t('screens.Join'), content } = currentStep();
+
   return (
-    <Page title="Join" isTab>
-      {null}
-    </Page>
+    <Doorway title={title}>
+      {error && !me && !queued && <Banner mood="warning" message={t('joining.statusUnknown')} />}
+      {content}
+      <Column>
+        <Words look="caption" centered>
+          {t('joining.signedInAs', { email })}
+        </Words>
+        <Button
+          kind="plain"
+          icon="settings"
+          label={t('screens.Settings')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Column>
+    </Doorway>
   );
 }

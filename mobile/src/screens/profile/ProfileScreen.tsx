@@ -1,10 +1,123 @@
+import { fullName, hideableFields, type Family, type Person } from '@church-directory/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Fact } from '@/components/Fact';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
 import { Page } from '@/components/Page';
+import { Photo } from '@/components/Photo';
+import { Placeholder } from '@/components/Placeholder';
+import { Column } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { useIsAdmin, useViewer } from '@/hooks/useCopy';
+import { formatDetail } from '@/i18n/personDetail';
+import { OwnRequest } from './OwnRequest';
+import { RefusedFollows } from './RefusedFollows';
+import { useOwnRecord } from './useOwnRecord';
+
+function Portrait({ person, family }: { person: Person; family?: Family }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Card style={styles.portrait}>
+      <Avatar person={person} size={96} />
+      <Column>
+        <Words look="heading" level={2} centered>
+          {fullName(person)}
+        </Words>
+        {family && (
+          <Words tone="quiet" centered>
+            {t('profile.family', { name: family.name })}
+          </Words>
+        )}
+      </Column>
+      <Button
+        icon="edit-2"
+        label={t('screens.RequestChange')}
+        onPress={() => navigation.navigate('RequestChange')}
+      />
+    </Card>
+  );
+}
+
+function Details({ person, family }: { person: Person; family?: Family }): ReactElement {
+  const { t } = useTranslation();
+  const { hiddenFields } = useViewer();
+  return (
+    <Card title={t('profile.details')}>
+      {hideableFields.map((field) => {
+        if (person[field] === undefined) return null;
+        const label = t(`common.field.${field}`);
+        return (
+          <Fact
+            key={field}
+            label={hiddenFields.includes(field) ? t('profile.hidden', { label }) : label}
+            value={formatDetail(field, person[field]) ?? t('profile.notGiven')}
+            isEmpty={!person[field]}
+          />
+        );
+      })}
+      {family?.photoUrl ? (
+        <Column gap="xs" style={styles.familyPhoto}>
+          <Words look="caption">{t('profile.familyPhoto')}</Words>
+          <Photo label={t('profile.familyPhoto')} photoUrl={family.photoUrl} />
+        </Column>
+      ) : null}
+    </Card>
+  );
+}
 
 export function ProfileScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const { person, family, me, isFromCopy, isLoading } = useOwnRecord();
   return (
-    <Page title="Profile" isTab>
-      {null}
+    <Page title={t('screens.Profile')} isTab>
+      {person ? (
+        <>
+          <Portrait person={person} family={family} />
+          <OwnRequest me={me} />
+        </>
+      ) : (
+        <Card>
+          <Placeholder
+            icon="user"
+            title={t('profile.noPerson')}
+            message={t(isAdmin ? 'profile.noPersonNextForAdmin' : 'profile.noPersonNext')}
+          >
+            {isAdmin && (
+              <Button label={t('screens.Users')} onPress={() => navigation.navigate('Users')} />
+            )}
+          </Placeholder>
+        </Card>
+      )}
+      <RefusedFollows />
+      <Card>
+        <ListRow
+          title={t('screens.Notices')}
+          start={<Icon name="bell" />}
+          onPress={() => navigation.navigate('Notices')}
+        />
+        <ListRow
+          title={t('screens.Settings')}
+          start={<Icon name="settings" />}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </Card>
+      {isFromCopy && !isLoading && <Banner message={t('profile.partialRecord')} />}
+      {person && <Details person={person} family={family} />}
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  portrait: { alignItems: 'center' },
+  familyPhoto: { maxWidth: 360 },
+});

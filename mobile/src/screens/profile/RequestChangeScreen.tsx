@@ -1,6 +1,43 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/Page';
+import { Loading, Placeholder } from '@/components/Placeholder';
+import { useQueued } from '@/hooks/useQueued';
+import { useQueue } from '@/stores/queue';
+import { RequestForm, type FormStart } from './RequestForm';
+import { useOwnRecord } from './useOwnRecord';
 
 export function RequestChangeScreen(): ReactElement {
-  return <Page title="RequestChange">{null}</Page>;
+  const { t } = useTranslation();
+  const { person, family, me, isLoading } = useOwnRecord();
+  const isQueueRead = useQueue(({ entries }) => entries !== null);
+  const [queued] = useQueued('changeRequest');
+  const isBlocked = Boolean(me?.pendingRequest) || (queued !== undefined && !queued.refusal);
+
+  // Once open, the form keeps what it began with: a refresh must not take away what is being typed.
+  const [start, setStart] = useState<FormStart>();
+  if (!start && person && isQueueRead && !isLoading && !isBlocked)
+    setStart({ person, family, refused: queued?.write });
+
+  return (
+    <Page title={t('screens.RequestChange')}>
+      {start ? (
+        <RequestForm {...start} />
+      ) : !person ? (
+        <Placeholder
+          icon="user"
+          title={t('profile.noPerson')}
+          message={t('profile.noPersonNext')}
+        />
+      ) : isBlocked ? (
+        <Placeholder
+          icon="clock"
+          title={t('profile.onePending')}
+          message={t('profile.onePendingNext')}
+        />
+      ) : (
+        <Loading />
+      )}
+    </Page>
+  );
 }

@@ -1,0 +1,116 @@
+import { confirmedName, fullName, splitName, type Person } from '@church-directory/core';
+import { useMutation } from '@tanstack/react-query';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { messageOf } from '@/api/ApiError';
+import { Avatar } from '@/components/Avatar';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { FormSubmit } from '@/components/form/FormFields';
+import { PersonFields } from '@/components/form/PersonFields';
+import { ListRow } from '@/components/ListRow';
+import { PersonPicker } from '@/components/pickers/PersonPicker';
+import { Column } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { color, radius, space } from '@/constants/theme';
+import { useCopy } from '@/hooks/useCopy';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { approve, type Pending } from './decide';
+import { suggestPeople, type Suggestion } from './suggestions';
+
+function Candidate({
+  person,
+  same,
+  onLink,
+}: Suggestion & { onLink: () => Promise<void> }): ReactElement {
+  const { t } = useTranslation();
+  const linking = useMutation({ mutationFn: onLink, networkMode: 'always' });
+  const likeness = same.map((like) => t(`inbox.same.${like}`)).join(' · ');
+  return (
+    <Column gap="sm" role="group" aria-label={fullName(person)} style={styles.candidate}>
+      <ListRow
+        title={fullName(person)}
+        detail={[person.email, person.phone, likeness].filter(Boolean).join('\n')}
+        start={<Avatar person={person} />}
+      />
+      {linking.error && <Banner mood="danger" message={messageOf(linking.error)} />}
+      <Button
+        icon="link"
+        label={t('inbox.link')}
+        isBusy={linking.isPending}
+        onPress={() => linking.mutate()}
+      />
+    </Column>
+  );
+}
+
+/** Approves an application as a person who is in the directory already, or as a new one. */
+export function AdmitDialog({
+  application,
+  onClose,
+}: {
+  application: Pending<'applications'>;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const people = useCopy((copy) => copy.people);
+  const suggestions = useMemo(() => suggestPeople(application, people), [application, people]);
+  const [isPicking, setPicking] = useState(false);
+  const [picked, setPicked] = useState<Person>();
+  const form = useSchemaForm({
+    schema: confirmedName,
+    defaults: splitName(application.name),
+    onSubmit: (name) => approve(application.id, name).then(onClose),
+  });
+
+  if (isPicking) {
+    return (
+      <PersonPicker
+        title={t('inbox.findPerson')}
+        onClose={() => setPicking(false)}
+        onPick={(person) => {
+          setPicked(person);
+          setPicking(false);
+        }}
+      />
+    );
+  }
+
+  const candidates = picked ? [{ person: picked, same: [] }] : suggestions;
+  return (
+    <Dialog title={t('inbox.admitTitle', { name: application.name })} onClose={onClose}>
+      <Column gap="sm">
+        <Words look="title" level={3}>
+          {t('inbox.known')}
+        </Words>
+        <Words tone="quiet">{t(candidates.length > 0 ? 'inbox.linkHint' : 'inbox.noMatch')}</Words>
+        {candidates.map((candidate) => (
+          <Candidate
+            key={candidate.person.id}
+            {...candidate}
+            onLink={() => approve(application.id, { personId: candidate.person.id }).then(onClose)}
+          />
+        ))}
+        <Button
+          kind="secondary"
+          icon="search"
+          label={t('inbox.findPerson')}
+          onPress={() => setPicking(true)}
+        />
+      </Column>
+      <Column gap="md">
+        <Words look="title" level={3}>
+          {t('inbox.newPerson')}
+        </Words>
+        <PersonFields form={form} only={['firstName', 'lastName']} />
+        <FormSubmit form={form} label={t('inbox.create')} />
+      </Column>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({
+  candidate: { padding: space.md, borderRadius: radius.photo, backgroundColor: color.ground },
+});

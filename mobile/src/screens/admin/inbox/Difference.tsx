@@ -1,0 +1,85 @@
+import { personDetailFields, valuesAfter } from '@church-directory/core';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Photo } from '@/components/Photo';
+import { Column, Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { color, radius, space } from '@/constants/theme';
+import { formatDetail } from '@/i18n/personDetail';
+import type { Pending } from './decide';
+
+type Side = 'now' | 'requested';
+
+function SideBySide({
+  label,
+  renderSide,
+}: {
+  label: string;
+  renderSide: (side: Side) => ReactNode;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Column gap="xs" role="group" aria-label={label}>
+      <Words look="label">{label}</Words>
+      <Row style={styles.sides}>
+        {(['now', 'requested'] as const).map((side) => (
+          <Column key={side} grow style={[styles.side, styles[side]]}>
+            <Words look="caption">{t(`inbox.${side}`)}</Words>
+            {renderSide(side)}
+          </Column>
+        ))}
+      </Row>
+    </Column>
+  );
+}
+
+/** Each field of a request, as it is now and as approving would leave it. */
+export function Difference({ request }: { request: Pending<'changeRequests'> }): ReactElement {
+  const { t } = useTranslation();
+  const { person, family, changes } = request;
+  const values = { now: person, requested: valuesAfter(changes, person) };
+  const photos = [
+    { label: t('profile.photo'), now: person.photoUrl, requested: changes.photoUrl },
+    { label: t('profile.familyPhoto'), now: family?.photoUrl, requested: changes.familyPhotoUrl },
+  ];
+  const empty = <Words tone="quiet">{t('inbox.none')}</Words>;
+  return (
+    <>
+      {personDetailFields
+        .filter((field) => field in changes)
+        .map((field) => (
+          <SideBySide
+            key={field}
+            label={t(`common.field.${field}`)}
+            renderSide={(side) => {
+              const text = formatDetail(field, values[side][field]);
+              return text ? <Words selectable>{text}</Words> : empty;
+            }}
+          />
+        ))}
+      {photos
+        .filter(({ requested }) => requested)
+        .map(({ label, ...photoUrls }) => (
+          <SideBySide
+            key={label}
+            label={label}
+            renderSide={(side) =>
+              photoUrls[side] ? (
+                <Photo label={`${label}: ${t(`inbox.${side}`)}`} photoUrl={photoUrls[side]} />
+              ) : (
+                empty
+              )
+            }
+          />
+        ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  sides: { alignItems: 'stretch' },
+  side: { padding: space.sm, borderRadius: radius.input },
+  now: { backgroundColor: color.ground },
+  requested: { backgroundColor: color.paleSuccess },
+});

@@ -1,0 +1,42 @@
+import { foldName, fullName, type Person } from '@church-directory/core';
+
+const MOST_SUGGESTED = 4;
+
+/** Households share an e-mail and a phone, so the name weighs most. */
+const weights = { name: 4, email: 2, phone: 1 };
+type Likeness = keyof typeof weights;
+
+export interface Suggestion {
+  person: Person;
+  same: Likeness[];
+}
+
+const wordsOf = (name: string) => name.split(/[\s,-]+/).map(foldName);
+/** The end of a number is the same with or without its country and area. */
+const lastDigits = (phone: string) => phone.replace(/\D/g, '').slice(-7);
+
+/** The people whom an applicant may already be in the directory as, likeliest first. */
+export function suggestPeople(
+  applicant: { name: string; email: string; phone: string },
+  people: readonly Person[],
+): Suggestion[] {
+  const words = new Set(wordsOf(applicant.name).filter(Boolean));
+  const whole = foldName(applicant.name);
+  const digits = lastDigits(applicant.phone);
+  const hasWordOf = (name: string) => wordsOf(name).some((word) => words.has(word));
+  const isSame: Record<Likeness, (person: Person) => boolean> = {
+    name: (person) =>
+      (hasWordOf(person.lastName) && hasWordOf(person.firstName)) ||
+      foldName(fullName(person)) === whole,
+    email: ({ email }) => email === applicant.email,
+    phone: ({ phone }) => lastDigits(phone ?? '') === digits,
+  };
+  const likenesses = Object.keys(weights) as Likeness[];
+  const score = ({ same }: Suggestion) => same.reduce((sum, like) => sum + weights[like], 0);
+  return people
+    .filter(({ status }) => status === 'active')
+    .map((person) => ({ person, same: likenesses.filter((like) => isSame[like](person)) }))
+    .filter(({ same }) => same.length > 0)
+    .sort((a, b) => score(b) - score(a))
+    .slice(0, MOST_SUGGESTED);
+}

@@ -1,0 +1,72 @@
+import { newApplication, type Application } from '@church-directory/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
+import { Words } from '@/components/Words';
+import type { Queued } from '@/hooks/useQueued';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { submitWrite } from '@/stores/queue';
+
+interface JoinFormProps {
+  /** One that was made offline and then refused. */
+  refused: Queued<'application'> | undefined;
+  /** One that an admin rejected. */
+  earlier: Application | null | undefined;
+  onSubmit: () => void;
+}
+
+export function JoinForm({ refused, earlier, onSubmit }: JoinFormProps): ReactElement {
+  const { t } = useTranslation();
+  const draft = refused?.write ?? earlier;
+  const form = useSchemaForm({
+    schema: newApplication,
+    defaults: {
+      joinCode: refused?.write.joinCode ?? '',
+      name: draft?.name ?? '',
+      phone: draft?.phone ?? '',
+      message: draft?.message ?? '',
+    },
+    onSubmit(application) {
+      onSubmit();
+      return submitWrite({ kind: 'application', ...application });
+    },
+  });
+  return (
+    <>
+      {refused?.refusal ? (
+        <Banner
+          mood="danger"
+          message={t('queue.notSentBecause', { reason: refused.refusal.message })}
+        />
+      ) : (
+        <Words>{t('joining.intro')}</Words>
+      )}
+      <FormText
+        form={form}
+        name="joinCode"
+        label={t('joining.joinCode')}
+        hint={t('joining.joinCodeHint')}
+        autoComplete="off"
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+      <FormText
+        form={form}
+        name="name"
+        label={t('joining.name')}
+        autoComplete="name"
+        {...keypads.name}
+      />
+      <FormText
+        form={form}
+        name="phone"
+        label={t('common.field.phone')}
+        autoComplete="tel"
+        {...keypads.phone}
+      />
+      <FormText form={form} name="message" label={t('joining.optionalMessage')} multiline />
+      <FormSubmit form={form} label={t('joining.apply')} />
+    </>
+  );
+}
