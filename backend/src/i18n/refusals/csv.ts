@@ -1,3 +1,74 @@
 import type { RefusalWording } from './wording';
 
-export const csvRefusals = {} satisfies RefusalWording;
+export const csvRefusals = {
+  csv_too_large: {
+    status: 413,
+    en: 'This file is larger than 2 MB. Remove the columns you do not need, or split it into smaller files.',
+    es: 'El archivo pesa más de 2 MB. Quita las columnas que no necesites o divídelo en varios archivos.',
+  },
+  csv_too_many_rows: {
+    status: 400,
+    en: 'This file has more than 5,000 rows. Split it into smaller files and import them one by one.',
+    es: 'El archivo tiene más de 5000 filas. Divídelo en varios archivos e impórtalos uno por uno.',
+  },
+  csv_too_many_columns: {
+    status: 400,
+    en: 'This file has more than 500 columns. Remove the ones you do not need.',
+    es: 'El archivo tiene más de 500 columnas. Quita las que no necesites.',
+  },
+  csv_too_many_groups: {
+    status: 400,
+    en: 'This file lists more than 50,000 places in groups. Check the groups column, or split the file.',
+    es: 'El archivo tiene más de 50 000 puestos en grupos. Revisa la columna de grupos o divide el archivo.',
+  },
+  csv_empty: {
+    status: 400,
+    en: 'This file has no people in it. It needs a row of column names, then one row for each person.',
+    es: 'El archivo no contiene personas. Necesita una fila con los nombres de las columnas y una fila por persona.',
+  },
+  csv_not_text: {
+    status: 400,
+    en: 'This is not a CSV file. Open your list in Excel, Numbers or Google Sheets, save it as “CSV UTF-8”, and choose that file.',
+    es: 'Este no es un archivo CSV. Abre tu lista en Excel, Numbers o Google Sheets, guárdala como «CSV UTF-8» y elige ese archivo.',
+  },
+  csv_encoding: {
+    status: 400,
+    en: 'The letters in this file cannot be read for sure (its encoding is unclear). Save it again as “CSV UTF-8”.',
+    es: 'No se pueden leer con seguridad las letras del archivo (su codificación no está clara). Guárdalo de nuevo como «CSV UTF-8».',
+  },
+  csv_quotes: {
+    status: 400,
+    en: 'A quotation mark (") on line {{line}} is out of place or never closed. Remove it, or save the file again from a spreadsheet.',
+    es: 'Unas comillas (") de la línea {{line}} están fuera de lugar o sin cerrar. Quítalas o guarda el archivo de nuevo desde una hoja de cálculo.',
+  },
+  csv_no_header: {
+    status: 400,
+    en: 'This file has no row of column names. Add one at the top, such as: First name, Last name, E-mail.',
+    es: 'Al archivo le falta la fila con los nombres de las columnas. Añádela arriba, por ejemplo: Nombre, Apellidos, Correo.',
+  },
+  csv_mapping: {
+    status: 400,
+    en: 'The file has {{columns}} columns, and the mapping must have one entry for each.',
+    es: 'El archivo tiene {{columns}} columnas y la asignación debe tener una entrada para cada una.',
+  },
+  import_same_person: {
+    status: 400,
+    en: 'Lines {{first}} and {{second}} cannot both update {{name}}. Add one of them as a new person.',
+    es: 'Las líneas {{first}} y {{second}} no pueden actualizar ambas a {{name}}. Añade una como persona nueva.',
+  },
+  import_expired: {
+    status: 404,
+    en: 'This preview has expired, and nothing was imported. Preview the file again.',
+    es: 'La vista previa caducó y no se importó nada. Vuelve a revisar el archivo.',
+  },
+  import_done: {
+    status: 409,
+    en: 'This file has already been imported.',
+    es: 'Este archivo ya se importó.',
+  },
+  import_stale: {
+    status: 409,
+    en: 'Some of these people changed after the preview, so nothing was imported. Preview the file again.',
+    es: 'Algunas de estas personas cambiaron después de la vista previa, así que no se importó nada. Vuelve a revisar el archivo.',
+  },
+} satisfies RefusalWording;

@@ -1,0 +1,77 @@
+import { personDetailFields, type CalendarDate } from '@church-directory/core';
+import Papa from 'papaparse';
+import type { Context } from '../../context';
+import type { Member } from '../caller';
+import { writeAsAdmin } from '../churchWrite';
+import { FULL_SIGHT, viewPerson } from '../personView';
+import { readDirectory, type Directory } from './directory';
+import { escapeFormula } from './formulas';
+import { groupBy } from './groupBy';
+import { writeGroupCell, type GroupEntry } from './groupCell';
+import { nameKey } from './nameKey';
+
+export const EXPORT_HEADERS = [
+  ...personDetailFields,
+  'family',
+  'groups',
+  'status',
+  'id',
+  'familyId',
+  'photoUrl',
+  'updatedAt',
+  'version',
+] as const;
+
+/** Without it Excel reads UTF-8 as the computer's own code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+function groupEntries({ groups }: Directory): Map<string, GroupEntry> {
+  const namesakes = groupBy(groups.values(), ({ name }) => nameKey(name));
+  return new Map(
+    [...namesakes.values()].flatMap((list) =>
+      list.map(({ id, name, type }, index) => [
+        id,
+        { name, type, ordinal: index > 0 ? index + 1 : undefined },
+      ]),
+    ),
+  );
+}
+
+function writeCsv(directory: Directory): string {
+  const groups = groupEntries(directory);
+  const rows = directory.people
+    .map((person) => ({ person, key: `${nameKey(person.lastName)} ${nameKey(person.firstName)}` }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ person }) => {
+      const memberships = (directory.memberships.get(person.id) ?? []).flatMap((member) => {
+        const group = groups.get(member.groupId);
+        return group ? { ...group, isLeader: member.isLeader } : [];
+      });
+      const values = {
+        ...viewPerson(person, FULL_SIGHT),
+        family: directory.families.get(person.familyId ?? '')?.name,
+        groups: writeGroupCell(memberships),
+        updatedAt: new Date(person.updatedAt).toISOString(),
+      };
+      return EXPORT_HEADERS.map((header) => escapeFormula(String(values[header] ?? '')));
+    });
+  // Some spreadsheets also split at these, which would start a new, unescaped cell.
+  const quotes = (cell: string) => /[;\t]/.test(cell);
+  return `${BYTE_ORDER_MARK}${Papa.unparse([[...EXPORT_HEADERS], ...rows], { quotes })}\r\n`;
+}
+
+/** Everyone, archived people included. */
+export async function exportPeople(
+  context: Context,
+  admin: Member,
+): Promise<{ csv: string; date: CalendarDate }> {
+  const { directory, date } = await writeAsAdmin(context, admin, async (write) => {
+    const directory = await readDirectory(write);
+    const after = { people: directory.people.length };
+    return {
+      result: { directory, date: write.today },
+      log: [{ action: 'export', entity: 'directory', entityId: write.churchId, after }],
+    };
+  });
+  return { csv: writeCsv(directory), date };
+}

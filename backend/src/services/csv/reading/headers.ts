@@ -1,0 +1,55 @@
+import { columnKinds, type ColumnKind } from '@church-directory/core';
+import { nameKey } from '../nameKey';
+
+const HOME = '(home|mailing|primary|household|family)?';
+
+/**
+ * Headers in English and Spanish, with those of Planning Center, Breeze, ChurchCRM, Google Contacts
+ * and Outlook, as `nameKey` gives them. guessMapping.ts settles the ones that depend on the others.
+ */
+const HEADERS: Record<ColumnKind, string> = {
+  firstName: 'first|f(irst)?name|(given|christian|fore)names?|nombres|primernombre|nombredepila',
+  lastName:
+    'last|l(ast)?name|surnames?|apellidos?|(primer|segundo|1er|2do|2o)apellido|apellido([12]|paterno|materno)',
+  fullName:
+    '(full|display|member|members|contact|person)?name|names|lastfirst|namelastfirst|lastnamefirstname|nombre(completo|delmiembro|y?apellidos?)?|apellidosy?nombres?|nombresyapellidos',
+  email:
+    '(home|work|other|personal|primary|main|contact|family)?e?mail\\d?(address|value)?\\d?|(direcciond?e?)?correoe?(lectronico)?\\d?',
+  mobile:
+    '(mobile|cell|cellular)(phone|tel)?(number|no)?\\d?|phone(mobile|cell)|(telefono|tel|numero)?(de)?(movil|celular|cel)\\d?|whatsapp',
+  phone:
+    '(home|work|business|other|primary|main|contact|day|evening)?(phone|telephone|tel)(number|no|home|work)?\\d?(value)?|contactnumber|landline|home|work|(numerode)?(telefonos?|tel|tfno|tlf)(de|del)?(casa|fijo|trabajo|particular|contacto)?\\d?',
+  address: `${HOME}(address|street|streetaddress|addressstreet)(line)?\\d?|address1(formatted|street|pobox|extendedaddress)|homeaddresspobox|apt|apartment|direccion\\d?|domicilio|calle|colonia`,
+  city: `${HOME}(address1?)?(city|town|suburb)|ciudad|localidad|poblacion|municipio`,
+  region: `${HOME}(address1?)?(state|province|stateprovince|region|county)|provincia|estado`,
+  postalCode: `${HOME}(address1?)?(zip|zipcode|postcode|postalcode|zippostalcode)|codigopostal|cp`,
+  country: `${HOME}(address1?)?country(region)?|pais`,
+  birthday:
+    'birthday|birthdate|dateofbirth|dob|born|bday|(fecha|f)?(de)?(nacimiento|nac|cumpleanos)',
+  anniversary:
+    '(wedding)?anniversary(date)?|(wedding|marriage)date|dateofmarriage|(fecha)?(de)?(aniversario|boda|matrimonio)(debodas?)?',
+  baptismDate: 'bapti[sz](m|ed|mal)(date|on)?|date(of)?bapti[sz](m|ed)|(fecha)?(de)?bauti(smo|zo)',
+  joinDate:
+    'join(ed)?date|(date)?joined(on|church)?|membershipdate|membersince|(fecha)?(de)?(ingreso|alta)|fechademembresia|miembrodesde',
+  family: '(household|family)(name)?|(nombrede(la)?)?familia|hogar',
+  familyId: '(household|family|fam)(id|number|no|key)|(id|numero)(de)?(familia|hogar)',
+  groups:
+    '(small)?groups?(name|membership)?\\d?|ministry|ministries|teams?|committees?|labels|categories|tags|grupos?|ministerios?',
+  status: 'status',
+  id: 'id',
+};
+
+const PATTERNS = columnKinds.map((kind) => ({ kind, pattern: new RegExp(`^(${HEADERS[kind]})$`) }));
+
+/** Without hints such as "(optional)" or "[dd/mm/yyyy]". */
+export function headerKey(header: string): string {
+  return nameKey(header.slice(0, 80).replace(/[([].*[)\]]/, ''));
+}
+
+export function kindOfHeader(header: string): ColumnKind | null {
+  for (const key of [nameKey(header.slice(0, 80)), headerKey(header)]) {
+    const match = PATTERNS.find(({ pattern }) => pattern.test(key));
+    if (match) return match.kind;
+  }
+  return null;
+}

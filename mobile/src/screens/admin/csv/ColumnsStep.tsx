@@ -1,0 +1,142 @@
+import {
+  columnKinds,
+  isDateKind,
+  type ColumnKind,
+  type DateQuestion,
+} from '@church-directory/core';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Chip } from '@/components/Chip';
+import { Choice } from '@/components/Choice';
+import { Dialog } from '@/components/Dialog';
+import { Column, Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { formatDate } from '@/i18n/dates';
+import { kindLabel } from './labels';
+import { StepFrame } from './StepFrame';
+import type { Draft, ImportFlow } from './useImport';
+
+interface FileColumn {
+  index: number;
+  header: string;
+  samples: string[];
+  kind: ColumnKind | null;
+}
+
+function ColumnCard({
+  column,
+  onPress,
+}: {
+  column: FileColumn;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { header, samples, kind } = column;
+  return (
+    <Card>
+      <Row>
+        <Column grow>
+          <Words look="label">{header}</Words>
+          <Words look="caption" numberOfLines={2}>
+            {samples.join(' · ')}
+          </Words>
+        </Column>
+        <Chip
+          label={kindLabel(kind)}
+          aria-label={t('csv.columnButton', { header, kind: kindLabel(kind) })}
+          isChosen={kind !== null}
+          endIcon="chevron-down"
+          onPress={onPress}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function DateOrderCard({ question, flow }: { question: DateQuestion; flow: ImportFlow }) {
+  const { t } = useTranslation();
+  const { line, value, readings } = question;
+  return (
+    <Card>
+      <Choice
+        label={t('csv.dateQuestion', { line, value })}
+        options={readings.map(({ order, date }) => ({ value: order, label: formatDate(date) }))}
+        value={flow.draft?.options.dateOrder}
+        onChange={(dateOrder) => flow.reread({ dateOrder })}
+      />
+      <Words look="caption">{t('csv.dateHint')}</Words>
+    </Card>
+  );
+}
+
+export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<FileColumn | null>(null);
+  const { columns, mapping, dateQuestion } = draft.preview;
+  const filled = columns
+    .map(({ header, samples }, index) => ({
+      index,
+      header: header || t('csv.unnamedColumn', { number: index + 1 }),
+      samples,
+      kind: mapping[index] ?? null,
+    }))
+    .filter(({ samples }) => samples.length > 0);
+
+  const has = (kind: ColumnKind) => mapping.includes(kind);
+  const hasNames = (has('firstName') && has('lastName')) || has('fullName') || has('id');
+  const needsDateOrder = dateQuestion !== null && !draft.options.dateOrder;
+  const isReading = flow.activity === 'reading';
+
+  function assign({ index }: FileColumn, kind: ColumnKind | 'none'): void {
+    setOpen(null);
+    const chosen = kind === 'none' ? null : kind;
+    // Other columns may bring other dates, so an answer about the old ones does not carry over.
+    flow.reread({
+      mapping: mapping.map((held, at) => (at === index ? chosen : held)),
+      ...((isDateKind(chosen) || isDateKind(mapping[index])) && { dateOrder: undefined }),
+    });
+  }
+
+  return (
+    <StepFrame
+      flow={flow}
+      title={t('csv.columnsTitle')}
+      intro={
+        <>
+          <Words>{t('csv.columnsIntro', { name: draft.file.name })}</Words>
+          {dateQuestion && <DateOrderCard question={dateQuestion} flow={flow} />}
+        </>
+      }
+      items={filled}
+      keyOf={({ index }) => index}
+      renderItem={(column) => (
+        <ColumnCard column={column} onPress={() => !isReading && setOpen(column)} />
+      )}
+      note={hasNames ? needsDateOrder && t('csv.needsDateOrder') : t('csv.needsNames')}
+    >
+      <Button
+        label={t('csv.next')}
+        isBusy={isReading}
+        disabled={!hasNames || needsDateOrder}
+        onPress={() => flow.change({ step: 'review' })}
+      />
+      <Button kind="secondary" label={t('csv.otherFile')} onPress={flow.pickFile} />
+      {open && (
+        <Dialog title={t('csv.columnHolds', { header: open.header })} onClose={() => setOpen(null)}>
+          <Choice
+            isLabelHidden
+            label={t('csv.columnHolds', { header: open.header })}
+            options={[null, ...columnKinds].map((kind) => ({
+              value: kind ?? ('none' as const),
+              label: kindLabel(kind),
+            }))}
+            value={open.kind ?? 'none'}
+            onChange={(kind) => assign(open, kind)}
+          />
+        </Dialog>
+      )}
+    </StepFrame>
+  );
+}

@@ -1,0 +1,46 @@
+import type { ImportCounts } from '@church-directory/core';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Words } from '@/components/Words';
+import { outcomeOf, RowCard } from './RowCard';
+import { StepFrame } from './StepFrame';
+import type { Draft, ImportFlow } from './useImport';
+
+export function DoneStep({
+  flow,
+  draft,
+  counts,
+}: {
+  flow: ImportFlow;
+  draft: Draft;
+  counts: ImportCounts;
+}): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const skipped = draft.preview.rows.filter((row) =>
+    ['error', 'choice'].includes(outcomeOf(row, draft.choices[row.line])),
+  );
+  return (
+    <StepFrame
+      flow={flow}
+      intro={
+        <>
+          <Banner mood="success" message={t('csv.done', counts)} />
+          {skipped.length > 0 && <Words>{t('csv.skippedNote')}</Words>}
+        </>
+      }
+      items={skipped}
+      keyOf={({ line }) => line}
+      renderItem={(row) => <RowCard row={row} />}
+    >
+      <Button
+        label={t('csv.toDirectory')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Directory' }, { pop: true })}
+      />
+      <Button kind="secondary" label={t('csv.finish')} onPress={flow.reset} />
+    </StepFrame>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { fetchExport } from '@/api/csv';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { useAction } from '@/hooks/useAction';
+import { useToday } from '@/hooks/useCopy';
+import { csvFiles } from '@/platform/csvFiles';
+import { FailureNote } from './FailureNote';
+import type { ImportFlow } from './useImport';
+
+export function StartStep({ flow }: { flow: ImportFlow }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const exporting = useAction(async () =>
+    csvFiles.save(`directory-${today}.csv`, await fetchExport()),
+  );
+  const isReading = flow.activity === 'reading';
+  return (
+    <>
+      <Card title={t('csv.importTitle')}>
+        <Words>{t('csv.importIntro')}</Words>
+        <Words tone="quiet">{t('csv.importHint')}</Words>
+        <FailureNote failure={flow.failure} />
+        <Row>
+          <Button
+            icon="upload"
+            label={t(isReading ? 'csv.reading' : 'csv.chooseFile')}
+            isBusy={isReading}
+            onPress={flow.pickFile}
+          />
+        </Row>
+      </Card>
+      <Card title={t('csv.exportTitle')}>
+        <Words>{t('csv.exportIntro')}</Words>
+        <Row>
+          <Button
+            kind="secondary"
+            icon="download"
+            label={t('csv.export')}
+            isBusy={exporting.isBusy}
+            onPress={exporting.run}
+          />
+        </Row>
+      </Card>
+    </>
+  );
+}

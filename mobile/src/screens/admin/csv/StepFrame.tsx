@@ -1,0 +1,71 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Column, Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { space } from '@/constants/theme';
+import { FailureNote } from './FailureNote';
+import type { ImportFlow } from './useImport';
+
+interface StepFrameProps<Item> {
+  flow: ImportFlow;
+  title?: string;
+  /** Scrolls away with the list, which leaves a small phone room for the rows. */
+  intro: ReactNode;
+  items: Item[];
+  keyOf: (item: Item) => number;
+  renderItem: (item: Item) => ReactElement;
+  /** Stays in view above the buttons. */
+  note?: string | false;
+  /** The buttons. */
+  children: ReactNode;
+}
+
+/** A step of the import: a long list, with the way on always in view. */
+export function StepFrame<Item>({
+  flow,
+  title,
+  intro,
+  items,
+  keyOf,
+  renderItem,
+  note,
+  children,
+}: StepFrameProps<Item>): ReactElement {
+  return (
+    <>
+      <FlashList
+        data={items}
+        focusable
+        keyExtractor={(item) => String(keyOf(item))}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        ListHeaderComponent={
+          <Column gap="md" style={styles.intro}>
+            {title ? (
+              <Words look="title" level={2}>
+                {title}
+              </Words>
+            ) : null}
+            {intro}
+          </Column>
+        }
+      />
+      <Column gap="sm" style={styles.foot}>
+        <FailureNote failure={flow.failure} />
+        {note ? (
+          <Words role="status" look="label">
+            {note}
+          </Words>
+        ) : null}
+        <Row wrap>{children}</Row>
+      </Column>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  intro: { paddingBottom: space.md },
+  item: { paddingBottom: space.sm },
+  foot: { paddingBottom: space.md },
+});
