@@ -1,6 +1,78 @@
-import type { ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { fetchLog } from '@/api/administration';
+import { Button } from '@/components/Button';
+import { Fetched } from '@/components/Fetched';
 import { Page } from '@/components/Page';
+import { Placeholder } from '@/components/Placeholder';
+import { space } from '@/constants/theme';
+import { useAction } from '@/hooks/useAction';
+import { EntryCard } from './EntryCard';
+import { isFiltering, LogFilters, type LogFilter } from './LogFilters';
+
+function Entries({ filter }: { filter: LogFilter }): ReactElement {
+  const { t } = useTranslation();
+  const { actor, ...rest } = filter;
+  const wanted = { ...rest, userId: actor?.id };
+  const query = useInfiniteQuery({
+    queryKey: ['admin', 'log', wanted],
+    queryFn: ({ pageParam }) => fetchLog({ ...wanted, cursor: pageParam }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: ({ next }) => next,
+    // Otherwise the next visit would fetch again every page that this one opened.
+    gcTime: 0,
+  });
+  const older = useAction(() => query.fetchNextPage({ throwOnError: true }));
+
+  return (
+    <Fetched query={query}>
+      {({ pages }) => (
+        <FlashList
+          data={pages.flatMap(({ entries }) => entries)}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <EntryCard entry={item} />}
+          focusable
+          maintainVisibleContentPosition={{ disabled: true }}
+          ListEmptyComponent={
+            isFiltering(filter) ? (
+              <Placeholder icon="search" title={t('actionLog.noMatch')} />
+            ) : (
+              <Placeholder
+                icon="clock"
+                title={t('actionLog.empty')}
+                message={t('actionLog.emptyHint')}
+              />
+            )
+          }
+          ListFooterComponent={
+            query.hasNextPage ? (
+              <Button
+                kind="secondary"
+                label={t('actionLog.older')}
+                isBusy={older.isBusy}
+                onPress={older.run}
+                style={styles.older}
+              />
+            ) : null
+          }
+        />
+      )}
+    </Fetched>
+  );
+}
 
 export function ActionLogScreen(): ReactElement {
-  return <Page title="ActionLog">{null}</Page>;
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<LogFilter>({});
+  return (
+    <Page title={t('screens.ActionLog')} holdsList needsConnection>
+      <LogFilters filter={filter} onChange={setFilter} />
+      <Entries filter={filter} />
+    </Page>
+  );
 }
+
+const styles = StyleSheet.create({ older: { alignSelf: 'center', marginVertical: space.lg } });

@@ -1,0 +1,171 @@
+import {
+  logDays,
+  logEntities,
+  type Account,
+  type LogEntity,
+  type LogQuery,
+} from '@church-directory/core';
+import { t } from 'i18next';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { Chip } from '@/components/Chip';
+import { Choice } from '@/components/Choice';
+import { Dialog } from '@/components/Dialog';
+import { Fetched } from '@/components/Fetched';
+import { FormDate, FormSubmit } from '@/components/form/FormFields';
+import { ListRow } from '@/components/ListRow';
+import { Picker, type PickerProps } from '@/components/pickers/Picker';
+import { Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { formatDate } from '@/i18n/dates';
+import { useAccounts, useAccountSearch, type NamedAccount } from '../users/useAccounts';
+
+type Days = Pick<LogQuery, 'from' | 'to'>;
+
+export interface LogFilter extends Days {
+  actor?: { id: string; name: string };
+  entity?: LogEntity;
+}
+
+interface DialogProps {
+  filter: LogFilter;
+  onPick: (change: LogFilter) => void;
+  onClose: () => void;
+}
+
+function ActorPicker({
+  accounts,
+  ...props
+}: PickerProps<NamedAccount> & { accounts: Account[] }): ReactElement {
+  const search = useAccountSearch(accounts);
+  // A member may once have been an admin, so they can be found, after today's admins.
+  const find = (text: string) =>
+    search(text).sort((one, other) => +(other.role === 'admin') - +(one.role === 'admin'));
+  return (
+    <Picker
+      {...props}
+      label={t('office.searchUsers')}
+      find={find}
+      renderRow={({ name, email, person, role }, onPress) => (
+        <ListRow
+          title={name}
+          detail={[t(`common.role.${role}`), person && email].filter(Boolean).join(' · ')}
+          onPress={onPress}
+        />
+      )}
+    />
+  );
+}
+
+function WhoDialog({ onPick, onClose }: DialogProps): ReactElement {
+  const query = useAccounts();
+  const frame = { title: t('actionLog.who'), onClose };
+  return query.data ? (
+    <ActorPicker
+      {...frame}
+      accounts={query.data}
+      onPick={({ id, name }) => onPick({ actor: { id, name } })}
+    />
+  ) : (
+    <Dialog {...frame}>
+      <Fetched query={query}>{() => null}</Fetched>
+    </Dialog>
+  );
+}
+
+function WhatDialog({ filter, onPick, onClose }: DialogProps): ReactElement {
+  return (
+    <Dialog title={t('actionLog.what')} onClose={onClose}>
+      <Choice
+        label={t('actionLog.what')}
+        isLabelHidden
+        options={[
+          { value: 'any', label: t('actionLog.anything') },
+          ...logEntities.map((value) => ({ value, label: t(`actionLog.entity.${value}`) })),
+        ]}
+        value={filter.entity ?? 'any'}
+        onChange={(value) => onPick({ entity: value === 'any' ? undefined : value })}
+      />
+    </Dialog>
+  );
+}
+
+function WhenDialog({ filter, onPick, onClose }: DialogProps): ReactElement {
+  const form = useSchemaForm({
+    schema: logDays,
+    defaults: { from: filter.from ?? '', to: filter.to ?? '' },
+    onSubmit: ({ from, to }) =>
+      Promise.resolve(onPick(from && to && from > to ? { from: to, to: from } : { from, to })),
+  });
+  return (
+    <Dialog title={t('actionLog.when')} onClose={onClose}>
+      <Words tone="quiet">{t('actionLog.daysHint')}</Words>
+      <FormDate form={form} name="from" label={t('actionLog.from')} />
+      <FormDate form={form} name="to" label={t('actionLog.to')} />
+      <FormSubmit form={form} label={t('actionLog.apply')} />
+    </Dialog>
+  );
+}
+
+function daysInWords(days: Days): string | undefined {
+  const [from, to] = [days.from, days.to].map(
+    (day) => day && formatDate(day, { day: 'numeric', month: 'short', year: 'numeric' }),
+  );
+  if (from && to) return from === to ? from : t('actionLog.between', { from, to });
+  if (from) return t('actionLog.since', { from });
+  return to ? t('actionLog.until', { to }) : undefined;
+}
+
+export function isFiltering({ actor, entity, from, to }: LogFilter): boolean {
+  return Boolean(actor ?? entity ?? from ?? to);
+}
+
+export function LogFilters({
+  filter,
+  onChange,
+}: {
+  filter: LogFilter;
+  onChange: (filter: LogFilter) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState<string | null>(null);
+  const what = filter.entity && t(`actionLog.entity.${filter.entity}`);
+  const chips = [
+    { name: 'who', chosen: filter.actor?.name, unset: 'anyone', Ask: WhoDialog },
+    { name: 'what', chosen: what, unset: 'anything', Ask: WhatDialog },
+    { name: 'when', chosen: daysInWords(filter), unset: 'anyDay', Ask: WhenDialog },
+  ] as const;
+  const Ask = chips.find(({ name }) => name === open)?.Ask;
+  return (
+    <Row wrap>
+      {chips.map(({ name, chosen, unset }) => {
+        const label = chosen ?? t(`actionLog.${unset}`);
+        return (
+          <Chip
+            key={name}
+            label={label}
+            aria-label={`${t(`actionLog.${name}`)}: ${label}`}
+            isChosen={chosen !== undefined}
+            endIcon="chevron-down"
+            onPress={() => setOpen(name)}
+          />
+        );
+      })}
+      {isFiltering(filter) && (
+        <Button kind="plain" icon="x" label={t('actionLog.clear')} onPress={() => onChange({})} />
+      )}
+      {Ask && (
+        <Ask
+          filter={filter}
+          onClose={() => setOpen(null)}
+          onPick={(change) => {
+            setOpen(null);
+            onChange({ ...filter, ...change });
+          }}
+        />
+      )}
+    </Row>
+  );
+}
