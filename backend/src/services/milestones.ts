@@ -1,4 +1,9 @@
-import { fullName, type Milestone, type MilestoneDetails } from '@church-directory/core';
+import {
+  fullName,
+  milestoneProblems,
+  type Milestone,
+  type MilestoneDetails,
+} from '@church-directory/core';
 import type { Context } from '../context';
 import { found, refuseProblems } from '../refusal';
 import type { Member } from './caller';
@@ -24,7 +29,7 @@ export function addMilestone(
 ): Promise<Milestone> {
   return writeAsAdmin(context, admin, async (write) => {
     const person = await findPerson(write, personId);
-    if (details.date > write.today) refuseProblems({ date: 'future' });
+    refuseProblems(milestoneProblems(details, write.today));
     const milestone = await write.tx.milestone.create({
       data: { ...details, personId, churchId: write.churchId },
     });

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { problem } from '../problems';
+import type { CalendarDate } from '../calendar';
+import { problem, type Problems } from '../problems';
 import { photoField } from './changeRequests';
 import { groupTypes, personDetails, personSchema, relationKinds } from './directory';
 import { dateField, idField, lineField, nameField, textField, versionField } from './fields';
@@ -31,6 +32,10 @@ export type RelationDetails = z.infer<typeof relationDetails>;
 
 export const milestoneDetails = z.strictObject({ label: lineField(60), date: dateField });
 export type MilestoneDetails = z.infer<typeof milestoneDetails>;
+
+export function milestoneProblems({ date }: MilestoneDetails, today: CalendarDate): Problems {
+  return date > today ? { date: 'future' } : {};
+}
 
 /**
  * Families and groups have no version. An edit may give in `was` the values it started from, and is

@@ -1,6 +1,55 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/Button';
+import { IconDisc } from '@/components/IconDisc';
 import { Page } from '@/components/Page';
+import { Placeholder } from '@/components/Placeholder';
+import { SearchBox } from '@/components/SearchBox';
+import { useCopy } from '@/hooks/useCopy';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
+import type { ScreenProps } from '@/navigation/routes';
+import { firstNamesOfFamily } from '@/stores/rosters';
+import { NEW } from '../editing/EditorPage';
+import { RecordTable } from '../editing/RecordTable';
 
-export function ManageFamiliesScreen(): ReactElement {
-  return <Page title="ManageFamilies">{null}</Page>;
+export function ManageFamiliesScreen({ navigation }: ScreenProps<'ManageFamilies'>): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const people = useCopy((copy) => copy.people);
+  const families = useSearchIndex().searchFamilies(text);
+  const open = (id: string) => navigation.navigate('EditFamily', { id });
+  return (
+    <Page
+      title={t('screens.ManageFamilies')}
+      width="wide"
+      holdsList
+      actions={<Button icon="plus" label={t('editors.family.add')} onPress={() => open(NEW)} />}
+    >
+      <SearchBox label={t('directory.searchFamilies')} value={text} onChangeText={setText} />
+      {families.length > 0 ? (
+        <RecordTable
+          items={families}
+          query={text}
+          pictureOf={() => <IconDisc icon="home" />}
+          onOpen={({ id }) => open(id)}
+          columns={[
+            { heading: t('editors.name'), flex: 1, textOf: ({ name }) => name },
+            {
+              heading: t('editors.members'),
+              flex: 2,
+              textOf: ({ id }) => firstNamesOfFamily(people, id) || t('editors.noMembers'),
+            },
+          ]}
+        />
+      ) : text ? (
+        <Placeholder icon="search" title={t('directory.nothingFound')} />
+      ) : (
+        <Placeholder
+          icon="home"
+          title={t('editors.family.none')}
+          message={t('editors.family.noneHint')}
+        />
+      )}
+    </Page>
+  );
 }

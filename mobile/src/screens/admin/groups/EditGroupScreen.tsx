@@ -1,6 +1,88 @@
+import { fullName, type Group, type Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
-import { Page } from '@/components/Page';
+import { useTranslation } from 'react-i18next';
+import { removeGroup, setMembership } from '@/api/editors';
+import { PersonPicker } from '@/components/pickers/PersonPicker';
+import { Row } from '@/components/Stack';
+import { toast } from '@/components/Toasts';
+import { useCopy } from '@/hooks/useCopy';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
+import type { ScreenProps } from '@/navigation/routes';
+import { findById } from '@/stores/lookups';
+import { EditorPage, MissingRecord, NEW } from '../editing/EditorPage';
+import { ListCard } from '../editing/ListCard';
+import { MembershipRow } from '../editing/MembershipRow';
+import { PickButton } from '../editing/PickButton';
+import { RemoveButton } from '../editing/RemoveButton';
+import { GroupDetailsCard } from './GroupDetailsCard';
 
-export function EditGroupScreen(): ReactElement {
-  return <Page title="EditGroup">{null}</Page>;
+function RosterCard({
+  group,
+  onOpen,
+}: {
+  group: Group;
+  onOpen: (personId: string) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const members = useSearchIndex().search('', { groupId: group.id }).byName;
+  async function add(person: Person): Promise<void> {
+    await setMembership(group.id, person.id);
+    toast(t('editors.membership.added', { name: fullName(person) }));
+  }
+  return (
+    <ListCard
+      title={t('editors.members')}
+      items={members}
+      whenEmpty={t('editors.noMembers')}
+      renderItem={(person) => (
+        <MembershipRow
+          key={person.id}
+          person={person}
+          group={group}
+          title={fullName(person)}
+          onOpen={() => onOpen(person.id)}
+        />
+      )}
+    >
+      <PickButton
+        label={t('editors.addMember')}
+        picker={PersonPicker}
+        exclude={members.map(({ id }) => id)}
+        onPick={add}
+      />
+    </ListCard>
+  );
+}
+
+export function EditGroupScreen({ route, navigation }: ScreenProps<'EditGroup'>): ReactElement {
+  const { t } = useTranslation();
+  const { id } = route.params;
+  const group = useCopy(({ groups }) => findById(groups, id));
+  const toList = () => navigation.popTo('ManageGroups');
+  if (!group && id !== NEW)
+    return <MissingRecord title={t('screens.EditGroup')} onLeave={toList} />;
+
+  return (
+    <EditorPage
+      key={id}
+      title={group?.name ?? t('editors.group.new')}
+      aside={
+        group && (
+          <>
+            <RosterCard group={group} onOpen={(id) => navigation.push('EditPerson', { id })} />
+            <Row>
+              <RemoveButton
+                label={t('editors.group.remove')}
+                question={t('editors.removeQuestion', { name: group.name })}
+                consequence={t('editors.group.removeConsequence')}
+                remove={() => removeGroup(id).then(toList)}
+              />
+            </Row>
+          </>
+        )
+      }
+    >
+      <GroupDetailsCard group={group} onCreated={({ id }) => navigation.setParams({ id })} />
+    </EditorPage>
+  );
 }

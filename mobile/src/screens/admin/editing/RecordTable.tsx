@@ -1,0 +1,114 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import { Words } from '@/components/Words';
+import { color, space, TOUCH_TARGET } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
+
+interface TableColumn<Item> {
+  heading: string;
+  textOf: (item: Item) => string | null | undefined;
+  /** Its share of the width. */
+  flex: number;
+  /** Too long for a phone, where the columns share one line under the name. */
+  isWideOnly?: boolean;
+}
+
+interface RecordTableProps<Item> {
+  items: Item[];
+  /** The list returns to its top when this changes. */
+  query: string;
+  /** The first holds the name. */
+  columns: [TableColumn<Item>, ...TableColumn<Item>[]];
+  pictureOf: (item: Item) => ReactElement;
+  onOpen: (item: Item) => void;
+}
+
+/** A table on a wide screen and a list on a phone. Only the rows in view are drawn. */
+export function RecordTable<Item extends { id: string }>({
+  items,
+  query,
+  columns,
+  pictureOf,
+  onOpen,
+}: RecordTableProps<Item>): ReactElement {
+  const { hasTwoPanes } = useLayout();
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+  const [name, ...details] = columns;
+
+  const tableRow = (item: Item) => (
+    <Touchable onPress={() => onOpen(item)} style={styles.cells}>
+      {pictureOf(item)}
+      {columns.map((column) => (
+        <Words
+          key={column.heading}
+          look={column === name ? 'title' : 'body'}
+          numberOfLines={2}
+          style={{ flex: column.flex }}
+        >
+          {column.textOf(item)}
+        </Words>
+      ))}
+      <Icon name="chevron-right" size={CHEVRON} tone="outline" />
+    </Touchable>
+  );
+  const listRow = (item: Item) => (
+    <ListRow
+      title={name.textOf(item) ?? ''}
+      detail={details
+        .map(({ textOf, isWideOnly }) => !isWideOnly && textOf(item))
+        .filter(Boolean)
+        .join(' · ')}
+      start={pictureOf(item)}
+      onPress={() => onOpen(item)}
+    />
+  );
+
+  return (
+    <Card style={styles.card}>
+      {hasTwoPanes && (
+        <Row gap="md" aria-hidden style={[styles.line, styles.headings]}>
+          {columns.map(({ heading, flex }) => (
+            <Words key={heading} look="caption" style={{ flex }}>
+              {heading}
+            </Words>
+          ))}
+        </Row>
+      )}
+      <FlashList
+        ref={list}
+        data={items}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => (
+          <View style={styles.line}>{hasTwoPanes ? tableRow(item) : listRow(item)}</View>
+        )}
+      />
+    </Card>
+  );
+}
+
+const CHEVRON = 20;
+
+const styles = StyleSheet.create({
+  card: { flex: 1, gap: 0, padding: 0, marginBottom: space.lg, overflow: 'hidden' },
+  line: {
+    paddingHorizontal: space.lg,
+    paddingVertical: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: color.divider,
+  },
+  headings: {
+    paddingTop: space.md,
+    paddingLeft: space.lg + TOUCH_TARGET + space.md,
+    paddingRight: space.lg + CHEVRON + space.md,
+  },
+  cells: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+});

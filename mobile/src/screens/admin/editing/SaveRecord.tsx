@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner } from '@/components/Banner';
+import { FormSubmit } from '@/components/form/FormFields';
+import type { RecordForm } from './useRecordForm';
+
+interface SaveRecordProps<Values extends object, Parsed> {
+  form: RecordForm<Values, Parsed>;
+  label: string;
+  /** A field's label and its value, in words. */
+  describe: (field: keyof Values, value: string) => [string, string];
+}
+
+/** The form's button, under what another admin wrote if their save came first. */
+export function SaveRecord<Values extends object, Parsed>({
+  form,
+  label,
+  describe,
+}: SaveRecordProps<Values, Parsed>): ReactElement {
+  const { t } = useTranslation();
+  if (!form.conflict) return <FormSubmit form={form} label={label} />;
+  const theirs = Object.entries(form.conflict).map(([field, value]) => {
+    const [name, words] = describe(field as keyof Values, String(value));
+    return `• ${name}: ${words || t('editors.emptied')}`;
+  });
+  return (
+    <>
+      <Banner
+        mood="danger"
+        message={[t('editors.conflict'), ...theirs, t('editors.conflictNext')].join('\n')}
+      />
+      <FormSubmit form={form} label={t('editors.saveAgain')} />
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { futureDateProblems, personDetails, type Person } from '@church-directory/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createPerson, editPerson } from '@/api/editors';
+import { Card } from '@/components/Card';
+import { PersonFields, personFormValues } from '@/components/form/PersonFields';
+import { toast } from '@/components/Toasts';
+import { Words } from '@/components/Words';
+import { useToday } from '@/hooks/useCopy';
+import { formatDate } from '@/i18n/dates';
+import { findById } from '@/stores/lookups';
+import { SaveRecord } from '../editing/SaveRecord';
+import { useRecordForm } from '../editing/useRecordForm';
+
+const dateFields = ['birthday', 'anniversary', 'baptismDate', 'joinDate'];
+
+export function DetailsCard({
+  person,
+  onCreated,
+}: {
+  person: Person | undefined;
+  onCreated: (person: Person) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const form = useRecordForm({
+    record: person,
+    findIn: ({ people }) => findById(people, person?.id),
+    schema: personDetails,
+    valuesOf: personFormValues,
+    moreProblems: (details) => futureDateProblems(details, today),
+    async create(details) {
+      onCreated(await createPerson(details));
+      toast(t('editors.person.added'));
+    },
+    save: (changes, { id, version }) => editPerson(id, { ...changes, version }),
+  });
+  return (
+    <Card title={t('editors.details')}>
+      {!person && <Words tone="quiet">{t('editors.person.newHint')}</Words>}
+      <PersonFields form={form} />
+      <SaveRecord
+        form={form}
+        label={t(person ? 'common.save' : 'editors.person.add')}
+        describe={(field, value) => [
+          t(`common.field.${field}`),
+          value && dateFields.includes(field) ? formatDate(value) : value,
+        ]}
+      />
+    </Card>
+  );
+}
