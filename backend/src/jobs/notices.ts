@@ -1,3 +1,27 @@
+import { NOTICES_KEPT } from '@church-directory/core';
+import type { Context } from '../context';
+import { deliverQueuedAnnouncements } from '../services/announcements';
+import { storeBirthdayNotices } from '../services/birthdayNotices';
+import { mailDueNotices } from '../services/noticeMail';
 import type { Job } from './job';
 
-export const noticeJobs: Job[] = [];
+/** A birthday's notice is what stops a second one, so it stays until its day has ended in every zone. */
+const ALWAYS_KEPT_MS = 2 * 86_400_000;
+
+/** No sync would send these, so no device needs to hear that they went. */
+async function pruneNotices({ db, clock }: Context): Promise<void> {
+  await db.$executeRaw`
+    DELETE FROM "Notice" n
+    USING "User" u, LATERAL (
+      SELECT "stamp" FROM "Notice" WHERE "userId" = u."id"
+      ORDER BY "stamp" DESC OFFSET ${NOTICES_KEPT - 1} LIMIT 1) last_kept
+    WHERE n."userId" = u."id" AND n."stamp" < last_kept."stamp" AND n."mailDueAt" IS NULL
+      AND n."createdAt" < ${new Date(clock().getTime() - ALWAYS_KEPT_MS)}`;
+}
+
+export const noticeJobs: Job[] = [
+  { name: 'birthday notices', schedule: '* * * * *', run: storeBirthdayNotices },
+  { name: 'queued announcements', schedule: '20 * * * * *', run: deliverQueuedAnnouncements },
+  { name: 'announcement mail', schedule: '*/5 * * * * *', run: mailDueNotices },
+  { name: 'old notices', schedule: '47 */6 * * *', run: pruneNotices },
+];

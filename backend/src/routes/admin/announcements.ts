@@ -1,3 +1,38 @@
+import {
+  announcementDraft,
+  announcementSchema,
+  announcementsReply,
+  idempotencyHeaders,
+  reachQuery,
+  reachReply,
+} from '@church-directory/core';
+import { memberOf } from '../../plugins/access';
+import { announce, listAnnouncements, previewReach } from '../../services/announcements';
 import type { Routes } from '../routes';
 
-export const announcementRoutes: Routes = () => {};
+export const announcementRoutes: Routes = (api, context) => {
+  api.get('/announcements', { schema: { response: { 200: announcementsReply } } }, (request) =>
+    listAnnouncements(context, memberOf(request)),
+  );
+
+  api.get(
+    '/announcements/reach',
+    { schema: { querystring: reachQuery, response: { 200: reachReply } } },
+    (request) => previewReach(context, memberOf(request), request.query.groupId),
+  );
+
+  api.post(
+    '/announcements',
+    {
+      schema: {
+        headers: idempotencyHeaders,
+        body: announcementDraft,
+        response: { 201: announcementSchema },
+      },
+    },
+    async (request, reply) => {
+      const key = request.headers['idempotency-key'];
+      return reply.status(201).send(await announce(context, memberOf(request), request.body, key));
+    },
+  );
+};

@@ -3,7 +3,7 @@ import { problem } from '../problems';
 import { idField, lineField, textField } from './fields';
 
 export * from '../birthdayAlerts';
-export * from './devices';
+export * from './notifications';
 
 export const ANNOUNCEMENT_LIMITS = { title: 80, body: 500 };
 
