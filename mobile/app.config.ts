@@ -49,15 +49,25 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-background-task',
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: '#006e94' }],
   ],
 };
 
-// Android's default of 6 MB would not hold a large church twice, as a save briefly does.
+const gradleProperties = {
+  // Android's default of 6 MB would not hold a large church twice, as a save briefly does.
+  AsyncStorage_db_size_in_MB: '200',
+  // Notifee ships its Android library inside its package, where Expo's build does not look.
+  // The path starts at android/app.
+  'android.extraMavenRepos': JSON.stringify([
+    { url: '../../../node_modules/@notifee/react-native/android/libs' },
+  ]),
+};
+
 export default withGradleProperties(config, (gradle) => {
-  const key = 'AsyncStorage_db_size_in_MB';
   gradle.modResults = gradle.modResults.filter(
-    (item) => item.type !== 'property' || item.key !== key,
+    (item) => item.type !== 'property' || !(item.key in gradleProperties),
   );
-  gradle.modResults.push({ type: 'property', key, value: '200' });
+  for (const [key, value] of Object.entries(gradleProperties))
+    gradle.modResults.push({ type: 'property', key, value });
   return gradle;
 });

@@ -1,1 +1,40 @@
-export function useNoticeDelivery(): void {}
+import { useEffect } from 'react';
+import { AppState } from 'react-native';
+import { runInBackground } from '@/platform/backgroundTask';
+import { useAlertPermission } from '@/stores/alertPermission';
+import { useDeviceSettings } from '@/stores/deviceSettings';
+import { clearAlerts, deliverNotices } from '@/stores/noticeDelivery';
+import { useQueue } from '@/stores/queue';
+import { keepServerLanguage } from '@/stores/serverLanguage';
+import { useSession } from '@/stores/session';
+import { useSync } from '@/stores/sync';
+
+function deliver(): void {
+  void deliverNotices();
+}
+
+function deliverAndReport(): void {
+  deliver();
+  void keepServerLanguage();
+}
+
+/** Keeps a member's alerts in step with all that they depend on, and wipes them when no one is signed in. */
+export function useNoticeDelivery(): void {
+  const memberId = useSession(({ account }) => (account?.isMember ? account.userId : null));
+  useEffect(() => {
+    // Where the system refuses, notices still come when the app is opened.
+    runInBackground(memberId !== null).catch(() => {});
+    if (memberId === null) return void clearAlerts();
+
+    deliverAndReport();
+    const foreground = AppState.addEventListener('change', deliver);
+    const stops = [
+      useSync.subscribe((now, before) => now.copy !== before.copy && deliverAndReport()),
+      useDeviceSettings.subscribe(deliverAndReport),
+      useQueue.subscribe(deliver),
+      useAlertPermission.subscribe(deliver),
+      () => foreground.remove(),
+    ];
+    return () => stops.forEach((stop) => stop());
+  }, [memberId]);
+}

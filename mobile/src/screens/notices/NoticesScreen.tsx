@@ -1,6 +1,65 @@
+import { fullName, type Notice } from '@church-directory/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AlertsNote } from '@/components/AlertsNote';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { IconDisc } from '@/components/IconDisc';
 import { Page } from '@/components/Page';
+import { Placeholder } from '@/components/Placeholder';
+import { Column, Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { useCopy } from '@/hooks/useCopy';
+import { formatMoment } from '@/i18n/dates';
+import { findById } from '@/stores/lookups';
+
+function NoticeCard({ notice }: { notice: Notice }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const person = useCopy((copy) => findById(copy.people, notice.personId));
+  return (
+    <Card>
+      <Row gap="md">
+        <IconDisc icon={notice.kind === 'birthday' ? 'gift' : 'volume-2'} />
+        <Column grow>
+          <Words look="title" level={2}>
+            {notice.title}
+          </Words>
+          <Words look="caption">{formatMoment(notice.createdAt)}</Words>
+        </Column>
+      </Row>
+      {/* A birthday's text says "today", which is soon untrue. */}
+      {notice.kind === 'announcement' && <Words selectable>{notice.body}</Words>}
+      {person && (
+        <Row>
+          <Button
+            kind="secondary"
+            label={t('notices.contact', { name: fullName(person) })}
+            onPress={() => navigation.navigate('Person', { id: person.id })}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
 
 export function NoticesScreen(): ReactElement {
-  return <Page title="Notices">{null}</Page>;
+  const { t } = useTranslation();
+  const notices = useCopy((copy) => copy.notices);
+  return (
+    <Page title={t('screens.Notices')}>
+      {notices.length === 0 && (
+        <Placeholder
+          icon="bell"
+          title={t('notices.emptyTitle')}
+          message={t('notices.emptyMessage')}
+        />
+      )}
+      <AlertsNote />
+      {notices.map((notice) => (
+        <NoticeCard key={notice.id} notice={notice} />
+      ))}
+    </Page>
+  );
 }

@@ -1,0 +1,102 @@
+import { ANNOUNCEMENT_LIMITS, announcementDraft, type Group } from '@church-directory/core';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { announce, fetchReach } from '@/api/announcements';
+import { uniqueKey } from '@/api/uniqueKey';
+import { Card } from '@/components/Card';
+import { Choice } from '@/components/Choice';
+import { askFirst } from '@/components/Confirmations';
+import { FormSubmit, FormText } from '@/components/form/FormFields';
+import { GroupPicker } from '@/components/pickers/GroupPicker';
+import { toast } from '@/components/Toasts';
+import { Words } from '@/components/Words';
+import { useLeaveGuard } from '@/hooks/useLeaveGuard';
+import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { describeOutcome, describeReach, statusMoods } from './outcome';
+
+function AudienceChoice({
+  group,
+  onChange,
+}: {
+  group: Group | null;
+  onChange: (group: Group | null) => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const [isPicking, setPicking] = useState(false);
+  return (
+    <>
+      <Choice
+        label={t('announce.audience')}
+        options={[
+          { value: 'everyone', label: t('announce.everyone') },
+          { value: 'group', label: group?.name ?? t('announce.oneGroup') },
+        ]}
+        value={group ? 'group' : 'everyone'}
+        onChange={(audience) => (audience === 'group' ? setPicking(true) : onChange(null))}
+      />
+      {isPicking && (
+        <GroupPicker
+          title={t('announce.chooseGroup')}
+          onClose={() => setPicking(false)}
+          onPick={(picked) => {
+            onChange(picked);
+            setPicking(false);
+          }}
+        />
+      )}
+    </>
+  );
+}
+
+export function AnnounceForm({ mailIsSetUp }: { mailIsSetUp?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const [group, setGroup] = useState<Group | null>(null);
+  // Renewed only by an answer, so that Retry after a lost one does not announce again.
+  const [idempotencyKey, setIdempotencyKey] = useState(uniqueKey);
+  const form = useSchemaForm({
+    schema: announcementDraft,
+    defaults: { title: '', body: '' },
+    async onSubmit(words) {
+      const reach = await fetchReach(group?.id);
+      const agreed = await askFirst({
+        title: group ? t('announce.askGroup', { group: group.name }) : t('announce.askEveryone'),
+        message: `${describeReach(reach, 'willReach', t)} ${t('announce.final')}`,
+        action: t('announce.send'),
+        isHarmless: true,
+      });
+      if (!agreed) return;
+      const sent = await announce({ ...words, groupId: group?.id }, idempotencyKey);
+      setIdempotencyKey(uniqueKey());
+      toast(describeOutcome(sent, t), statusMoods[sent.deliveryStatus]);
+      if (sent.deliveryStatus !== 'failed') form.fields.reset();
+    },
+  });
+  useLeaveGuard(form);
+  const typed = useWatch({ control: form.fields.control });
+  const length = (name: keyof typeof ANNOUNCEMENT_LIMITS) =>
+    t('announce.length', {
+      used: [...(typed[name] ?? '')].length,
+      limit: ANNOUNCEMENT_LIMITS[name],
+    });
+
+  return (
+    <Card>
+      <AudienceChoice group={group} onChange={setGroup} />
+      <FormText form={form} name="title" label={t('announce.title')} hint={length('title')} />
+      <FormText
+        form={form}
+        name="body"
+        label={t('announce.body')}
+        hint={length('body')}
+        multiline
+        numberOfLines={5}
+      />
+      <Words tone="quiet">
+        {t('announce.closedApp')}{' '}
+        {mailIsSetUp !== undefined && t(mailIsSetUp ? 'announce.byMail' : 'announce.noMail')}
+      </Words>
+      <FormSubmit form={form} label={t('announce.send')} />
+    </Card>
+  );
+}

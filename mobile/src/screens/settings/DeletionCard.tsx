@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { requestDeletion } from '@/api/deletionRequests';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { askFirst } from '@/components/Confirmations';
+import { Row } from '@/components/Stack';
+import { toast } from '@/components/Toasts';
+import { useAction } from '@/hooks/useAction';
+import { useMe } from '@/hooks/useMe';
+import { formatMoment } from '@/i18n/dates';
+import { signOut } from '@/stores/session';
+
+export function DeletionCard({ isMember }: { isMember: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const me = useMe();
+  const who = isMember ? 'member' : 'applicant';
+  const request = useAction(async () => {
+    const agreed = await askFirst({
+      title: t('settings.deletionTitle'),
+      message: t(`settings.${who}Deletion`),
+      action: t(`settings.${who}DeletionAction`),
+    });
+    if (!agreed) return;
+    const { status } = await requestDeletion();
+    if (status === 'open') return me.refetch();
+    await signOut();
+    toast(t('settings.erased'));
+  });
+  const open = me.data?.deletionRequest;
+
+  return (
+    <Card title={t('settings.yourData')}>
+      {open ? (
+        <Banner
+          message={t('settings.deletionOpen', {
+            date: formatMoment(open.createdAt, { dateStyle: 'long' }),
+          })}
+        />
+      ) : (
+        <Row>
+          <Button
+            kind="danger"
+            icon="trash-2"
+            label={t('settings.requestDeletion')}
+            isBusy={request.isBusy}
+            onPress={request.run}
+          />
+        </Row>
+      )}
+    </Card>
+  );
+}
