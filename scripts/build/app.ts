@@ -27,6 +27,7 @@ async function writeServiceWorker(folder: string): Promise<void> {
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
     swDest: `${folder}/service-worker.js`,
+    importScripts: ['/notification-click.js'],
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(admin|auth|health|openapi\.json|photos)\b/],
     maximumFileSizeToCacheInBytes: 8_000_000,
