@@ -1,8 +1,9 @@
 import type * as wire from '../contracts/directory';
 import { CloseIndex } from './close/closeIndex';
-import { queryTerms } from './fold';
-import { listByName, listPeople, type Listing } from './listing';
-import { Matcher } from './matcher';
+import { nameKeys, queryTerms } from './fold';
+import { FAMILIES_OR_GROUPS, list, PEOPLE, type Listing } from './listing';
+import { bySlot, Matcher, ownNames, type OrderedRows } from './matcher';
+import { areSameMemberships, Ties } from './ties';
 import type {
   DirectorySource,
   MatchReasons,
@@ -11,6 +12,8 @@ import type {
   SearchFilters,
   SearchResult,
 } from './types';
+
+const LETTERS = 'abcdefghijklmnopqrstuvwxyz';
 
 /**
  * Only the list of everyone is made at once, since a cold start paints nothing else. The rest is
@@ -22,130 +25,137 @@ export class DirectoryIndex<
   Group extends NamedRow = wire.Group,
 > {
   private readonly people: Listing<Person>;
-  private familyListing?: Listing<Family>;
-  private groupListing?: Listing<Group>;
-  private builtMatcher?: Matcher;
-  private closeIndex?: CloseIndex;
+  private readonly built: {
+    families?: Listing<Family>;
+    groups?: Listing<Group>;
+    ties?: Ties;
+    matcher?: Matcher;
+    slots?: object[];
+    close?: CloseIndex;
+  } = {};
+  /** A first letter has by far the longest answer, and every search starts with one. */
+  private readonly answerToLetter = new Map<string, SearchResult<Person, Family, Group>>();
 
   constructor(
     private readonly source: DirectorySource<Person, Family, Group>,
     previous?: DirectoryIndex<Person, Family, Group>,
   ) {
-    this.people = listPeople(source.people, previous?.people);
-    if (!previous) return;
-    const { familyListing, groupListing } = previous;
-    this.familyListing = familyListing && listByName(source.families, familyListing);
-    this.groupListing = groupListing && listByName(source.groups, groupListing);
-    if (this.people.ranking === previous.people.ranking) this.closeIndex = previous.closeIndex;
-    if (this.isLinkedLike(previous)) this.builtMatcher = previous.builtMatcher;
+    this.people = list(PEOPLE, source.people, previous?.people);
+    if (previous) this.takeOver(previous);
   }
 
-  search(text: string, filters: SearchFilters = {}): SearchResult<Person, Family, Group> {
-    const terms = queryTerms(text);
-    const within = this.narrow(filters);
-    if (terms.length === 0) {
-      const byName = within ? pick(this.people, within) : this.people.rows;
-      return { byName, byFamily: [], byGroup: [], families: [], groups: [] };
-    }
-    const { byName, byFamily, byGroup } = this.matcher.match(this.people.rows, terms, within);
-    const families = byOwnName(this.families, terms);
-    return { byName, byFamily, byGroup, families, groups: byOwnName(this.groups, terms) };
+  search(text: string, filters?: SearchFilters): SearchResult<Person, Family, Group> {
+    const found = this.match(queryTerms(text));
+    if (!filters?.groupId && !filters?.familyId) return found;
+    const fits = this.chipTest(filters);
+    return {
+      ...found,
+      byName: found.byName.filter(fits),
+      byFamily: found.byFamily.filter(fits),
+      byGroup: found.byGroup.filter(fits),
+    };
   }
 
   /** People whom the text may mean but does not match, best first. Call it after painting the matches. */
   closeMatches(text: string, filters: SearchFilters = {}): Person[] {
-    const terms = queryTerms(text);
-    if (terms.length === 0) return [];
-    const within = this.narrow(filters);
-    const { byName, byFamily, byGroup } = this.matcher.match(this.people.rows, terms, within);
+    if (queryTerms(text).length === 0) return [];
+    const { byName, byFamily, byGroup } = this.search(text, filters);
     const matches = new Set(byName.concat(byFamily, byGroup));
-    const allowed = within && new Set(within);
+    const fits = this.chipTest(filters);
     const { rows } = this.people;
-    this.closeIndex ??= new CloseIndex(rows);
-    const closest = this.closeIndex.find(text, {
+    const closest = (this.built.close ??= new CloseIndex(rows)).find(text, {
       withTypos: matches.size === 0,
-      isWanted: (rank) => (allowed?.has(rank) ?? true) && !matches.has(rows[rank]!),
+      isWanted: (rank) => !matches.has(rows[rank]!) && fits(rows[rank]!),
     });
-    return pick(this.people, closest);
+    return closest.map((rank) => rows[rank]!);
   }
 
   /** The families whose own name matches, in order; all of them when there are no terms. */
   searchFamilies(text: string): Family[] {
-    return byOwnName(this.families, queryTerms(text));
+    const terms = queryTerms(text);
+    return terms.length === 0 ? this.families : this.match(terms).families;
   }
 
   /** The groups whose own name matches, in order; all of them when there are no terms. */
   searchGroups(text: string): Group[] {
-    return byOwnName(this.groups, queryTerms(text));
+    const terms = queryTerms(text);
+    return terms.length === 0 ? this.groups : this.match(terms).groups;
   }
 
   /** Why a row of `byFamily` or `byGroup` is there. For the rows on screen. */
   reasons(person: Person, text: string): MatchReasons<Family, Group> {
-    const { family, groups } = this.matcher.reasons(person, queryTerms(text));
+    const family = this.families[this.ties.familyOf(person) ?? -1];
+    const groups = [...this.ties.groupsOf(person)].sort((left, right) => left - right);
+    const notByName = unmatched(queryTerms(text), ownNames(person));
+    const notByFamily = unmatched(notByName, family ? [family.name] : []);
     return {
-      family: family === undefined ? null : this.families.rows[family]!,
-      groups: pick(this.groups, groups),
+      family: family && notByFamily.length < notByName.length ? family : null,
+      groups: groups
+        .map((rank) => this.groups[rank]!)
+        .filter(({ name }) => unmatched(notByFamily, [name]).length < notByFamily.length),
     };
   }
 
   /** Builds what the first keystroke would have to. Call it once the list is painted. */
   warmUp(): void {
-    this.search('a');
+    for (const letter of LETTERS) {
+      if (!this.answerToLetter.has(letter)) this.answerToLetter.set(letter, this.match([letter]));
+    }
   }
 
-  private get families(): Listing<Family> {
-    return (this.familyListing ??= listByName(this.source.families));
+  private get families(): Family[] {
+    return (this.built.families ??= list(FAMILIES_OR_GROUPS, this.source.families)).rows;
   }
 
-  private get groups(): Listing<Group> {
-    return (this.groupListing ??= listByName(this.source.groups));
+  private get groups(): Group[] {
+    return (this.built.groups ??= list(FAMILIES_OR_GROUPS, this.source.groups)).rows;
   }
 
-  private get matcher(): Matcher {
-    const { people, source } = this;
-    return (this.builtMatcher ??= new Matcher(
-      people,
-      this.families,
-      this.groups,
-      source.groupMembers,
-    ));
+  private get ties(): Ties {
+    return (this.built.ties ??= new Ties(this.families, this.groups, this.source.groupMembers));
   }
 
-  /** The ranks that the chips leave, in order; `undefined` without chips. */
-  private narrow({ groupId, familyId }: SearchFilters): number[] | undefined {
-    const members = groupId ? this.matcher.membersOf(groupId) : undefined;
-    if (!familyId) return members;
-    const { rows } = this.people;
-    return (members ?? rows.map((_, rank) => rank)).filter(
-      (rank) => rows[rank]!.familyId === familyId,
-    );
+  private get rows(): OrderedRows {
+    return { people: this.people.rows, families: this.families, groups: this.groups };
   }
 
-  private isLinkedLike(previous: DirectoryIndex<Person, Family, Group>): boolean {
-    const matcher = previous.builtMatcher;
-    const before = previous.source.groupMembers;
-    const after = this.source.groupMembers;
-    return (
-      matcher?.people === this.people.ranking &&
-      matcher.families === this.families.ranking &&
-      matcher.groups === this.groups.ranking &&
-      this.people.rows.every(
-        (row, rank) => row.familyId === previous.people.rows[rank]!.familyId,
-      ) &&
-      before.length === after.length &&
-      before.every(
-        (old, at) => old.personId === after[at]!.personId && old.groupId === after[at]!.groupId,
-      )
-    );
+  private match(terms: string[]): SearchResult<Person, Family, Group> {
+    if (terms.length === 0) {
+      return { byName: this.people.rows, byFamily: [], byGroup: [], families: [], groups: [] };
+    }
+    const ready = terms.length === 1 && this.answerToLetter.get(terms[0]!);
+    if (ready) return ready;
+    const matcher = (this.built.matcher ??= new Matcher(this.rows, this.ties));
+    return matcher.match(terms, (this.built.slots ??= bySlot(this.rows)));
+  }
+
+  private chipTest({ groupId, familyId }: SearchFilters): (person: Person) => boolean {
+    const group = groupId ? this.groups.findIndex(({ id }) => id === groupId) : undefined;
+    return (person) =>
+      (!familyId || person.familyId === familyId) &&
+      (group === undefined || this.ties.groupsOf(person).includes(group));
+  }
+
+  /** Keeps each part of the previous index that nothing it was built from has changed for. */
+  private takeOver({ built: old, people, source }: DirectoryIndex<Person, Family, Group>): void {
+    const { built } = this;
+    if (this.people.isUnchanged) built.close = old.close;
+    built.families = old.families && list(FAMILIES_OR_GROUPS, this.source.families, old.families);
+    built.groups = old.groups && list(FAMILIES_OR_GROUPS, this.source.groups, old.groups);
+    if (!built.families?.isUnchanged || !built.groups?.isUnchanged) return;
+    if (!areSameMemberships(source.groupMembers, this.source.groupMembers)) return;
+    built.ties = old.ties;
+    const isInSameFamily = (person: Person, rank: number) =>
+      person.familyId === people.rows[rank]!.familyId;
+    if (this.people.isUnchanged && this.people.rows.every(isInSameFamily))
+      built.matcher = old.matcher;
   }
 }
 
-function pick<Row>({ rows }: Listing<Row>, ranks: number[]): Row[] {
-  return ranks.map((rank) => rows[rank]!);
-}
-
-function byOwnName<Row>(listing: Listing<Row>, terms: string[]): Row[] {
-  return terms.length === 0 ? listing.rows : pick(listing, listing.ranking.matching(terms));
+/** The terms that match none of the names. */
+function unmatched(terms: string[], names: string[]): string[] {
+  const keys = names.flatMap(nameKeys);
+  return terms.filter((term) => !keys.some((key) => key.startsWith(term)));
 }
 
 /** With `previous`, whatever a sync left unchanged is kept, and answers hold the new row objects. */

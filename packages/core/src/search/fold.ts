@@ -6,6 +6,7 @@ const JOINER = '-';
 /** Splits both. */
 const SEPARATOR = ' ';
 
+export const ONE_PLAIN_WORD = /^[A-Za-z0-9]+$/;
 const PLAIN = /^[A-Za-z0-9 ]*$/;
 const WORD_BREAK = /[ -]/;
 const HAN = /[\u3400-\u4dbf\u4e00-\u9fff]/;
@@ -99,10 +100,10 @@ export function foldPieces(name: string): string[] {
 
 /** A name without case, accents or separators: `de la Cruz` is `delacruz`. */
 export function foldName(name: string): string {
-  return foldPieces(name).join('');
+  return ONE_PLAIN_WORD.test(name) ? name.toLowerCase() : foldPieces(name).join('');
 }
 
-/** What a term may be the start of: `delacruz`, `lacruz` and `cruz`. The whole name comes first. */
+/** What a term may be the start of: `delacruz`, `lacruz` and `cruz`. */
 export function nameKeys(name: string): string[] {
   const folded = fold(name);
   return WORD_BREAK.test(folded) ? runOn(folded.split(WORD_BREAK)) : [folded];
@@ -112,9 +113,10 @@ export function nameKeys(name: string): string[] {
 export function runOn(words: string[]): string[] {
   const keys = words.filter(Boolean);
   for (let at = keys.length - 2; at >= 0; at--) keys[at] += keys[at + 1]!;
-  return keys.length > 0 ? keys : [''];
+  return keys;
 }
 
 export function queryTerms(text: string): string[] {
+  if (ONE_PLAIN_WORD.test(text)) return [text.toLowerCase()];
   return fold(text).replaceAll(JOINER, '').split(SEPARATOR).filter(Boolean);
 }

@@ -1,62 +1,53 @@
-import { fullName, isWrittenLastFirst } from '../names';
-import { Ranking } from './ranking';
+import { alphabeticalOrder, type SortNames } from './alphabetical';
 import type { NamedRow, PersonRow } from './types';
 
-/** Rows in alphabetical order, with the ranking that finds them. */
+/** Rows in alphabetical order. The indexes know a row by its rank here, so they outlive the rows. */
 export interface Listing<Row> {
   rows: Row[];
-  ranking: Ranking;
+  /** For each rank, the row's position in what was given. */
+  order: Int32Array;
+  /** Whether every rank has the id and the names that it had in the previous listing. */
+  isUnchanged: boolean;
 }
 
-function list<Row>(given: readonly Row[], ranking: Ranking): Listing<Row> {
-  const rows: Row[] = [];
-  ranking.order.forEach((position) => rows.push(given[position]!));
-  return { rows, ranking };
+interface Kind<Row> {
+  sortNames(rows: readonly Row[]): SortNames;
+  areNamedAlike(left: Row, right: Row): boolean;
 }
 
-/** The new rows under the previous ranking, unless a row came, went or was renamed. */
-function relist<Row extends { id: string }>(
+export const PEOPLE: Kind<PersonRow> = {
+  sortNames: (people) => [people.map((one) => one.lastName), people.map((one) => one.firstName)],
+  areNamedAlike: (left, right) =>
+    left.lastName === right.lastName && left.firstName === right.firstName,
+};
+
+export const FAMILIES_OR_GROUPS: Kind<NamedRow> = {
+  sortNames: (rows) => [rows.map((row) => row.name)],
+  areNamedAlike: (left, right) => left.name === right.name,
+};
+
+/** The previous order, if it still holds. A delta leaves rows in place; a full sync may not. */
+function keptOrder<Row extends { id: string }>(
+  kind: Kind<Row>,
   given: readonly Row[],
-  previous: Listing<Row> | undefined,
-  isNamedAlike: (left: Row, right: Row) => boolean,
-): Listing<Row> | undefined {
-  if (previous?.rows.length !== given.length) return undefined;
-  const { ranking } = previous;
-  const { ranks } = ranking;
-  const rows = previous.rows.slice();
-  for (const row of given) {
-    const rank = ranks.get(row.id);
-    if (rank === undefined || !isNamedAlike(rows[rank]!, row)) return undefined;
-    rows[rank] = row;
+  { rows, order }: Listing<Row>,
+): Int32Array | undefined {
+  if (rows.length !== given.length) return undefined;
+  let kept = order;
+  if (rows.some(({ id }, rank) => given[order[rank]!]!.id !== id)) {
+    const positionOf = new Map(given.map(({ id }, position) => [id, position]));
+    kept = order.map((_, rank) => positionOf.get(rows[rank]!.id) ?? -1);
+    if (kept.includes(-1)) return undefined;
   }
-  return { rows, ranking };
+  return rows.every((row, rank) => kind.areNamedAlike(row, given[kept[rank]!]!)) ? kept : undefined;
 }
 
-export function listPeople<Row extends PersonRow>(
-  people: readonly Row[],
+export function list<Row extends { id: string }>(
+  kind: Kind<NoInfer<Row>>,
+  given: readonly Row[],
   previous?: Listing<Row>,
 ): Listing<Row> {
-  const kept = relist(
-    people,
-    previous,
-    (left, right) => left.lastName === right.lastName && left.firstName === right.firstName,
-  );
-  if (kept) return kept;
-  const ids = people.map((person) => person.id);
-  const lastNames = people.map((person) => person.lastName);
-  const firstNames = people.map((person) => person.firstName);
-  const lastThenFirst = people.map((person) =>
-    isWrittenLastFirst(person) ? fullName(person) : '',
-  );
-  return list(people, new Ranking(ids, [lastNames, firstNames], [lastThenFirst]));
-}
-
-export function listByName<Row extends NamedRow>(
-  rows: readonly Row[],
-  previous?: Listing<Row>,
-): Listing<Row> {
-  const kept = relist(rows, previous, (left, right) => left.name === right.name);
-  if (kept) return kept;
-  const ids = rows.map((row) => row.id);
-  return list(rows, new Ranking(ids, [rows.map((row) => row.name)], []));
+  const kept = previous && keptOrder(kind, given, previous);
+  const order = kept ?? alphabeticalOrder(given, kind.sortNames(given));
+  return { rows: given.map((_, rank) => given[order[rank]!]!), order, isUnchanged: !!kept };
 }

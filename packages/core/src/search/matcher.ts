@@ -1,134 +1,116 @@
-import { Buckets } from './buckets';
-import type { Listing } from './listing';
-import type { Ranking } from './ranking';
-import { RankSet } from './rankSet';
-import type { MemberRow, NamedRow, PersonRow } from './types';
+import { fullName, isWrittenLastFirst } from '../names';
+import { append } from './multimap';
+import { PrefixIndex } from './prefixIndex';
+import type { Ties } from './ties';
+import type { NamedRow, PersonRow, SearchResult } from './types';
 
-/** How a term reached a person. Higher is better. */
-const NOT_AT_ALL = 0;
-const BY_GROUP = 1;
-const BY_FAMILY = 2;
-const BY_NAME = 3;
+/*
+ * People, families and groups share one index, so a term is looked up once. Each has a slot: its
+ * rank, with the families after the people and the groups after those. An entry is a slot and, in
+ * its lowest bits, the list of the result that it goes to. Sorting entries as numbers therefore puts
+ * rows in alphabetical order, each with its best list first.
+ */
+const LIST_BITS = 3;
+const LIST_MASK = 7;
+const BY_NAME = 0;
+const BY_FAMILY = 1;
+const BY_GROUP = 2;
+const FAMILIES = 3;
+const GROUPS = 4;
+const NOWHERE = 7;
 
-export interface Matches<Person> {
-  byName: Person[];
-  byFamily: Person[];
-  byGroup: Person[];
+export interface OrderedRows<Person = PersonRow, Family = NamedRow, Group = NamedRow> {
+  people: Person[];
+  families: Family[];
+  groups: Group[];
 }
 
-/** Follows terms to people, through their own names and those of their families and groups. */
+/** The names that a person is found by as their own. */
+export function ownNames(person: PersonRow): string[] {
+  const { firstName, lastName } = person;
+  return isWrittenLastFirst(person)
+    ? [firstName, lastName, fullName(person)]
+    : [firstName, lastName];
+}
+
+/** Every row at its slot. */
+export function bySlot({ people, families, groups }: OrderedRows): object[] {
+  return ([] as object[]).concat(people, families, groups);
+}
+
 export class Matcher {
-  readonly people: Ranking;
-  readonly families: Ranking;
-  readonly groups: Ranking;
-  /** Only those whose last name is not the family's: the rest are found by name. */
-  private readonly familyMembers: Buckets;
-  private readonly groupMembers: Buckets;
-  private readonly reached: RankSet;
-  private readonly strengths: Uint8Array;
+  private readonly index: PrefixIndex;
+  /** Working space: by slot, the best list that one term gives. */
+  private readonly bestLists: Uint8Array;
 
-  constructor(
-    people: Listing<PersonRow>,
-    families: Listing<NamedRow>,
-    groups: Listing<NamedRow>,
-    memberships: readonly MemberRow[],
-  ) {
-    this.people = people.ranking;
-    this.families = families.ranking;
-    this.groups = groups.ranking;
-    this.familyMembers = linkFamilies(people, families);
-    this.groupMembers = linkGroups(people, groups, memberships);
-    this.reached = new RankSet(people.rows.length);
-    this.strengths = new Uint8Array(people.rows.length);
-  }
+  constructor({ people, families, groups }: OrderedRows, ties: Ties) {
+    const entriesOfName = new Map<string, number[]>();
+    const file = (name: string, slot: number, list: number) =>
+      append(entriesOfName, name, (slot << LIST_BITS) | list);
 
-  /** The ranks of a group's members, in order. */
-  membersOf(groupId: string): number[] {
-    const group = this.groups.ranks.get(groupId);
-    return group === undefined ? [] : this.reached.add(this.groupMembers.slice(group)).drain();
-  }
-
-  /** Sorts the people who match every term by their weakest. `within` holds ranks, in order. */
-  match<Person>(rows: Person[], terms: string[], within?: number[]): Matches<Person> {
-    const { strengths, reached } = this;
-    this.reach(terms[0]!, within ? undefined : reached);
-    const ranks = within ?? reached.drain();
-    const weakest = ranks.map((rank) => strengths[rank]!);
-
-    for (let at = 1; at < terms.length && weakest.some(Boolean); at++) {
-      this.reach(terms[at]!);
-      ranks.forEach((rank, i) => (weakest[i] = Math.min(weakest[i]!, strengths[rank]!)));
-    }
-
-    const matches: Matches<Person> = { byName: [], byFamily: [], byGroup: [] };
-    ranks.forEach((rank, i) => {
-      if (weakest[i] === BY_NAME) matches.byName.push(rows[rank]!);
-      else if (weakest[i] === BY_FAMILY) matches.byFamily.push(rows[rank]!);
-      else if (weakest[i] === BY_GROUP) matches.byGroup.push(rows[rank]!);
+    people.forEach((person, slot) => {
+      ownNames(person).forEach((name) => file(name, slot, BY_NAME));
+      const family = ties.familyOf(person);
+      const familyName = family === undefined ? person.lastName : families[family]!.name;
+      if (familyName !== person.lastName) file(familyName, slot, BY_FAMILY);
+      ties.groupsOf(person).forEach((group) => file(groups[group]!.name, slot, BY_GROUP));
     });
-    return matches;
+    let slot = people.length;
+    families.forEach(({ name }) => file(name, slot++, FAMILIES));
+    groups.forEach(({ name }) => file(name, slot++, GROUPS));
+
+    this.index = new PrefixIndex(entriesOfName);
+    this.bestLists = new Uint8Array(slot);
   }
 
-  /** The ranks of the family and groups that account for the terms a person's name does not. */
-  reasons(person: PersonRow, terms: string[]): { family?: number; groups: number[] } {
-    const rank = this.people.ranks.get(person.id) ?? -1;
-    const ownFamily = this.families.ranks.get(person.familyId ?? '') ?? -1;
-    const groups = new Set<number>();
-    let family: number | undefined;
-    for (const term of terms) {
-      if (this.people.names.find(term).includes(rank)) continue;
-      if (this.families.names.find(term).includes(ownFamily)) family = ownFamily;
-      else
-        for (const group of this.groups.names.find(term))
-          if (this.groupMembers.slice(group).includes(rank)) groups.add(group);
+  /** What matches each of one or more terms. `rows` is from `bySlot`. */
+  match<Person, Family, Group>(
+    terms: string[],
+    rows: object[],
+  ): SearchResult<Person, Family, Group> {
+    const entries = this.entriesFor(terms).sort();
+    const lists: unknown[][] = [[], [], [], [], []];
+    for (let at = 0, count = entries.length, lastSlot = -1; at < count; at++) {
+      const entry = entries[at]!;
+      const slot = entry >> LIST_BITS;
+      if (slot !== lastSlot) lists[entry & LIST_MASK]!.push(rows[(lastSlot = slot)]);
     }
-    return { family, groups: [...groups].sort((left, right) => left - right) };
-  }
-
-  /** Sets `strengths` to the best way in which one term reaches each person. */
-  private reach(term: string, reached?: RankSet): void {
-    const { strengths } = this;
-    const mark = (ranks: Int32Array, strength: number) => {
-      for (let at = 0; at < ranks.length; at++) strengths[ranks[at]!] = strength;
-      reached?.add(ranks);
+    return {
+      byName: lists[BY_NAME] as Person[],
+      byFamily: lists[BY_FAMILY] as Person[],
+      byGroup: lists[BY_GROUP] as Person[],
+      families: lists[FAMILIES] as Family[],
+      groups: lists[GROUPS] as Group[],
     };
-    strengths.fill(NOT_AT_ALL);
-    this.groups.names.find(term).forEach((group) => mark(this.groupMembers.slice(group), BY_GROUP));
-    this.families.names
-      .find(term)
-      .forEach((family) => mark(this.familyMembers.slice(family), BY_FAMILY));
-    mark(this.people.names.find(term), BY_NAME);
   }
-}
 
-function linkFamilies(people: Listing<PersonRow>, families: Listing<NamedRow>): Buckets {
-  const { ranks } = families.ranking;
-  const owners: number[] = [];
-  const members: number[] = [];
-  people.rows.forEach(({ familyId, lastName }, rank) => {
-    const family = familyId ? ranks.get(familyId) : undefined;
-    if (family === undefined || families.rows[family]!.name === lastName) return;
-    owners.push(family);
-    members.push(rank);
-  });
-  return new Buckets(families.rows.length, owners, members);
-}
+  /** A copy of the rarest term's entries, narrowed by each of the others. */
+  private entriesFor(terms: string[]): Int32Array {
+    if (terms.length === 1) return this.index.find(terms[0]!).slice();
+    const found = [...new Set(terms)].map((term) => this.index.find(term));
+    found.sort((left, right) => left.length - right.length);
+    let entries: Int32Array = found[0]!.slice();
+    for (let at = 1; at < found.length && entries.length > 0; at++) {
+      entries = this.narrow(entries, found[at]!);
+    }
+    return entries;
+  }
 
-function linkGroups(
-  people: Listing<PersonRow>,
-  groups: Listing<NamedRow>,
-  memberships: readonly MemberRow[],
-): Buckets {
-  const groupRanks = groups.ranking.ranks;
-  const personRanks = people.ranking.ranks;
-  const owners: number[] = [];
-  const members: number[] = [];
-  memberships.forEach(({ groupId, personId }) => {
-    const group = groupRanks.get(groupId);
-    const person = personRanks.get(personId);
-    if (group === undefined || person === undefined) return;
-    owners.push(group);
-    members.push(person);
-  });
-  return new Buckets(groups.rows.length, owners, members);
+  /** Keeps the entries whose slot the other term reaches too, each in the weaker of the two lists. */
+  private narrow(entries: Int32Array, others: Int32Array): Int32Array {
+    const bestLists = this.bestLists.fill(NOWHERE);
+    for (let at = 0, count = others.length; at < count; at++) {
+      const other = others[at]!;
+      const list = other & LIST_MASK;
+      if (list < bestLists[other >> LIST_BITS]!) bestLists[other >> LIST_BITS] = list;
+    }
+    let kept = 0;
+    for (let at = 0, count = entries.length; at < count; at++) {
+      const entry = entries[at]!;
+      const list = bestLists[entry >> LIST_BITS]!;
+      if (list === NOWHERE) continue;
+      entries[kept++] = list > (entry & LIST_MASK) ? (entry & ~LIST_MASK) | list : entry;
+    }
+    return entries.subarray(0, kept);
+  }
 }

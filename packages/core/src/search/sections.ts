@@ -1,5 +1,4 @@
 import type { Named } from '../names';
-import { bisect } from './bisect';
 import { foldName } from './fold';
 
 export interface LetterSection {
@@ -20,7 +19,11 @@ export function letterSections(people: readonly Named[]): LetterSection[] {
   for (let start = 0; start < people.length;) {
     const letter = letterHeading(people[start]!);
     sections.push({ letter, start });
-    start = bisect(start + 1, people.length, (at) => letterHeading(people[at]!) === letter);
+    for (let end = people.length; start < end;) {
+      const middle = (start + end) >> 1;
+      if (letterHeading(people[middle]!) === letter) start = middle + 1;
+      else end = middle;
+    }
   }
   return sections;
 }

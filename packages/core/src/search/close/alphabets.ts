@@ -1,13 +1,13 @@
 import anyAscii from 'any-ascii';
-import { rewrite, type Rewrites } from './sounds';
+import { joinChoices, rewrite, type Rewrites } from './rewrite';
 
 /**
- * Model-labelled: where the ways people write their names differ from any-ascii's one way. The nth
- * spelling of a word takes every letter's nth choice, or its first when it has fewer.
+ * Model-labelled: where the ways people write their names differ from any-ascii's one way.
+ * Choices in the same position belong to one system, and are used together.
  */
 const CHOICES = new Map(
   [
-    'ä:ae ö:oe ü:ue ø:oe å:aa æ:a œ:o đ:dj ð:th þ:t ə:a ñ:ny|ni š:sh č:ch ć:ch ž:zh ş:sh ș:sh ț:ts',
+    'ä:ae ö:oe ü:ue ø:oe å:aa æ:a œ:o đ:dj ð:th þ:t ə:a ñ:ny|ni š:sh č:ch|c ć:ch|c ž:zh ş:sh ș:sh ț:ts',
     'ου:ou|u ού:ou|u ευ:ev|ef|eu εύ:ev|ef|eu αυ:av|af|au αύ:av|af|au μπ:mp|b|mb ντ:nt|d|nd γγ:ng',
     'γκ:gk|g|ng γι:gi|y|ge χ:ch|h φ:f|f|ph η:i|i|e ή:i|i|e β:v|v|b αι:ai|e ει:ei|i οι:oi|i κ:k|k|c',
     // English habit, Russian passports, the Latin of Serbia, and Ukraine's own system.
@@ -26,9 +26,10 @@ const HAS_CHOICES = new RegExp(
   `(${[...CHOICES.keys()].sort((left, right) => right.length - left.length).join('|')})`,
 );
 
+const INDIC_CONSONANT = '[क-हক-হਕ-ਹક-હକ-ହக-ஹక-హಕ-ಹക-ഹ]';
 /** What a script leaves unwritten, or writes out of order. */
 const AS_SPOKEN: Rewrites = [
-  [/([क-हক-হਕ-ਹક-હକ-ହக-ஹక-హಕ-ಹക-ഹ])(?=[\p{L}\u0902])/gu, '$1a'],
+  [new RegExp(`${INDIC_CONSONANT}(?=${INDIC_CONSONANT}|\\u0902)`, 'g'), '$&a'],
   [/([เ-ไເ-ໄ])(.)/g, '$2$1'],
   [/^[יي]/, 'y'],
 ];
@@ -39,10 +40,7 @@ export function alphabetSpellings(word: string): string[] {
   const pieces = rewrite(word, AS_SPOKEN)
     .split(HAS_CHOICES)
     .map((piece) => CHOICES.get(piece) ?? [anyAscii(piece)]);
-  const count = Math.max(...pieces.map((choices) => choices.length));
-  const spellings = Array.from({ length: count }, (_, nth) =>
-    pieces.map((choices) => choices[nth] ?? choices[0]).join(''),
-  );
+  const spellings = joinChoices(pieces);
   return ARABIC_ARTICLE.test(word)
     ? [...spellings, ...alphabetSpellings(word.slice(2))]
     : spellings;

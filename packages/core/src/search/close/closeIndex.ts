@@ -1,116 +1,76 @@
 import type { Named } from '../../names';
 import { foldName, spelledTerms } from '../fold';
-import { KeyTable, PrefixIndex } from '../keyTable';
-import { END, looseKeyMaker, SKELETON, SOUND, spellingsOf } from './looseKeys';
-import { relatedNames } from './relatedNames';
-import { skeletonOf, soundOf } from './sounds';
-import { corrections } from './typos';
+import { distancesFrom, UNREACHED, type Leeway } from './distance';
+import { formsOf, type Form } from './forms';
 
 const MOST_RESULTS = 20;
-const SHORTEST_WITH_TYPO = 4;
-const SHORTEST_BY_SOUND = 3;
-/** The start of a shorter sound is the start of too many names: Joe would bring every Jo. */
-const SHORTEST_START_OF_SOUND = 5;
 /** No one's name has more words, or a longer one. */
 const MOST_TERMS = 12;
 const LONGEST_TERM = 100;
-
-/** How far a term is from a name that it reaches in each way. */
-const DISTANCE = {
-  word: 1,
-  startOfWord: 2,
-  nickname: 3,
-  sound: 4,
-  typo: 5,
-  otherNickname: 6,
-  startOfSound: 7,
-  typoInStart: 8,
-  skeleton: 9,
-};
-const UNREACHED = 255;
 
 export interface CloseOptions {
   withTypos: boolean;
   isWanted: (rank: number) => boolean;
 }
 
-/** Finds people by what their names are also called or spelled. It knows them by their rank. */
+/** How far from the text each person is that it reaches, by their rank. */
+type Reach = Map<number, number>;
+
+function keepNearer(reach: Reach, rank: number, distance: number): void {
+  if (distance < (reach.get(rank) ?? Infinity)) reach.set(rank, distance);
+}
+
+/**
+ * Finds people by what else their names are called or spelled. A church has only a few thousand
+ * distinct words, so each term is held against them all, and there is nothing to sort beforehand.
+ */
 export class CloseIndex {
-  private readonly size: number;
-  private readonly firstNames: PrefixIndex;
-  private readonly lastNames: PrefixIndex;
+  private readonly forms: Form[];
 
   constructor(people: readonly Named[]) {
-    const keysOf = looseKeyMaker();
-    const order = people.map((_, rank) => rank);
-    const index = (names: string[]) => new PrefixIndex(new KeyTable([names], keysOf), order);
-    this.size = people.length;
-    this.firstNames = index(people.map((person) => person.firstName));
-    this.lastNames = index(people.map((person) => person.lastName));
+    this.forms = formsOf(people);
   }
 
-  /** The nearest first, by the sum of their terms' distances, and then alphabetically. */
+  /** Ranks: the nearest first, by the sum of their terms' distances, and then alphabetically. */
   find(text: string, { withTypos, isWanted }: CloseOptions): number[] {
     const terms = spelledTerms(text).filter(foldName);
     if (terms.length > MOST_TERMS || terms.some(({ length }) => length > LONGEST_TERM)) return [];
 
-    const measured = new Map<string, Uint8Array>();
-    const distancesOf = (term: string): Uint8Array => {
-      if (!measured.has(term)) measured.set(term, this.measure(term, withTypos));
-      return measured.get(term)!;
+    const leeway = { withTypos, isAlone: terms.length === 1 };
+    const reachOfTerm = new Map<string, Reach>();
+    const reachOf = (term: string): Reach => {
+      if (!reachOfTerm.has(term)) reachOfTerm.set(term, this.reach(term, leeway));
+      return reachOfTerm.get(term)!;
     };
-    const nearest = new Map<number, number>();
-    for (const reading of readingsOf(terms)) {
-      const [first, ...others] = reading.map(distancesOf);
-      first!.forEach((distance, rank) => {
-        if (distance === UNREACHED || others.some((other) => other[rank] === UNREACHED)) return;
-        const total = others.reduce((sum, other) => sum + other[rank]!, distance);
-        if (isWanted(rank) && total < (nearest.get(rank) ?? Infinity)) nearest.set(rank, total);
+    const nearest: Reach = new Map();
+    for (const [first, ...others] of readingsOf(terms)) {
+      reachOf(first!).forEach((distance, rank) => {
+        if (!isWanted(rank) || !others.every((term) => reachOf(term).has(rank))) return;
+        keepNearer(
+          nearest,
+          rank,
+          others.reduce((sum, term) => sum + reachOf(term).get(rank)!, distance),
+        );
       });
     }
-    return [...nearest]
-      .sort(([leftRank, left], [rightRank, right]) => left - right || leftRank - rightRank)
-      .slice(0, MOST_RESULTS)
-      .map(([rank]) => rank);
+    return [...nearest.keys()]
+      .sort((left, right) => nearest.get(left)! - nearest.get(right)! || left - right)
+      .slice(0, MOST_RESULTS);
   }
 
-  /** How far one term is from each person. */
-  private measure(term: string, withTypos: boolean): Uint8Array {
-    const distances = new Uint8Array(this.size).fill(UNREACHED);
-    const bothNames = [this.firstNames, this.lastNames];
-    const reach = (key: string, distance: number, indexes = bothNames) => {
-      for (const index of indexes) {
-        index.find(key).forEach((rank) => (distances[rank] = Math.min(distances[rank]!, distance)));
+  private reach(term: string, leeway: Leeway): Reach {
+    const { bySpelling, byNickname } = distancesFrom(term, leeway);
+    const reach: Reach = new Map();
+    this.forms.forEach((form) => {
+      const asLastName = bySpelling(form);
+      const asFirstName = Math.min(asLastName, byNickname(form));
+      if (asFirstName === UNREACHED) return;
+      for (const { isFirstName, ranks } of form.holders) {
+        const distance = isFirstName ? asFirstName : asLastName;
+        if (distance !== UNREACHED) ranks.forEach((rank) => keepNearer(reach, rank, distance));
       }
-    };
-
-    const spellings = spellingsOf(term);
-    const folded = spellings[0]!;
-    reach(folded, DISTANCE.startOfWord);
-    for (const spelling of spellings) {
-      reach(spelling + END, spelling === folded ? DISTANCE.word : DISTANCE.sound);
-      if (spelling.length < SHORTEST_BY_SOUND) continue;
-      const sound = soundOf(spelling);
-      reach(SOUND + sound + END, DISTANCE.sound);
-      if (sound.length >= SHORTEST_START_OF_SOUND) reach(SOUND + sound, DISTANCE.startOfSound);
-      const skeleton = skeletonOf(spelling);
-      if (skeleton.length > 1) reach(SKELETON + skeleton + END, DISTANCE.skeleton);
-    }
-
-    const { direct, indirect } = relatedNames(folded);
-    for (const name of direct) reach(name + END, DISTANCE.nickname, [this.firstNames]);
-    for (const name of direct)
-      reach(SOUND + soundOf(name) + END, DISTANCE.otherNickname, [this.firstNames]);
-    for (const name of indirect) reach(name + END, DISTANCE.otherNickname, [this.firstNames]);
-
-    if (!withTypos || folded.length < SHORTEST_WITH_TYPO) return distances;
-    for (const index of bothNames) {
-      for (const meant of corrections(folded, index.keys)) {
-        reach(meant + END, DISTANCE.typo, [index]);
-        reach(meant, DISTANCE.typoInStart, [index]);
-      }
-    }
-    return distances;
+    });
+    return reach;
   }
 }
 

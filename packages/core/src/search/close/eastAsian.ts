@@ -1,7 +1,9 @@
 import anyAscii from 'any-ascii';
 import { JAPANESE_READINGS, CUSTOMARY_SPELLINGS } from './readings';
-import { rewrite, type Rewrites } from './sounds';
+import { joinChoices, rewrite, type Rewrites } from './rewrite';
 
+const HANGUL = /[가-힣]/;
+const KANA = /[ぁ-ヺ]/;
 const MOST_READINGS = 12;
 
 /** Beside the official Seong-u and Hyeon-su: Sung-woo and Hyun-soo, and the older McCune–Reischauer. */
@@ -50,9 +52,18 @@ const HEPBURN: Rewrites = [
 ];
 const SHORT_VOWELS: Rewrites = [[/(o)[ou]|(u)u/g, '$1$2']];
 
-function bySyllable(word: string, systems: Rewrites[]): string[] {
-  const syllables = [...word].map((syllable) => anyAscii(syllable).toLowerCase());
-  return [[], ...systems].map((system) => syllables.map((one) => rewrite(one, system)).join(''));
+const syllableSpellings = new Map<string, string[]>();
+
+/** The official spelling, and then one for each of the other systems. */
+function spellSyllable(syllable: string): string[] {
+  let spellings = syllableSpellings.get(syllable);
+  if (!spellings) {
+    const official = anyAscii(syllable).toLowerCase();
+    const systems = HANGUL.test(syllable) ? KOREAN_SYSTEMS : [WADE_GILES];
+    spellings = [official, ...systems.map((system) => rewrite(official, system))];
+    syllableSpellings.set(syllable, spellings);
+  }
+  return spellings;
 }
 
 /** None unless every character has a known reading. */
@@ -67,8 +78,8 @@ function japaneseReadings(word: string): string[] {
 }
 
 function spellingsByScript(word: string): string[] {
-  if (/[가-힣]/.test(word)) return bySyllable(word, KOREAN_SYSTEMS);
-  if (!/[ぁ-ヺ]/.test(word)) return [...bySyllable(word, [WADE_GILES]), ...japaneseReadings(word)];
+  if (!KANA.test(word))
+    return joinChoices([...word].map(spellSyllable)).concat(japaneseReadings(word));
   const long = rewrite(anyAscii(rewrite(word, SMALL_KANA)), HEPBURN);
   return [long, rewrite(long, SHORT_VOWELS)];
 }

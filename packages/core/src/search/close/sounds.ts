@@ -1,51 +1,49 @@
-export type Rewrites = readonly (readonly [RegExp, string])[];
+import { rewrite, type Rewrites } from './rewrite';
 
-export function rewrite(word: string, rewrites: Rewrites): string {
-  return rewrites.reduce(
-    (text, [pattern, replacement]) => text.replace(pattern, replacement),
-    word,
-  );
+/** As lines of one text, so that each pattern runs once and not once a word. */
+function rewriteAll(words: string[], rewrites: Rewrites): string[] {
+  return words.length === 0 ? [] : rewrite(words.join('\n'), rewrites).split('\n');
 }
 
 /** Gentler than Soundex, which would offer Robert for Rupert: only spellings that sound the same. */
 const SAME_SOUND: Rewrites = [
-  [/^(m)a(c)(?=...)|^(s)ain(t)/, '$1$2$3$4'],
-  [/(..[^aeiou])e$|([aou])e|([aeiou])h(?![aeiou])|(t)h|d(t)|k(h)|(s)c(?=h)/g, '$1$2$3$4$5$6$7'],
-  [/ph|[vw]$/g, 'f'],
-  [/w/g, 'v'],
-  [/x/g, 'ks'],
-  [/ch(?=[lr])|qu(?=[ei])|q|c(?![ehiy])/g, 'k'],
-  [/c(?!h)|t?z/g, 's'],
-  [/[ae][iy](?=.)|ee|ie|e?y/g, 'i'],
-  [/o[ou]/g, 'u'],
-  [/sen$/, 'son'],
-  [/(.)\1+/g, '$1'],
+  [/^(m)a(c)(?=...)|^(s)ain(t)/gm, '$1$2$3$4'],
+  [/(..[^aeiou\n])e$|([aou])e|([aeiou])h(?![aeiou])|(t)h|d(t)|k(h)|(s)c(?=h)/gm, '$1$2$3$4$5$6$7'],
+  [/ph|[vw]$/gm, 'f'],
+  [/w/gm, 'v'],
+  [/x/gm, 'ks'],
+  [/ch(?=[lr])|qu(?=[ei])|q|c(?![ehiy])/gm, 'k'],
+  [/c(?!h)|t?z/gm, 's'],
+  [/[ae][iy](?=.)|ee|ie|e?y/gm, 'i'],
+  [/o[ou]/gm, 'u'],
+  [/sen$/gm, 'son'],
+  [/(.)\1+/gm, '$1'],
 ];
 
-/** Equal for Mueller and Muller, Catherine and Katherine, González and Gonzales. Takes a folded word. */
-export function soundOf(word: string): string {
-  return rewrite(word, SAME_SOUND);
+/** Equal for Mueller and Muller, Catherine and Katherine, González and Gonzales. Takes folded words. */
+export function soundsOf(words: string[]): string[] {
+  return rewriteAll(words, SAME_SOUND);
 }
 
 const CONSONANTS: Rewrites = [
-  [/^[aeiou]+/, 'A'],
-  [/^h/, 'H'],
-  [/^w/, 'b'],
-  [/^y/, 'Y'],
-  [/x/g, 'ks'],
-  [/t[sz]|z/g, 's'],
-  [/[cq]/g, 'k'],
-  [/d?j/g, 'g'],
-  [/v/g, 'b'],
-  [/f/g, 'p'],
-  [/[aeiouhwy]/g, ''],
-  [/(.)\1+/g, '$1'],
+  [/^[aeiou]+/gm, 'A'],
+  [/^h/gm, 'H'],
+  [/^w/gm, 'b'],
+  [/^y/gm, 'Y'],
+  [/x/gm, 'ks'],
+  [/t[sz]|z/gm, 's'],
+  [/[cq]/gm, 'k'],
+  [/d?j/gm, 'g'],
+  [/v/gm, 'b'],
+  [/f/gm, 'p'],
+  [/[aeiouhwy]/gm, ''],
+  [/(.)\1+/gm, '$1'],
 ];
 
 /**
- * A word's consonants, with those that transliterations confuse made one. Hebrew and Arabic do not
+ * Words' consonants, with those that transliterations confuse made one. Hebrew and Arabic do not
  * write their vowels, so this is all that יוסף and Yosef, or مريم and Maryam, have in common.
  */
-export function skeletonOf(word: string): string {
-  return rewrite(word, CONSONANTS);
+export function skeletonsOf(words: string[]): string[] {
+  return rewriteAll(words, CONSONANTS);
 }
