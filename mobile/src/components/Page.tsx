@@ -25,6 +25,8 @@ interface PageProps {
   holdsList?: boolean;
   /** Offline, says that the page needs a connection. Other pages only show the badge. */
   needsConnection?: boolean;
+  /** Gives the title's room to the content, while a keyboard leaves little. */
+  isHeadHidden?: boolean;
   children: ReactNode;
 }
 
@@ -36,6 +38,7 @@ export function Page({
   width = 'text',
   holdsList,
   needsConnection,
+  isHeadHidden,
   children,
 }: PageProps): ReactElement {
   const { t } = useTranslation();
@@ -59,7 +62,7 @@ export function Page({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Column style={[column, styles.head]}>
+      <Column style={[column, styles.head, isHeadHidden && styles.hidden]}>
         {!isTab && (
           <Button
             kind="plain"
@@ -80,7 +83,11 @@ export function Page({
         </Row>
       </Column>
       {holdsList ? (
-        <Column grow gap="md" style={[column, { paddingBottom: bottom }]}>
+        <Column
+          grow
+          gap="md"
+          style={[column, { paddingTop: isHeadHidden ? space.sm : 0, paddingBottom: bottom }]}
+        >
           {offlineNote}
           {children}
         </Column>
@@ -102,6 +109,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.ground },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
   head: { paddingTop: space.sm, paddingBottom: space.sm },
+  hidden: { display: 'none' },
   back: { alignSelf: 'flex-start', marginLeft: -space.sm },
   titleRow: { minHeight: 48 },
   title: { flexGrow: 1, flexShrink: 1 },

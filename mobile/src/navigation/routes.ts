@@ -1,9 +1,11 @@
 import type { SocialReturn } from '@church-directory/core';
 import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { personPaneAddresses } from './personPane';
 
 export type TabRoutes = {
-  Directory: undefined;
+  /** With the person who is shown beside the list on a wide screen. */
+  Directory: { personId?: string } | undefined;
   Celebrations: undefined;
   Groups: undefined;
   Profile: undefined;
@@ -56,6 +58,7 @@ declare global {
 export function addresses(home: keyof Routes): LinkingOptions<Routes> {
   return {
     prefixes: ['churchdirectory://'],
+    ...personPaneAddresses,
     config: {
       initialRouteName: home,
       screens: {

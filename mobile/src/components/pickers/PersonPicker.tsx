@@ -1,11 +1,10 @@
-import { fullName, type Person } from '@church-directory/core';
+import type { Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { findById } from '@/stores/lookups';
-import { Avatar } from '../Avatar';
-import { ListRow } from '../ListRow';
+import { PersonRow } from '../PersonRow';
 import { Picker, type PickerProps } from './Picker';
 
 export function PersonPicker(props: PickerProps<Person>): ReactElement {
@@ -23,12 +22,11 @@ export function PersonPicker(props: PickerProps<Person>): ReactElement {
       label={t('directory.searchPeople')}
       find={find}
       renderRow={(person, onPress) => (
-        <ListRow
-          title={fullName(person)}
+        <PersonRow
+          person={person}
           detail={[findById(families, person.familyId)?.name, person.email]
             .filter(Boolean)
             .join(' · ')}
-          start={<Avatar person={person} />}
           onPress={onPress}
         />
       )}

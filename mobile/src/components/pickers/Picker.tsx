@@ -1,11 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '@/constants/theme';
 import { Dialog } from '../Dialog';
 import { Placeholder } from '../Placeholder';
-import { SearchBox } from '../SearchBox';
+import { SearchableList } from '../SearchableList';
 
 export interface PickerProps<Row> {
   title: string;
@@ -31,36 +28,17 @@ export function Picker<Row extends { id: string }>({
   renderRow: (row: Row, onPress: () => void) => ReactElement;
 }): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
   const excluded = new Set(exclude);
-  const rows = find(text).filter(({ id }) => !excluded.has(id));
   return (
     <Dialog title={title} onClose={onClose} holdsList>
-      <SearchBox
+      <SearchableList
         label={label}
-        value={text}
-        onChangeText={setText}
-        onSubmitEditing={() => rows.length === 1 && onPick(rows[0]!)}
+        find={(text) => find(text).filter(({ id }) => !excluded.has(id))}
+        renderRow={(row) => renderRow(row, () => onPick(row))}
+        whenEmpty={<Placeholder icon="search" title={t('directory.nothingToPick')} />}
+        onOnlyRow={onPick}
         autoFocus
       />
-      {rows.length === 0 ? (
-        <Placeholder
-          icon="search"
-          title={t(text ? 'directory.nothingFound' : 'directory.nothingToPick')}
-        />
-      ) : (
-        <FlashList
-          data={rows}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => (
-            <View style={styles.row}>{renderRow(item, () => onPick(item))}</View>
-          )}
-        />
-      )}
     </Dialog>
   );
 }
-
-const styles = StyleSheet.create({ row: { paddingVertical: space.xs } });

@@ -1,6 +1,41 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FamilyRow } from '@/components/FamilyRow';
 import { Page } from '@/components/Page';
+import { Placeholder } from '@/components/Placeholder';
+import { RowCard } from '@/components/RowCard';
+import { SearchableList } from '@/components/SearchableList';
+import { useCopy } from '@/hooks/useCopy';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
+import type { ScreenProps } from '@/navigation/routes';
+import { peopleOfFamily } from '@/stores/rosters';
 
-export function FamiliesScreen(): ReactElement {
-  return <Page title="Families">{null}</Page>;
+export function FamiliesScreen({ navigation }: ScreenProps<'Families'>): ReactElement {
+  const { t } = useTranslation();
+  const index = useSearchIndex();
+  const people = useCopy((copy) => copy.people);
+  const open = ({ id }: { id: string }) => navigation.navigate('Family', { id });
+  return (
+    <Page title={t('screens.Families')} holdsList>
+      <SearchableList
+        label={t('directory.searchFamilies')}
+        find={(text) =>
+          index.searchFamilies(text).filter(({ id }) => peopleOfFamily(people, id).length > 0)
+        }
+        renderRow={(family) => (
+          <RowCard>
+            <FamilyRow family={family} onPress={() => open(family)} />
+          </RowCard>
+        )}
+        onOnlyRow={open}
+        whenEmpty={
+          <Placeholder
+            icon="home"
+            title={t('directory.noFamilies')}
+            message={t('directory.emptyHint')}
+          />
+        }
+      />
+    </Page>
+  );
 }

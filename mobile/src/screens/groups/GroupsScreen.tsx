@@ -1,10 +1,47 @@
+import { groupTypes } from '@church-directory/core';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GroupRow } from '@/components/GroupRow';
 import { Page } from '@/components/Page';
+import { Placeholder } from '@/components/Placeholder';
+import { SearchableList } from '@/components/SearchableList';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
+import { HeadedRow, underHeading } from './HeadedRow';
 
 export function GroupsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const index = useSearchIndex();
+  const open = ({ id }: { id: string }) => navigation.navigate('Group', { id });
+  const findByType = (text: string) => {
+    const groups = index.searchGroups(text);
+    return groupTypes.flatMap((type) =>
+      underHeading(
+        t(`directory.groupsOfType.${type}`),
+        groups.filter((group) => group.type === type),
+      ),
+    );
+  };
   return (
-    <Page title="Groups" isTab>
-      {null}
+    <Page title={t('screens.Groups')} isTab holdsList>
+      <SearchableList
+        label={t('directory.searchGroups')}
+        find={findByType}
+        renderRow={(group) => (
+          <HeadedRow heading={group.heading}>
+            <GroupRow group={group} onPress={() => open(group)} />
+          </HeadedRow>
+        )}
+        onOnlyRow={open}
+        whenEmpty={
+          <Placeholder
+            icon="users"
+            title={t('directory.noGroups')}
+            message={t('directory.emptyHint')}
+          />
+        }
+      />
     </Page>
   );
 }

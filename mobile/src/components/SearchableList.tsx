@@ -1,0 +1,64 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/constants/theme';
+import { Placeholder } from './Placeholder';
+import { SearchBox } from './SearchBox';
+
+interface SearchableListProps<Row> {
+  label: string;
+  find: (text: string) => Row[];
+  renderRow: (row: Row) => ReactElement;
+  /** Stands in the list's place while it is empty with nothing typed. */
+  whenEmpty: ReactElement;
+  /** Enter was pressed with one row left. */
+  onOnlyRow?: (row: Row) => void;
+  autoFocus?: boolean;
+}
+
+/** A search box over a list, for a Page or Dialog that `holdsList`. */
+export function SearchableList<Row extends { id: string }>({
+  label,
+  find,
+  renderRow,
+  whenEmpty,
+  onOnlyRow,
+  autoFocus,
+}: SearchableListProps<Row>): ReactElement {
+  const { t } = useTranslation();
+  const list = useRef<FlashListRef<Row>>(null);
+  const [text, setText] = useState('');
+  const rows = find(text);
+  const nothingFound = (
+    <View role="status">
+      <Placeholder icon="search" title={t('directory.nothingFound')} />
+    </View>
+  );
+  return (
+    <>
+      <SearchBox
+        label={label}
+        value={text}
+        onChangeText={(typed) => {
+          setText(typed);
+          list.current?.scrollToOffset({ offset: 0, animated: false });
+        }}
+        onSubmitEditing={() => rows.length === 1 && onOnlyRow?.(rows[0]!)}
+        autoFocus={autoFocus}
+      />
+      <FlashList
+        ref={list}
+        data={rows}
+        keyExtractor={({ id }) => id}
+        keyboardShouldPersistTaps="handled"
+        // A list that followed its first row would not return to the top as the text changes.
+        maintainVisibleContentPosition={{ disabled: true }}
+        ListEmptyComponent={text ? nothingFound : whenEmpty}
+        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ row: { paddingBottom: space.sm } });

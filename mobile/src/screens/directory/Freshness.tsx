@@ -1,0 +1,61 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Banner } from '@/components/Banner';
+import { Button } from '@/components/Button';
+import { Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { space } from '@/constants/theme';
+import { useNow } from '@/hooks/useNow';
+import { formatMoment } from '@/i18n/dates';
+import { useIsOnline } from '@/stores/connection';
+import { syncNow, useSync } from '@/stores/sync';
+
+const STALE_AFTER_MS = 7 * 86_400_000;
+
+export const CopyWarnings = memo(function CopyWarnings(): ReactElement {
+  const { t } = useTranslation();
+  const now = useNow();
+  const age = now - (useSync(({ syncedAt }) => syncedAt) ?? now);
+  const isUnsaved = useSync((sync) => sync.isUnsaved);
+  return (
+    <>
+      {age > STALE_AFTER_MS && <Banner mood="warning" message={t('directory.stale')} />}
+      {isUnsaved && <Banner mood="warning" message={t('directory.unsaved')} />}
+    </>
+  );
+});
+
+export const LastSync = memo(function LastSync(): ReactElement | null {
+  const { t } = useTranslation();
+  const { syncedAt, error, isSyncing } = useSync();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  if (syncedAt === null) return null;
+  const isToday = new Date(syncedAt).toDateString() === new Date(now).toDateString();
+  return (
+    <Row style={styles.line}>
+      <Words look="caption" style={styles.time}>
+        {isToday
+          ? t('directory.syncedToday', {
+              time: formatMoment(syncedAt, { hour: 'numeric', minute: '2-digit' }),
+            })
+          : t('directory.synced', { time: formatMoment(syncedAt) })}
+      </Words>
+      {(error !== null || !isOnline) && (
+        <Button
+          kind="plain"
+          icon="refresh-cw"
+          label={t('common.retry')}
+          isBusy={isSyncing}
+          onPress={() => void syncNow()}
+        />
+      )}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  line: { justifyContent: 'center' },
+  time: { flexShrink: 1, paddingVertical: space.xs },
+});

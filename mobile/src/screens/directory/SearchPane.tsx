@@ -1,0 +1,131 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useId, useMemo, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { SearchBox } from '@/components/SearchBox';
+import { space } from '@/constants/theme';
+import { useCopy } from '@/hooks/useCopy';
+import { watchSearchKeys } from '@/platform/searchKeys';
+import { changeSearch, useSearch } from '@/stores/search';
+import { familyWording } from '../families/familyLabel';
+import { LastSync } from './Freshness';
+import { LetterJump } from './LetterJump';
+import { useRowMetrics } from './list/useRowMetrics';
+import { WindowedList, type WindowedListHandle } from './list/WindowedList';
+import { ResultHeading, ResultRow } from './ResultRow';
+import { ResultsHeader } from './ResultsHeader';
+import { layOut } from './rows';
+import { countOf } from './sections';
+import { useCursor } from './useCursor';
+import { useResults } from './useResults';
+
+interface SearchPaneProps {
+  /** The person shown beside the list. */
+  openId?: string;
+  onOpen: (personId: string) => void;
+  isCramped: boolean;
+}
+
+const setText = (text: string) => changeSearch({ text });
+
+/** The box and its results: all that a keystroke renders. */
+export function SearchPane({ openId, onOpen, isCramped }: SearchPaneProps): ReactElement {
+  const { t } = useTranslation();
+  const id = useId();
+  const box = useRef<TextInput>(null);
+  const list = useRef<WindowedListHandle>(null);
+  const typed = useSearch(({ text }) => text);
+  const families = useCopy((copy) => copy.families);
+  const results = useResults();
+  const { index, query, found, sections } = results;
+  const { text } = query;
+
+  const { metrics, ruler } = useRowMetrics();
+  const wording = useMemo(
+    () => ({
+      familyWording: familyWording(t),
+      groupWording: { before: t('directory.beforeGroups'), after: '' },
+    }),
+    [t],
+  );
+  const layout = useMemo(
+    () => layOut(sections, { index, families, text, metrics, ...wording }),
+    [sections, index, families, text, metrics, wording],
+  );
+  const cursor = useCursor(layout, query, list);
+
+  const isFocused = useIsFocused();
+  const moveCursor = useEffectEvent(cursor.move);
+  useEffect(() => {
+    if (!isFocused) return;
+    const focus = () => box.current?.focus();
+    return watchSearchKeys(id, {
+      focus,
+      move: (step) => (focus(), moveCursor(step)),
+      clear: () => (focus(), setText('')),
+    });
+  }, [id, isFocused]);
+
+  /** With several people found and none pointed at, a phone's Search key only puts the keyboard away. */
+  function submit() {
+    const position =
+      cursor.position ?? (countOf(found) === 1 ? layout.find((row) => !!row.person) : undefined);
+    const person = position === undefined ? undefined : layout.at(position)?.person;
+    if (person) onOpen(person.id);
+    else Keyboard.dismiss();
+  }
+
+  function jumpTo(letter: string) {
+    const position = layout.find(({ key }) => key === letter);
+    if (position !== undefined) list.current?.jumpTo(position);
+  }
+
+  return (
+    <View id={id} style={styles.pane}>
+      {ruler}
+      <View style={styles.top}>
+        <View style={styles.box}>
+          <SearchBox
+            ref={box}
+            label={t('directory.search')}
+            placeholder={t('directory.searchHint')}
+            value={typed}
+            onChangeText={setText}
+            onSubmitEditing={submit}
+            blurOnSubmit={false}
+            aria-activedescendant={cursor.position === undefined ? undefined : id + cursor.position}
+          />
+        </View>
+        {!text && sections.length > 1 && <LetterJump sections={sections} onJump={jumpTo} />}
+      </View>
+      <WindowedList
+        ref={list}
+        layout={layout}
+        subject={query}
+        header={<ResultsHeader results={results} isCramped={isCramped} />}
+        renderRow={(row, position) =>
+          row.person ? (
+            <ResultRow
+              key={position}
+              id={id + position}
+              row={row}
+              text={text}
+              isOpen={row.person.id === openId}
+              isPointedAt={position === cursor.position}
+              onOpen={onOpen}
+            />
+          ) : (
+            <ResultHeading key={position} row={row} />
+          )
+        }
+      />
+      {!isCramped && <LastSync />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pane: { flex: 1 },
+  top: { flexDirection: 'row', gap: space.sm, paddingBottom: space.sm },
+  box: { flex: 1 },
+});

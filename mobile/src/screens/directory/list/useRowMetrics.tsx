@@ -1,0 +1,75 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { Dimensions, StyleSheet } from 'react-native';
+import { Words } from '@/components/Words';
+import { space, TOUCH_TARGET } from '@/constants/theme';
+import { lineCount } from './lineCount';
+
+export const ROW_PADDING = space.md;
+
+/** `typography.title`'s line at the usual text size. */
+const NAME_LINE = 23;
+const DETAIL_LINE = 18;
+/** Of a wide character, so that a guess errs towards a line too many. */
+const NAME_CHARACTER = 10;
+const DETAIL_CHARACTER = 7.2;
+const BESIDE_TEXT = TOUCH_TARGET + 3 * ROW_PADDING;
+
+export interface RowMetrics {
+  headingHeight: (title: string) => number;
+  nameLines: (name: string) => number;
+  detailLines: (detail: string) => number;
+  personHeight: (nameLines: number, detailLines: number) => number;
+}
+
+function metricsFor(width: number, scale: number): RowMetrics {
+  const linesIn = (room: number, character: number) => {
+    const perLine = Math.max(1, Math.floor(room / (character * scale)));
+    return (text: string) => (text ? lineCount(text, perLine) : 0);
+  };
+  const headingLines = linesIn(width - 2 * ROW_PADDING, NAME_CHARACTER);
+  return {
+    headingHeight: (title) => Math.ceil(headingLines(title) * NAME_LINE * scale) + space.lg,
+    nameLines: linesIn(width - BESIDE_TEXT, NAME_CHARACTER),
+    detailLines: linesIn(width - BESIDE_TEXT, DETAIL_CHARACTER),
+    personHeight: (nameLines, detailLines) =>
+      Math.max(
+        TOUCH_TARGET,
+        Math.ceil((nameLines * NAME_LINE + detailLines * DETAIL_LINE) * scale),
+      ) +
+      2 * ROW_PADDING -
+      space.xs,
+  };
+}
+
+/**
+ * Row heights that follow the list's width and the reader's text size. Both are read off `ruler`, an
+ * unseen line of text to put beside the list, since a browser reports its text size no other way.
+ */
+export function useRowMetrics(): { metrics: RowMetrics; ruler: ReactElement } {
+  const { width: windowWidth, fontScale } = Dimensions.get('window');
+  const [width, setWidth] = useState(windowWidth - 2 * space.lg);
+  const [scale, setScale] = useState(fontScale);
+  const metrics = useMemo(() => metricsFor(width, scale), [width, scale]);
+  const ruler = useMemo(
+    () => (
+      <Words
+        look="title"
+        aria-hidden
+        style={styles.ruler}
+        onLayout={({ nativeEvent: { layout } }) => {
+          if (layout.width === 0) return;
+          setWidth(layout.width);
+          setScale(layout.height / NAME_LINE);
+        }}
+      >
+        {'\u00a0'}
+      </Words>
+    ),
+    [],
+  );
+  return { metrics, ruler };
+}
+
+const styles = StyleSheet.create({
+  ruler: { position: 'absolute', left: 0, right: 0, pointerEvents: 'none' },
+});

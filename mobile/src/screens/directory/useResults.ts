@@ -1,0 +1,82 @@
+import type { DirectoryIndex, Person } from '@church-directory/core';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCopy } from '@/hooks/useCopy';
+import { useSearchIndex } from '@/hooks/useSearchIndex';
+import { findById } from '@/stores/lookups';
+import { loadRecents } from '@/stores/recents';
+import { findActivePerson } from '@/stores/rosters';
+import { useSearch, type Query } from '@/stores/search';
+import { browsingSections, matchSections, type Section } from './sections';
+
+/** Long enough for the matches to be painted first, and for a quick typist's next letter. */
+const AFTER_PAINT_MS = 120;
+const NO_ONE: Person[] = [];
+
+/** The search, without a chip whose group or family a sync has taken away. */
+function useLiveQuery(): Query {
+  const { text, ...chips } = useSearch();
+  const groupId = useCopy(({ groups }) => findById(groups, chips.groupId)?.id ?? null);
+  const familyId = useCopy(({ families }) => findById(families, chips.familyId)?.id ?? null);
+  return useMemo(() => ({ text: text.trim(), groupId, familyId }), [text, groupId, familyId]);
+}
+
+/** A sync leaves the earlier answer up until the new one is there, so that the list does not jump. */
+function useCloseMatches(index: DirectoryIndex, query: Query): Person[] {
+  const [answer, setAnswer] = useState<{ query: Query; people: Person[] }>();
+  const shown = answer?.query === query ? answer.people : NO_ONE;
+  useEffect(() => {
+    if (!query.text) return;
+    const timer = setTimeout(() => {
+      const people = index.closeMatches(query.text, query);
+      setAnswer(people.length > 0 ? { query, people } : undefined);
+    }, AFTER_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [index, query]);
+  return shown;
+}
+
+/** Read as the whole list comes back into view, so that opening someone never shifts it under the pointer. */
+function useRecents(isWanted: boolean): Person[] {
+  const isFocused = useIsFocused();
+  const people = useCopy((copy) => copy.people);
+  const [ids, setIds] = useState<string[]>([]);
+  useEffect(() => {
+    if (!isWanted || !isFocused) return;
+    void loadRecents().then((now) => setIds((old) => (old.join() === now.join() ? old : now)));
+  }, [isWanted, isFocused]);
+  const recents = useMemo(
+    () => ids.flatMap((id) => findActivePerson(people, id) ?? []),
+    [ids, people],
+  );
+  return isWanted ? recents : NO_ONE;
+}
+
+export interface Results {
+  index: DirectoryIndex;
+  query: Query;
+  found: ReturnType<DirectoryIndex['search']>;
+  sections: Section[];
+}
+
+export function useResults(): Results {
+  const { t } = useTranslation();
+  const index = useSearchIndex();
+  const query = useLiveQuery();
+  const found = useMemo(() => index.search(query.text, query), [index, query]);
+  const close = useCloseMatches(index, query);
+  const recents = useRecents(!query.text && !query.groupId && !query.familyId);
+  const sections = useMemo(
+    () =>
+      query.text ? matchSections(found, close, t) : browsingSections(found.byName, recents, t),
+    [query, found, close, recents, t],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(() => index.warmUp(), AFTER_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [index]);
+
+  return { index, query, found, sections };
+}

@@ -1,0 +1,28 @@
+import type { Family } from '@church-directory/core';
+import type { TFunction } from 'i18next';
+
+export interface LabelWording {
+  before: string;
+  after: string;
+}
+
+/** A name with the words around it, kept apart so that only the name is searched and highlighted. */
+export interface Label extends LabelWording {
+  name: string;
+}
+
+const SAYS_FAMILY = /famil|household|hogar/i;
+
+export function familyWording(t: TFunction): LabelWording {
+  return { before: t('directory.beforeFamily'), after: t('directory.afterFamily') };
+}
+
+/** "Ruiz family", but never "The Ruiz Family family". */
+export function familyLabel({ name }: Family, wording: LabelWording): Label {
+  return SAYS_FAMILY.test(name) ? { before: '', name, after: '' } : { ...wording, name };
+}
+
+export function familyTitle(family: Family, t: TFunction): string {
+  const { before, name, after } = familyLabel(family, familyWording(t));
+  return before + name + after;
+}

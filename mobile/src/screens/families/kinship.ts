@@ -1,0 +1,35 @@
+import { foldName, type LocalCopy, type Person, type RelationKind } from '@church-directory/core';
+import { rowsOfPerson } from '@/stores/lookups';
+import { findActivePerson, peopleOfFamily } from '@/stores/rosters';
+
+type Kin = Pick<LocalCopy, 'people' | 'relations'>;
+
+export interface Relative {
+  person: Person;
+  /** What they are to the person asked about. */
+  kind: RelationKind;
+}
+
+export function relativesOf({ people, relations }: Kin, personId: string): Relative[] {
+  return rowsOfPerson(relations, personId).flatMap(({ relatedPersonId, kind }) => {
+    const person = findActivePerson(people, relatedPersonId);
+    return person ? [{ person, kind }] : [];
+  });
+}
+
+export function relativesAtHome(kin: Kin, { id, familyId }: Person): Relative[] {
+  return relativesOf(kin, id).filter(({ person }) => person.familyId === familyId);
+}
+
+/** Couples and parents first, then their children, then anyone else; by first name within each. */
+export function householdOf(kin: Kin, familyId: string): Person[] {
+  const standing = (person: Person) => {
+    const kinds = relativesAtHome(kin, person).map(({ kind }) => kind);
+    if (kinds.includes('spouse') || kinds.includes('child')) return 0;
+    return kinds.includes('parent') ? 1 : 2;
+  };
+  return peopleOfFamily(kin.people, familyId)
+    .map((person) => ({ person, order: `${standing(person)}${foldName(person.firstName)}` }))
+    .sort((left, right) => (left.order < right.order ? -1 : 1))
+    .map(({ person }) => person);
+}

@@ -1,0 +1,66 @@
+import { ageOn, type Person } from '@church-directory/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Avatar } from '@/components/Avatar';
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Stack';
+import { Words } from '@/components/Words';
+import { useIsAdmin, useToday } from '@/hooks/useCopy';
+import { formatDate } from '@/i18n/dates';
+import { ContactButton } from './ContactButton';
+import { Fact } from './Fact';
+
+export function ContactCard({ person }: { person: Person }): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const isAdmin = useIsAdmin();
+  const { phone, email, address, birthday, anniversary } = person;
+  const age = isAdmin && birthday ? ageOn(birthday, today) : null;
+  const born = birthday && formatDate(birthday);
+  return (
+    <Card>
+      <Column gap="md" style={styles.top}>
+        <Avatar person={person} size={person.photoUrl ? 144 : 88} />
+        {phone ? (
+          <Column>
+            <Words look="caption" centered>
+              {t('common.field.phone')}
+            </Words>
+            <Words look="pageTitle" tone="ink" centered selectable>
+              {phone}
+            </Words>
+          </Column>
+        ) : (
+          !email && (
+            <Words tone="quiet" centered>
+              {t('directory.noContact')}
+            </Words>
+          )
+        )}
+        <Row wrap style={styles.buttons}>
+          {phone ? <ContactButton way="call" address={phone} /> : null}
+          {phone ? <ContactButton way="text" address={phone} /> : null}
+          {email ? <ContactButton way="email" address={email} /> : null}
+        </Row>
+      </Column>
+      <Fact icon="mail" label={t('common.field.email')} value={email} />
+      <Fact icon="map-pin" label={t('common.field.address')} value={address} />
+      <Fact
+        icon="gift"
+        label={t('common.field.birthday')}
+        value={age === null ? born : t('directory.withAge', { date: born, age })}
+      />
+      <Fact
+        icon="heart"
+        label={t('common.field.anniversary')}
+        value={anniversary && formatDate(anniversary)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { alignItems: 'center' },
+  buttons: { justifyContent: 'center', alignSelf: 'stretch' },
+});
