@@ -35,9 +35,16 @@ async function findUser({ tx, churchId }: ChurchWrite, id: string): Promise<Link
   return found(await tx.user.findFirst({ where: { id, churchId }, include: { person: true } }));
 }
 
-/** The label is the address, so an entry names a person only where their link changes. */
-function entryAbout(user: UserRow): Pick<LogDraft, 'entity' | 'entityId' | 'label'> {
-  return { entity: 'user', entityId: user.id, label: user.email };
+function entryAbout(
+  { id, email, person }: LinkedUser,
+  formerPersonId?: string | null,
+): Omit<LogDraft, 'action'> {
+  return {
+    entity: 'user',
+    entityId: id,
+    label: person ? `${fullName(person)} (${email})` : email,
+    about: [...new Set([formerPersonId, person?.id])].filter((personId) => personId != null),
+  };
 }
 
 async function endSessions({ tx }: ChurchWrite, userId: string): Promise<void> {
@@ -95,11 +102,15 @@ export function changeAccount(
       ...(changed.status && { status: state.status }),
       ...(isRelinked && { person: state.person && fullName(state.person) }),
     });
-    const about = isRelinked ? [was.personId, user.personId].filter((id) => id !== null) : [];
     return {
       result: viewAccount(user),
       log: [
-        { ...entryAbout(user), action: 'update', before: logged(was), after: logged(user), about },
+        {
+          ...entryAbout(user, was.personId),
+          action: 'update',
+          before: logged(was),
+          after: logged(user),
+        },
       ],
     };
   });

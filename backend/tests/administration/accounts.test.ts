@@ -46,7 +46,7 @@ test('a promotion takes effect at once, is logged, and lets the first admin step
       actorUserId: church.admin.id,
       action: 'update',
       entity: 'user',
-      label: member.email,
+      label: `Mel Member (${member.email})`,
       before: { role: 'member' },
       after: { role: 'admin' },
     },

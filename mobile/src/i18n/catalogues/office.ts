@@ -150,7 +150,7 @@ export const es: typeof en = {
 
   searchUsers: 'Buscar por nombre o correo',
   show: 'Mostrar',
-  shown: { all: 'Todos', admins: 'Administradores', suspended: 'Suspendidos' },
+  shown: { all: 'Todos', admins: 'Admins.', suspended: 'Suspendidos' },
   noUsers: 'No se encontraron usuarios',
   noUsersHint: 'Prueba otra búsqueda. Una persona pasa a ser usuario cuando apruebas su solicitud.',
   you: 'Tú',

@@ -133,26 +133,23 @@ export function LogFilters({
   const [open, setOpen] = useState<string | null>(null);
   const what = filter.entity && t(`actionLog.entity.${filter.entity}`);
   const chips = [
-    { name: 'who', chosen: filter.actor?.name, unset: 'anyone', Ask: WhoDialog },
-    { name: 'what', chosen: what, unset: 'anything', Ask: WhatDialog },
-    { name: 'when', chosen: daysInWords(filter), unset: 'anyDay', Ask: WhenDialog },
+    { name: 'who', chosen: filter.actor?.name, Ask: WhoDialog },
+    { name: 'what', chosen: what, Ask: WhatDialog },
+    { name: 'when', chosen: daysInWords(filter), Ask: WhenDialog },
   ] as const;
   const Ask = chips.find(({ name }) => name === open)?.Ask;
   return (
     <Row wrap>
-      {chips.map(({ name, chosen, unset }) => {
-        const label = chosen ?? t(`actionLog.${unset}`);
-        return (
-          <Chip
-            key={name}
-            label={label}
-            aria-label={`${t(`actionLog.${name}`)}: ${label}`}
-            isChosen={chosen !== undefined}
-            endIcon="chevron-down"
-            onPress={() => setOpen(name)}
-          />
-        );
-      })}
+      {chips.map(({ name, chosen }) => (
+        <Chip
+          key={name}
+          label={chosen ?? t(`actionLog.${name}`)}
+          aria-label={chosen && `${t(`actionLog.${name}`)}: ${chosen}`}
+          isChosen={chosen !== undefined}
+          endIcon="chevron-down"
+          onPress={() => setOpen(name)}
+        />
+      ))}
       {isFiltering(filter) && (
         <Button kind="plain" icon="x" label={t('actionLog.clear')} onPress={() => onChange({})} />
       )}
