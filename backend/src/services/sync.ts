@@ -6,17 +6,25 @@ import {
 } from '@church-directory/core';
 import type { Context } from '../context';
 import type { Family as FamilyRow } from '../generated/client';
-import { found } from '../refusal';
 import type { Member } from './caller';
 import { viewFamily, viewPerson, type ViewablePerson } from './personView';
 
+/** The part of a reply that is the same for everyone of one role. */
 type Changes = Pick<
   SyncReply,
-  'relations' | 'milestones' | 'groups' | 'groupMembers' | 'notices'
-> & {
+  'people' | 'families' | 'relations' | 'milestones' | 'groups' | 'groupMembers'
+>;
+
+type ChangedRows = Omit<Changes, 'people' | 'families'> & {
   people: ViewablePerson[];
   families: Pick<FamilyRow, 'id' | 'name' | 'photoId'>[];
 };
+
+/** Together they are a `SyncReply`. Replies made at one time may hold the very same `shared`. */
+export interface SyncParts {
+  shared: Changes;
+  own: Omit<SyncReply, keyof Changes>;
+}
 
 const NO_CHANGES: Changes = {
   people: [],
@@ -25,7 +33,6 @@ const NO_CHANGES: Changes = {
   milestones: [],
   groups: [],
   groupMembers: [],
-  notices: [],
 };
 const ISO_TIME = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
@@ -33,7 +40,7 @@ const ISO_TIME = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 async function readChanges({ db }: Context, member: Member, since: Date): Promise<Changes> {
   const { churchId } = member;
   const seesArchived = member.role === 'admin';
-  const [changes] = await db.$queryRaw<Changes[]>`
+  const [rows] = await db.$queryRaw<[ChangedRows]>`
     WITH changed AS (
       SELECT "id", "firstName", "lastName", "email", "phone", "address", "birthday", "anniversary",
         "baptismDate", "joinDate", "photoId", "familyId", "status", "version",
@@ -64,13 +71,35 @@ async function readChanges({ db }: Context, member: Member, since: Date): Promis
       (SELECT coalesce(json_agg(item), '[]') FROM (
         SELECT g."groupId", g."personId", g."isLeader"
         FROM changed JOIN "GroupMember" g ON g."personId" = changed."id"
-      ) item) AS "groupMembers",
-      (SELECT coalesce(json_agg(item), '[]') FROM (
-        SELECT "id", "kind", "title", "body", "personId", to_char("createdAt", ${ISO_TIME}) AS "createdAt"
-        FROM "Notice" WHERE "userId" = ${member.id} AND "stamp" > ${since}
-        ORDER BY "stamp" DESC, "id" LIMIT ${NOTICES_KEPT}
-      ) item) AS "notices"`;
-  return found(changes);
+      ) item) AS "groupMembers"`;
+  return {
+    ...rows,
+    people: rows.people.map((row) => viewPerson(row, member)),
+    families: rows.families.map(viewFamily),
+  };
+}
+
+const readsUnderWay = new Map<string, Promise<Changes>>();
+
+/**
+ * After an import, an archive or a restart, every device asks for the same large reply within a
+ * minute. Those that ask while it is being read wait for that read, so the work does not grow with them.
+ */
+function sharedChanges(context: Context, member: Member, since: Date): Promise<Changes> {
+  const { churchId, church, role, hiddenFields } = member;
+  const key = JSON.stringify([churchId, church.stamp, role, hiddenFields, since]);
+  const read =
+    readsUnderWay.get(key) ??
+    readChanges(context, member, since).finally(() => readsUnderWay.delete(key));
+  readsUnderWay.set(key, read);
+  return read;
+}
+
+function readNotices({ db }: Context, member: Member, since: Date): Promise<SyncReply['notices']> {
+  return db.$queryRaw`
+    SELECT "id", "kind"::text, "title", "body", "personId", to_char("createdAt", ${ISO_TIME}) AS "createdAt"
+    FROM "Notice" WHERE "userId" = ${member.id} AND "stamp" > ${since}
+    ORDER BY "stamp" DESC, "id" LIMIT ${NOTICES_KEPT}`;
 }
 
 function viewerOf(member: Member, now: Date): Viewer {
@@ -94,19 +123,26 @@ export async function syncFor(
   context: Context,
   member: Member,
   since?: string,
-): Promise<SyncReply> {
+): Promise<SyncParts> {
   const { stamp, resetStamp } = member.church;
   const held = since === undefined ? 0 : Date.parse(since);
   const full = held < resetStamp || held > stamp;
-  const { people, families, ...rest } =
-    held === stamp ? NO_CHANGES : await readChanges(context, member, new Date(full ? 0 : held));
+  const from = new Date(full ? 0 : held);
+  const [shared, notices] =
+    held === stamp
+      ? [NO_CHANGES, []]
+      : await Promise.all([
+          sharedChanges(context, member, from),
+          readNotices(context, member, from),
+        ]);
   return {
-    stamp: new Date(stamp).toISOString(),
-    full,
-    viewer: viewerOf(member, context.clock()),
-    people: people.map((row) => viewPerson(row, member)),
-    families: families.map(viewFamily),
-    ...rest,
-    follows: member.followedPersonIds.map((personId) => ({ userId: member.id, personId })),
+    shared,
+    own: {
+      stamp: new Date(stamp).toISOString(),
+      full,
+      viewer: viewerOf(member, context.clock()),
+      follows: member.followedPersonIds.map((personId) => ({ userId: member.id, personId })),
+      notices,
+    },
   };
 }
