@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import { withAndroidManifest, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 const fonts = [
   { weight: 400, name: '400Regular' },
@@ -11,6 +11,9 @@ const fonts = [
   path: `../node_modules/@expo-google-fonts/nunito/${name}/Nunito_${name}.ttf`,
 }));
 
+/** Both systems tell an app whether it can call, text or mail only if it has declared that it asks. */
+const contactSchemes = ['tel', 'sms', 'mailto'];
+
 const config: ExpoConfig = {
   name: 'Church Directory',
   slug: 'church-directory',
@@ -21,7 +24,7 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: 'org.churchdirectory.app',
     supportsTablet: true,
-    infoPlist: { LSApplicationQueriesSchemes: ['tel', 'sms', 'mailto'] },
+    infoPlist: { LSApplicationQueriesSchemes: contactSchemes },
   },
   android: {
     package: 'org.churchdirectory.app',
@@ -63,11 +66,27 @@ const gradleProperties = {
   ]),
 };
 
-export default withGradleProperties(config, (gradle) => {
-  gradle.modResults = gradle.modResults.filter(
-    (item) => item.type !== 'property' || !(item.key in gradleProperties),
-  );
-  for (const [key, value] of Object.entries(gradleProperties))
-    gradle.modResults.push({ type: 'property', key, value });
-  return gradle;
-});
+const withBuildSettings: ConfigPlugin = (app) =>
+  withGradleProperties(app, (gradle) => {
+    gradle.modResults = gradle.modResults.filter(
+      (item) => item.type !== 'property' || !(item.key in gradleProperties),
+    );
+    for (const [key, value] of Object.entries(gradleProperties))
+      gradle.modResults.push({ type: 'property', key, value });
+    return gradle;
+  });
+
+const withContactQueries: ConfigPlugin = (app) =>
+  withAndroidManifest(app, (android) => {
+    const intent = contactSchemes.map((scheme) => ({
+      action: [{ $: { 'android:name': 'android.intent.action.VIEW' } }],
+      data: [{ $: { 'android:scheme': scheme } }],
+    }));
+    const { manifest } = android.modResults;
+    // Prebuild may run again on a manifest that already has them.
+    if (!JSON.stringify(manifest.queries).includes(JSON.stringify(intent)))
+      manifest.queries.push({ intent });
+    return android;
+  });
+
+export default withContactQueries(withBuildSettings(config));
