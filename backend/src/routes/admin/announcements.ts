@@ -27,12 +27,10 @@ export const announcementRoutes: Routes = (api, context) => {
       schema: {
         headers: idempotencyHeaders,
         body: announcementDraft,
-        response: { 201: announcementSchema },
+        response: { 200: announcementSchema },
       },
     },
-    async (request, reply) => {
-      const key = request.headers['idempotency-key'];
-      return reply.status(201).send(await announce(context, memberOf(request), request.body, key));
-    },
+    (request) =>
+      announce(context, memberOf(request), request.body, request.headers['idempotency-key']),
   );
 };
