@@ -10,14 +10,10 @@ export const applicationRoutes: Routes = (api, context) => {
       schema: {
         headers: idempotencyHeaders,
         body: newApplication,
-        response: { 201: applicationSchema },
+        response: { 200: applicationSchema },
       },
     },
-    async (request, reply) => {
-      const key = request.headers['idempotency-key'];
-      return reply
-        .status(201)
-        .send(await applyToJoin(context, callerOf(request), request.body, key));
-    },
+    (request) =>
+      applyToJoin(context, callerOf(request), request.body, request.headers['idempotency-key']),
   );
 };

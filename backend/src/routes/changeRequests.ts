@@ -10,14 +10,10 @@ export const changeRequestRoutes: Routes = (api, context) => {
       schema: {
         headers: idempotencyHeaders,
         body: newChangeRequest,
-        response: { 201: changeRequestSchema },
+        response: { 200: changeRequestSchema },
       },
     },
-    async (request, reply) => {
-      const key = request.headers['idempotency-key'];
-      return reply
-        .status(201)
-        .send(await requestChange(context, memberOf(request), request.body, key));
-    },
+    (request) =>
+      requestChange(context, memberOf(request), request.body, request.headers['idempotency-key']),
   );
 };

@@ -21,15 +21,11 @@ export const photoRoutes: Routes = (api, context) => {
         consumes: ['multipart/form-data'],
         headers: idempotencyHeaders,
         body: newPhotoRequest,
-        response: { 201: changeRequestSchema },
+        response: { 200: changeRequestSchema },
       },
     },
-    async (request, reply) => {
-      const key = request.headers['idempotency-key'];
-      return reply
-        .status(201)
-        .send(await requestChange(context, memberOf(request), request.body, key));
-    },
+    (request) =>
+      requestChange(context, memberOf(request), request.body, request.headers['idempotency-key']),
   );
 
   api.get(

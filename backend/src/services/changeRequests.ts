@@ -17,7 +17,8 @@ import { UNDECIDED, viewChangeRequest } from './requestViews';
 
 function editedFields(write: ChurchWrite, person: PersonRow, sent: PersonChanges): PersonChanges {
   const edited = differences<PersonChanges>(person, valuesAfter(sent, person))?.after ?? {};
-  refuseProblems(futureDateProblems(edited, write.today));
+  const problems = Object.entries(futureDateProblems(edited, write.today));
+  refuseProblems(Object.fromEntries(problems.map(([field, name]) => [`changes.${field}`, name])));
   // As it was sent, so that one without a year takes whichever year is stored at approval.
   return edited.birthday ? { ...edited, birthday: sent.birthday } : edited;
 }

@@ -4,17 +4,20 @@ import { toast } from '@/components/Toasts';
 import { useConnection } from '@/stores/connection';
 import { queryClient } from '@/stores/queryClient';
 import { sendQueue, useQueue } from '@/stores/queue';
-import { meQuery, useSession } from '@/stores/session';
+import { meQuery, refreshAccount, useSession } from '@/stores/session';
 import { useSync } from '@/stores/sync';
 
-function announceRefusals(): () => void {
+/** Reacts when a write that was waiting is refused or gone, whichever tab sent it. */
+function watchOutcomes(): () => void {
   return useQueue.subscribe(({ entries, inHand }, before) => {
-    for (const { idempotencyKey, refusal } of entries ?? []) {
-      if (!refusal || inHand.includes(idempotencyKey)) continue;
-      const earlier = before.entries?.find((entry) => entry.idempotencyKey === idempotencyKey);
-      if (earlier && !earlier.refusal)
-        toast(t('queue.notSentBecause', { reason: refusal.message }), 'danger');
-    }
+    if (!entries) return;
+    const byKey = new Map(entries.map((entry) => [entry.idempotencyKey, entry]));
+    const outcomes = (before.entries ?? [])
+      .filter(({ idempotencyKey, refusal }) => !refusal && !inHand.includes(idempotencyKey))
+      .map(({ idempotencyKey }) => byKey.get(idempotencyKey));
+    const reason = outcomes.find((entry) => entry?.refusal)?.refusal?.message;
+    if (reason) toast(t('queue.notSentBecause', { reason }), 'danger');
+    if (reason || outcomes.includes(undefined)) void refreshAccount();
   });
 }
 
@@ -25,7 +28,7 @@ export function useQueueSending(): void {
     if (!userId) return;
     void sendQueue();
     const stops = [
-      announceRefusals(),
+      watchOutcomes(),
       useConnection.subscribe((now, before) => {
         if (now.isOnline && !before.isOnline) void sendQueue();
       }),

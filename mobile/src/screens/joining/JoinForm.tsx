@@ -13,10 +13,9 @@ interface JoinFormProps {
   refused: Queued<'application'> | undefined;
   /** One that an admin rejected. */
   earlier: Application | null | undefined;
-  onSubmit: () => void;
 }
 
-export function JoinForm({ refused, earlier, onSubmit }: JoinFormProps): ReactElement {
+export function JoinForm({ refused, earlier }: JoinFormProps): ReactElement {
   const { t } = useTranslation();
   const draft = refused?.write ?? earlier;
   const form = useSchemaForm({
@@ -27,10 +26,7 @@ export function JoinForm({ refused, earlier, onSubmit }: JoinFormProps): ReactEl
       phone: draft?.phone ?? '',
       message: draft?.message ?? '',
     },
-    onSubmit(application) {
-      onSubmit();
-      return submitWrite({ kind: 'application', ...application });
-    },
+    onSubmit: (application) => submitWrite({ kind: 'application', ...application }),
   });
   return (
     <>

@@ -26,7 +26,6 @@ export function JoinScreen(): ReactElement {
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const application = me?.application;
-  const applyAgain = () => setReadRejectionId(application?.id);
   function currentStep(): { title?: string; content: ReactElement } {
     if (application?.status === 'pending')
       return { title: t('joining.waiting'), content: <Waiting application={application} /> };
@@ -34,13 +33,14 @@ export function JoinScreen(): ReactElement {
       return { title: t('queue.waitingToSend'), content: <Unsent entry={queued} /> };
     if (!isFetched || !isQueueRead || application?.status === 'approved')
       return { content: <Loading /> };
-    if (application?.status === 'rejected' && application.id !== readRejectionId && !queued) {
+    if (application?.status === 'rejected' && application.id !== readRejectionId) {
+      const applyAgain = () => setReadRejectionId(application.id);
       return {
         title: t('joining.rejected'),
         content: <Rejected application={application} onApplyAgain={applyAgain} />,
       };
     }
-    return { content: <JoinForm refused={queued} earlier={application} onSubmit={applyAgain} /> };
+    return { content: <JoinForm refused={queued} earlier={application} /> };
   }
   const { title = t('screens.Join'), content } = currentStep();
 

@@ -24,7 +24,7 @@ function SideBySide({
       <Words look="label">{label}</Words>
       <Row style={styles.sides}>
         {(['now', 'requested'] as const).map((side) => (
-          <Column key={side} grow style={[styles.side, styles[side]]}>
+          <Column key={side} grow gap="xs" style={[styles.side, styles[side]]}>
             <Words look="caption">{t(`inbox.${side}`)}</Words>
             {renderSide(side)}
           </Column>
