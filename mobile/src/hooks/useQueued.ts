@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import type { QueuedWrite } from '@/api/queuedWrites';
+import { followedIds } from '@/stores/follows';
 import { useQueue } from '@/stores/queue';
 import type { QueueEntry } from '@/stores/queueStorage';
 import { useCopy } from './useCopy';
@@ -20,17 +21,8 @@ export function useUnsentCount(): number {
   return useQueue(({ entries }) => entries?.length ?? 0);
 }
 
-/** Whom the user follows, counting the follows and unfollows that are still on their way. */
 export function useFollowedIds(): ReadonlySet<string> {
   const follows = useCopy((copy) => copy.follows);
   const entries = useQueue((queue) => queue.entries);
-  return useMemo(() => {
-    const followed = new Set(follows.map(({ personId }) => personId));
-    for (const { write, refusal } of entries ?? []) {
-      if (write.kind !== 'follow' || refusal) continue;
-      if (write.isFollowing) followed.add(write.personId);
-      else followed.delete(write.personId);
-    }
-    return followed;
-  }, [follows, entries]);
+  return useMemo(() => followedIds(follows, entries), [follows, entries]);
 }

@@ -2,6 +2,7 @@ import { t } from 'i18next';
 import { create } from 'zustand';
 import { ApiError } from '@/api/ApiError';
 import { sendWrite, type QueuedWrite } from '@/api/queuedWrites';
+import { uniqueKey } from '@/api/uniqueKey';
 import { storage } from '@/platform/storage';
 import { useConnection } from './connection';
 import { storablePart } from './queuePrivacy';
@@ -33,7 +34,6 @@ whenSignedOut(() => {
 
 const currentUser = () => useSession.getState().account?.userId;
 const currentViewer = () => useSync.getState().copy?.viewer;
-const newKey = () => `${Date.now().toString(36)}-${Math.random().toString(36).slice(2)}`;
 
 function assertStill(userId: string | undefined): void {
   if (!userId || currentUser() !== userId) throw ApiError.signedOut();
@@ -112,7 +112,7 @@ async function append(own: UserStorage, write: QueuedWrite, idempotencyKey: stri
 
 async function sendUnstored(userId: string | undefined, write: QueuedWrite): Promise<'sent'> {
   const text = JSON.stringify(write);
-  if (unstored?.text !== text) unstored = { text, idempotencyKey: newKey() };
+  if (unstored?.text !== text) unstored = { text, idempotencyKey: uniqueKey() };
   const { idempotencyKey } = unstored;
   await sendQueue();
   await send(userId, write, idempotencyKey);
@@ -155,7 +155,7 @@ async function storeAndSend(write: QueuedWrite, key: string): Promise<'sent' | '
  * kept; a later one stays in the queue, to be shown. What may not be stored needs a connection.
  */
 export function submitWrite(write: QueuedWrite): Promise<'sent' | 'queued'> {
-  const key = newKey();
+  const key = uniqueKey();
   useQueue.setState(({ inHand }) => ({ inHand: [...inHand, key] }));
   return storeAndSend(write, key).finally(() =>
     useQueue.setState(({ inHand }) => ({ inHand: inHand.filter((held) => held !== key) })),
