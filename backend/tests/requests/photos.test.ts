@@ -86,6 +86,15 @@ test.each([
   expect(await photosOf(church)).toBe(0);
 });
 
+test('a form that announces more than two photos could hold is refused unread', async () => {
+  const ana = await (await server.church()).addMember();
+  const headers = {
+    'content-type': 'multipart/form-data; boundary=x',
+    'content-length': '50000000',
+  };
+  expect((await ana.post('/photos', '--x', headers)).body.code).toBe('photo_too_large');
+});
+
 test('a photo of exactly 5 MB is taken', async () => {
   const padded = Buffer.concat([jpeg], 5 * 1024 * 1024);
   expect((await sharp(await stored(padded)).metadata()).width).toBe(60);
