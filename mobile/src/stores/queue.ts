@@ -27,9 +27,14 @@ export const useQueue = create<QueueState>(() => EMPTY);
 let unstored: { text: string; idempotencyKey: string } | null = null;
 let lastRun: Promise<void> = Promise.resolve();
 
+/** For a form that closes: the same values, typed again later, are a new write and not a retry. */
+export function forgetUnstored(): void {
+  unstored = null;
+}
+
 whenSignedOut(() => {
   useQueue.setState(EMPTY);
-  unstored = null;
+  forgetUnstored();
 });
 
 const currentUser = () => useSession.getState().account?.userId;
@@ -116,7 +121,7 @@ async function sendUnstored(userId: string | undefined, write: QueuedWrite): Pro
   const { idempotencyKey } = unstored;
   await sendQueue();
   await send(userId, write, idempotencyKey);
-  unstored = null;
+  forgetUnstored();
   const refused = (await update(userId).catch(() => [])).find(
     (entry) => entry.refusal && subjectOf(entry.write) === subjectOf(write),
   );

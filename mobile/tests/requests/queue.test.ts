@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AxiosError } from 'axios';
 import '@/i18n';
-import { sendQueue, submitWrite, useQueue } from '@/stores/queue';
+import { forgetUnstored, sendQueue, submitWrite, useQueue } from '@/stores/queue';
 import { signOut } from '@/stores/session';
 import { syncNow } from '@/stores/sync';
 import format1 from '../fixtures/queueFormat1.json';
@@ -127,6 +127,15 @@ test.each([{ address: '7 Medlar Road' }, { birthday: '1951-04-23' }])(
     expect(everWritten()).not.toMatch(/Medlar|1951-/);
   },
 );
+
+test('the same values from a form that was opened anew get a new key', async () => {
+  const submit = () => submitWrite(request({ address: '7 Medlar Road' }));
+  server.answer = loseReply;
+  await expect(submit()).rejects.toThrow();
+  forgetUnstored();
+  await expect(submit()).rejects.toThrow();
+  expect(server.writes[1].key).not.toBe(server.writes[0].key);
+});
 
 test('a field that becomes hidden leaves the queue, and the rest shows as not sent', async () => {
   await queueOffline(request({ firstName: 'Anita', phone: '5550199' }));

@@ -7,7 +7,7 @@ import {
   type Person,
 } from '@church-directory/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ApiError } from '@/api/ApiError';
@@ -22,7 +22,7 @@ import { Words } from '@/components/Words';
 import { useToday } from '@/hooks/useCopy';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { submitWrite } from '@/stores/queue';
+import { forgetUnstored, submitWrite } from '@/stores/queue';
 import { draftSchema, knownFields, requestFor } from './draft';
 import { PhotoChooser } from './PhotoChooser';
 
@@ -54,6 +54,7 @@ export function RequestForm({ person, family, refused }: FormStart): ReactElemen
     },
   });
   useLeaveGuard(form);
+  useEffect(() => forgetUnstored, []);
 
   return (
     <>
