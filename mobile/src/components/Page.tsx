@@ -111,7 +111,7 @@ const styles = StyleSheet.create({
   head: { paddingTop: space.sm, paddingBottom: space.sm },
   hidden: { display: 'none' },
   back: { alignSelf: 'flex-start', marginLeft: -space.sm },
-  titleRow: { minHeight: 48 },
+  titleRow: { minHeight: 48, alignContent: 'center' },
   title: { flexGrow: 1, flexShrink: 1 },
   titleText: { flexShrink: 1 },
   content: { gap: space.lg, paddingTop: space.xs },

@@ -45,11 +45,10 @@ export const en = {
   startHint: 'Import the member list you already have, or add people one by one.',
   importPeople: 'Import a CSV file',
   addPerson: 'Add a person',
-  syncedToday: 'Last synced today at {{time}}',
+  syncedToday: 'Last synced at {{time}}',
   synced: 'Last synced {{time}}',
   stale: 'This copy is more than 7 days old. Go online to bring it up to date.',
-  unsaved:
-    'The latest changes could not be saved for offline use. Free some space on this device.',
+  unsaved: 'The latest changes could not be saved for offline use. Free some space on this device.',
   choosePerson: 'Choose someone to see their details',
   contact: {
     call: 'Call',
@@ -142,8 +141,8 @@ export const es: typeof en = {
   startHint: 'Importa la lista de miembros que ya tienes o agrega a las personas una por una.',
   importPeople: 'Importar un archivo CSV',
   addPerson: 'Agregar a una persona',
-  syncedToday: 'Última sincronización: hoy, {{time}}',
-  synced: 'Última sincronización: {{time}}',
+  syncedToday: 'Sincronizado hoy, {{time}}',
+  synced: 'Sincronizado el {{time}}',
   stale: 'Esta copia tiene más de 7 días. Conéctate para actualizarla.',
   unsaved:
     'No se pudieron guardar los últimos cambios para usarlos sin conexión. Libera espacio en este dispositivo.',

@@ -9,6 +9,7 @@ import { space } from '@/constants/theme';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useLayout } from '@/hooks/useLayout';
 import type { TabRoutes } from '@/navigation/routes';
+import { useSearch } from '@/stores/search';
 import { PersonPane } from '../person/PersonPane';
 import { SearchPane } from './SearchPane';
 
@@ -20,6 +21,7 @@ export function DirectoryScreen({
   const navigation = useNavigation();
   const { hasTwoPanes, hasSideBar } = useLayout();
   const isCramped = useIsCramped();
+  const needsRoom = useSearch(({ text }) => text !== '' && isCramped);
   const isFocused = useIsFocused();
   const openId = route.params?.personId;
 
@@ -44,7 +46,7 @@ export function DirectoryScreen({
       title={t('screens.Directory')}
       isTab
       holdsList
-      isHeadHidden={isCramped}
+      isHeadHidden={needsRoom}
       width="wide"
       actions={
         !hasSideBar && (
@@ -59,7 +61,12 @@ export function DirectoryScreen({
     >
       <View style={styles.panes}>
         <View style={hasTwoPanes ? styles.besidePerson : styles.alone}>
-          <SearchPane openId={openId} onOpen={open} isCramped={isCramped} />
+          <SearchPane
+            openId={openId}
+            onOpen={open}
+            needsRoom={needsRoom}
+            isBesidePerson={hasTwoPanes}
+          />
         </View>
         {hasTwoPanes && <PersonPane key={openId} id={openId} onOpenPerson={open} />}
       </View>

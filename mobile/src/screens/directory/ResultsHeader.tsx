@@ -18,10 +18,10 @@ const ANNOUNCE_AFTER_MS = 700;
 /** What stands above the people and scrolls away with them. */
 export function ResultsHeader({
   results: { index, query, found, sections },
-  isCramped,
+  needsRoom,
 }: {
   results: Results;
-  isCramped: boolean;
+  needsRoom: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const count = countOf(found);
@@ -40,7 +40,6 @@ export function ResultsHeader({
     return () => clearTimeout(timer);
   }, [tally, isNarrowed]);
 
-  const needsRoom = isCramped && query.text !== '';
   return (
     <Column gap="sm" style={query.text !== '' && styles.aboveRows}>
       {!needsRoom && <CopyWarnings />}

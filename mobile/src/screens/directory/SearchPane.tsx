@@ -14,7 +14,7 @@ import { useRowMetrics } from './list/useRowMetrics';
 import { WindowedList, type WindowedListHandle } from './list/WindowedList';
 import { ResultHeading, ResultRow } from './ResultRow';
 import { ResultsHeader } from './ResultsHeader';
-import { layOut } from './rows';
+import { isPerson, layOut } from './rows';
 import { countOf } from './sections';
 import { useCursor } from './useCursor';
 import { useResults } from './useResults';
@@ -23,13 +23,20 @@ interface SearchPaneProps {
   /** The person shown beside the list. */
   openId?: string;
   onOpen: (personId: string) => void;
-  isCramped: boolean;
+  isBesidePerson: boolean;
+  /** Only the box and its results may take up height. */
+  needsRoom: boolean;
 }
 
 const setText = (text: string) => changeSearch({ text });
 
 /** The box and its results: all that a keystroke renders. */
-export function SearchPane({ openId, onOpen, isCramped }: SearchPaneProps): ReactElement {
+export function SearchPane({
+  openId,
+  onOpen,
+  isBesidePerson,
+  needsRoom,
+}: SearchPaneProps): ReactElement {
   const { t } = useTranslation();
   const id = useId();
   const box = useRef<TextInput>(null);
@@ -68,8 +75,8 @@ export function SearchPane({ openId, onOpen, isCramped }: SearchPaneProps): Reac
 
   /** With several people found and none pointed at, a phone's Search key only puts the keyboard away. */
   function submit() {
-    const position =
-      cursor.position ?? (countOf(found) === 1 ? layout.find((row) => !!row.person) : undefined);
+    const opensFirst = countOf(found) === 1 || (isBesidePerson && text !== '');
+    const position = cursor.position ?? (opensFirst ? layout.find(isPerson) : undefined);
     const person = position === undefined ? undefined : layout.at(position)?.person;
     if (person) onOpen(person.id);
     else Keyboard.dismiss();
@@ -102,7 +109,7 @@ export function SearchPane({ openId, onOpen, isCramped }: SearchPaneProps): Reac
         ref={list}
         layout={layout}
         subject={query}
-        header={<ResultsHeader results={results} isCramped={isCramped} />}
+        header={<ResultsHeader results={results} needsRoom={needsRoom} />}
         renderRow={(row, position) =>
           row.person ? (
             <ResultRow
@@ -119,7 +126,7 @@ export function SearchPane({ openId, onOpen, isCramped }: SearchPaneProps): Reac
           )
         }
       />
-      {!isCramped && <LastSync />}
+      {!needsRoom && <LastSync />}
     </View>
   );
 }

@@ -10,7 +10,7 @@ import { firstNamesOfFamily } from '@/stores/rosters';
 import { changeSearch, type Query } from '@/stores/search';
 import { filterIcons, type Filter } from './FilterChip';
 
-/** Of each kind. The rest are a letter or two away, and in the chips' pickers. */
+/** The rest are a letter or two away, and in the chips' pickers. */
 const MOST_GROUPS = 2;
 const MOST_IN_ALL = 4;
 
@@ -19,6 +19,17 @@ interface Offer {
   id: string;
   name: string;
   detail: string;
+}
+
+/** The shortest names hold least besides what was typed, so "Choir" comes before "Airport Choir". */
+function nearest<Row extends { name: string }>(rows: Row[], count: number): Row[] {
+  const best: Row[] = [];
+  for (const row of rows) {
+    if (best.length === count && row.name.length >= best[count - 1]!.name.length) continue;
+    best.push(row);
+    best.sort((left, right) => left.name.length - right.name.length).splice(count);
+  }
+  return best;
 }
 
 const Suggestion = memo(function Suggestion({
@@ -60,26 +71,27 @@ export function Suggestions({
 }): ReactElement | null {
   const { t } = useTranslation();
   const people = useCopy((copy) => copy.people);
-  const offers: Offer[] = [];
-  for (const { id, name, type } of groups) {
-    if (offers.length === (families.length > 0 ? MOST_GROUPS : MOST_IN_ALL)) break;
-    if (id !== query.groupId)
-      offers.push({ filter: 'groupId', id, name, detail: t(`common.groupType.${type}`) });
-  }
-  for (const { id, name } of families) {
-    if (offers.length === MOST_IN_ALL) break;
-    const detail = firstNamesOfFamily(people, id);
-    if (detail && id !== query.familyId) offers.push({ filter: 'familyId', id, name, detail });
-  }
+  const groupOffers = nearest(groups, families.length > 0 ? MOST_GROUPS : MOST_IN_ALL)
+    .filter(({ id }) => id !== query.groupId)
+    .map(({ id, name, type }): Offer => ({
+      filter: 'groupId',
+      id,
+      name,
+      detail: t(`common.groupType.${type}`),
+    }));
+  const familyOffers = nearest(families, MOST_IN_ALL - groupOffers.length)
+    .map(({ id, name }): Offer => ({
+      filter: 'familyId',
+      id,
+      name,
+      detail: firstNamesOfFamily(people, id),
+    }))
+    .filter(({ id, detail }) => detail && id !== query.familyId);
+  const offers = [...groupOffers, ...familyOffers];
   if (offers.length === 0) return null;
   const purpose = t('directory.showOnly');
   return (
-    <ScrollView
-      horizontal
-      keyboardShouldPersistTaps="handled"
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={styles.strip}
-    >
+    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.strip}>
       {offers.map((offer, at) => (
         <Suggestion key={at} purpose={purpose} {...offer} />
       ))}

@@ -28,6 +28,10 @@ export interface PersonRow extends SizedRow {
 
 export type Row = HeadingRow | PersonRow;
 
+export function isPerson(row: Row): boolean {
+  return row.person !== undefined;
+}
+
 interface Setting {
   index: DirectoryIndex;
   families: readonly Family[];

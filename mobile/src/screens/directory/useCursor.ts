@@ -2,7 +2,7 @@ import { useState, type RefObject } from 'react';
 import type { Query } from '@/stores/search';
 import type { RowLayout } from './list/RowLayout';
 import type { WindowedListHandle } from './list/WindowedList';
-import type { Row } from './rows';
+import { isPerson, type Row } from './rows';
 
 interface Cursor {
   position: number | undefined;
@@ -20,7 +20,6 @@ export function useCursor(
     pointed?.query === query ? layout.find(({ key }) => key === pointed.key) : undefined;
 
   function move(step: 1 | -1) {
-    const isPerson = (row: Row) => row.person !== undefined;
     const next =
       position === undefined
         ? layout.find(isPerson, list.current?.firstVisible())

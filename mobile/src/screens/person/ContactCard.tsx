@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
+import { FollowToggle } from '@/components/FollowToggle';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useIsAdmin, useToday } from '@/hooks/useCopy';
@@ -56,6 +57,7 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
         label={t('common.field.anniversary')}
         value={anniversary && formatDate(anniversary)}
       />
+      <FollowToggle person={person} />
     </Card>
   );
 }

@@ -9,9 +9,11 @@ export const ROW_PADDING = space.md;
 /** `typography.title`'s line at the usual text size. */
 const NAME_LINE = 23;
 const DETAIL_LINE = 18;
-/** Of a wide character, so that a guess errs towards a line too many. */
-const NAME_CHARACTER = 10;
-const DETAIL_CHARACTER = 7.2;
+/** A little over the average width, so that a guess errs towards a line too many. */
+const NAME_CHARACTER = 9.4;
+const DETAIL_CHARACTER = 6.9;
+/** Capitals and most other scripts are this much wider than small Latin letters. */
+const WITHOUT_SMALL_LETTERS = 1.3;
 const BESIDE_TEXT = TOUCH_TARGET + 3 * ROW_PADDING;
 
 export interface RowMetrics {
@@ -23,8 +25,10 @@ export interface RowMetrics {
 
 function metricsFor(width: number, scale: number): RowMetrics {
   const linesIn = (room: number, character: number) => {
-    const perLine = Math.max(1, Math.floor(room / (character * scale)));
-    return (text: string) => (text ? lineCount(text, perLine) : 0);
+    return (text: string) => {
+      const each = character * scale * (/[a-z]/.test(text) ? 1 : WITHOUT_SMALL_LETTERS);
+      return lineCount(text, Math.max(1, Math.floor(room / each)));
+    };
   };
   const headingLines = linesIn(width - 2 * ROW_PADDING, NAME_CHARACTER);
   return {
