@@ -76,7 +76,7 @@ async function untilSent(page, site, email) {
 
 /** Waits until a reload would work with no server. */
 export async function untilReadyForOffline(page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.evaluate(() => navigator.serviceWorker.ready.then(() => {}));
   await expect.poll(() => storedText(page)).toContain('"syncedAt"');
 }
 
