@@ -131,7 +131,8 @@ test('a new church imports its list and finds people in it with the server gone'
     await page.getByLabel('Last name').fill('Paz');
     await page.getByRole('textbox', { name: 'E-mail' }).fill('eva@example.org');
     await page.keyboard.press('Enter');
-    await page.getByRole('navigation').getByText('Import and export').click();
+    await page.getByRole('navigation').getByText('Admin').click();
+    await page.getByText('Import and export').first().click();
 
     await choose(page, [
       'First name,Last name,E-mail,Household,Groups',

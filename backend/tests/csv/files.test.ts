@@ -61,11 +61,26 @@ test.each(['Zoë', 'Ñuño', 'João', 'Björk', 'Ægir', 'Françoise', 'Þórðu
 
 test.each([
   ['Michał', 'Bożek', 'windows-1250'],
+  ['Ivan', 'Delić', 'windows-1250'],
+  ['Ayşe', 'Yılmaz', 'windows-1254'],
+  ['Ana', 'López', 'macintosh'],
+  ['Uwe', 'Müller', 'macintosh'],
   ['Ольга', 'Иванова', 'windows-1251'],
   ['Ελένη', 'Νικολάου', 'windows-1253'],
 ])('%s %s in %s is read right or refused, never garbled', async (first, last, encoding) => {
   const { body } = await sendFile(admin, iconv.encode(`First,Last\n${first},${last}`, encoding));
-  expect([first, 'csv_encoding']).toContain(body.code ?? body.rows[0].person.firstName);
+  const read = body.code ?? Object.values(body.rows[0].person).join(' ');
+  expect([`${first} ${last}`, 'csv_encoding']).toContain(read);
+});
+
+test('under unknown headers, a value that looks like a header does not hide the rows above it', async () => {
+  const file = csv('Mitglieder', 'Vorname,Nachname,Art', 'Uwe,Lang,Chor', 'Eva,Kurz,Mobile');
+  expect((await preview(admin, file)).rows.map(({ line }) => line)).toEqual([3, 4]);
+});
+
+test('a stray zero byte spoils only its own row', async () => {
+  const { rows } = await preview(admin, csv('First,Last', 'A\0na,Ruiz', 'Bo,Li'));
+  expect(rows).toMatchObject([{ errors: [{ code: 'characters' }] }, { action: 'create' }]);
 });
 
 test('a row keeps the line it has in the file', async () => {
@@ -89,6 +104,7 @@ test.each([
   ['an empty file', '', 'csv_empty'],
   ['a header alone', 'First,Last\n', 'csv_empty'],
   ['a list without a header', 'Ana,Ruiz,ana@example.org\nBo,Li,bo@example.org', 'csv_no_header'],
+  ['one name 101 times', `First,Last${'\nAna,Ruiz'.repeat(101)}`, 'csv_namesakes'],
   ['a workbook', Buffer.from('504b030414000600080000002100', 'hex'), 'csv_not_text'],
   ['a picture', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'csv_not_text'],
   ['5,001 rows', manyRows(5001), 'csv_too_many_rows'],

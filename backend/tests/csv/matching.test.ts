@@ -137,6 +137,25 @@ describe('families', () => {
     expect(await householdsOf(admin)).toEqual(['García: Ana Cy', 'García: Bo Di']);
   });
 
+  test('namesakes in two households are told apart by their housemates', async () => {
+    const file = (first, second) =>
+      csv(
+        'FamilyID,First,Last,Phone',
+        `1,Jo,Fox,${first}`,
+        `2,Jo,Fox,${second}`,
+        '1,Al,Fox',
+        '2,Bo,Fox',
+      );
+    const admin = await churchWith(file('', ''));
+    expect((await importFile(admin, file('', ''))).counts.unchanged).toBe(4);
+    const { rows } = await importFile(admin, file('555-0101', '555-0102'));
+    expect(rows.flatMap(({ existing }) => existing.changes)).toMatchObject([
+      { field: 'phone' },
+      { field: 'phone' },
+    ]);
+    expect(await householdsOf(admin)).toEqual(['Fox: Al Jo', 'Fox: Bo Jo']);
+  });
+
   test('a name that two families share places no newcomer by chance', async () => {
     const admin = await churchWith(garcias);
     const file = csv('First,Last,Family', 'Di,García,García');

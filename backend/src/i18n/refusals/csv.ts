@@ -21,6 +21,11 @@ export const csvRefusals = {
     en: 'This file lists more than 50,000 places in groups. Check the groups column, or split the file.',
     es: 'El archivo tiene más de 50 000 puestos en grupos. Revisa la columna de grupos o divide el archivo.',
   },
+  csv_namesakes: {
+    status: 400,
+    en: 'More than 100 rows have the same name as line {{line}}. Check the name columns, and keep one row for each person.',
+    es: 'Más de 100 filas tienen el mismo nombre que la línea {{line}}. Revisa las columnas del nombre y deja una fila por persona.',
+  },
   csv_empty: {
     status: 400,
     en: 'This file has no people in it. It needs a row of column names, then one row for each person.',

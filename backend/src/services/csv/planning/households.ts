@@ -1,7 +1,7 @@
 import type { Directory, StoredFamily } from '../directory';
 import { groupBy } from '../groupBy';
 import { familyKey } from './identity';
-import type { Match } from './matching';
+import type { Match } from './matcher';
 
 /** A family of the directory, or one that the import would add, under a passing id. */
 export type PlannedFamily = StoredFamily & { isNew?: true };

@@ -40,3 +40,7 @@ export function birthdaysDiffer(a: CalendarDate, b: CalendarDate): boolean {
 export function bothKnownAndDiffer(a: string | undefined, b: string | undefined): boolean {
   return Boolean(a && b) && a !== b;
 }
+
+export function emailAndFirstName({ email, firstName }: Identity): string {
+  return email && firstName && `${email} ${firstName}`;
+}

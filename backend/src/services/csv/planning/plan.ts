@@ -11,7 +11,8 @@ import type { Directory, StoredPerson } from '../directory';
 import type { Entry, EntryList } from '../reading/entries';
 import { placeInFamilies, type PlannedFamily } from './households';
 import { identityOf } from './identity';
-import { matchPeople, type Match } from './matching';
+import type { Match } from './matcher';
+import { matchPeople } from './matching';
 import { GroupFinder, type PlannedMembership } from './memberships';
 
 /** What a row does to one person. */

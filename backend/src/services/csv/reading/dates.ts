@@ -1,5 +1,4 @@
 import {
-  calendarDate,
   dateOrders,
   isCalendarDate,
   type CalendarDate,
@@ -44,14 +43,12 @@ function dateOf(
   today: CalendarDate,
 ): CalendarDate | undefined {
   if (day.length > 2 || month.length > 2) return undefined;
-  const inYear = (year: number | null) => calendarDate({ year, month: +month, day: +day });
-  let date: CalendarDate;
-  if (year === undefined || NO_YEAR.includes(year)) date = inYear(null);
-  else if (year.length === 4) date = inYear(+year);
-  else if (year.length === 2) {
-    const thisCentury = Number(today.slice(0, 2) + year);
-    date = inYear(inYear(thisCentury) > today ? thisCentury - 100 : thisCentury);
-  } else return undefined;
+  const monthAndDay = `-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+  let date = (year === undefined || NO_YEAR.includes(year) ? '-' : year) + monthAndDay;
+  if (year?.length === 2) {
+    const century = Number(today.slice(0, 2));
+    date = `${`${century}${date}` > today ? century - 1 : century}${date}`;
+  }
   return isCalendarDate(date) ? date : undefined;
 }
 

@@ -5,13 +5,28 @@ import { Refusal } from '../../../refusal';
 
 const SAMPLE_BYTES = 65_536;
 
-/** What a wrong encoding makes of a word: a symbol, capital or other script inside it, or only accents. */
-const GARBLED_WORD =
-  /[\p{Cc}\ufffd]|\p{L}[^\p{L}\p{M}\0-\x7f’´”»ºª°…–—·]|[^\p{L}\p{M}\0-\x7f‘’´“«¿¡–—·]\p{L}|\p{Ll}(?![A-Z])\p{Lu}|(?![A-Z])\p{Lu}\p{Lu}\p{Ll}|[À-ž]{4}|[a-z][^\0-\u036f\P{L}]|[^\0-\u036f\P{L}][a-z]/u;
+/** What a wrong encoding makes of a word. */
+const GARBLED = [
+  // A control character, or a symbol against a letter.
+  /[\p{Cc}\ufffd]/u,
+  /\p{L}[^\p{L}\p{M}\0-\x7f’´”»°…–—·]|[^\p{L}\p{M}\0-\x7f‘’´“«¿¡–—·]\p{L}|[ªº]\p{L}/u,
+  // An accented capital among small letters.
+  /\p{Ll}(?![A-Z])\p{Lu}|\p{Lu}(?![A-Z])\p{Lu}\p{Ll}|(?![A-Z])\p{Lu}\p{Lu}\p{Ll}/u,
+  // Nothing but accents and symbols, or two scripts in one word.
+  /[À-ž]{4}|^[¡-ž‘-›]{2,}$/u,
+  /[a-z][^\0-\u036f\P{L}]|[^\0-\u036f\P{L}][a-z]/u,
+  // The Slavic -ić, řá and Č, as Windows-1252 reads them.
+  /iæ$|ø[áí]|^È\p{Ll}{3}/u,
+  // A Mac's ñ, ó and -ía, likewise.
+  /^\p{Lu}\p{Ll}*[–—]\p{Ll}|\p{Ll}{3}’a$/u,
+];
 
 function readsWell(text: string): boolean {
-  const words = text.split(/[\s,;|"]+/).filter((word) => /[^ -~]/.test(word));
-  return words.filter((word) => GARBLED_WORD.test(word)).length <= words.length / 5;
+  // Turkish ı, ğ and ş come out as Icelandic letters, but without Icelandic vowels.
+  if (/[ýðþÝÞ]/.test(text) && !/[áéíóúæø]/i.test(text)) return false;
+  const words = [...new Set(text.split(/[\s,;|"]+/))].filter((word) => /[^ -~]/.test(word));
+  const garbled = words.filter((word) => GARBLED.some((sign) => sign.test(word)));
+  return garbled.length <= words.length / 10;
 }
 
 /**
@@ -28,7 +43,7 @@ function encodingOf(bytes: Buffer): string | undefined {
 
   const accents = bytes.filter((byte) => byte >= 0x80);
   const mayBeMac = accents.filter((byte) => byte < 0xa0).length > accents.length / 2;
-  const isTrusted = best?.confidence === 100 || best?.name.startsWith('windows-');
+  const isTrusted = best?.confidence === 100 || /^windows-125[01]$/.test(best?.name ?? '');
   return ['windows-1252', mayBeMac && 'macintosh', isTrusted && best?.name]
     .filter((name) => typeof name === 'string')
     .find((name) => iconv.encodingExists(name) && readsWell(iconv.decode(bytes, name)));

@@ -1,6 +1,7 @@
 import {
   dateKinds,
   futureDateProblems,
+  hasYear,
   nameField,
   personDetails,
   phoneField,
@@ -95,7 +96,9 @@ class EntryReader {
     if (!date && isSerialDate(cell.text)) return this.report('serialDate', cell);
     if (!date) return this.report(field === 'birthday' ? 'birthday' : 'date', cell);
     const future = futureDateProblems({ [field]: date }, this.style.today)[field];
-    return future ? this.report(future, cell) : this.take(field, cell, date);
+    if (future) return this.report(future, cell);
+    if (field !== 'birthday' && !hasYear(date)) return this.report('date', cell);
+    this.entry.details[field] = date;
   }
 
   readBelonging(): void {

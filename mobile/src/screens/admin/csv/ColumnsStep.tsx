@@ -82,7 +82,8 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
       samples,
       kind: mapping[index] ?? null,
     }))
-    .filter(({ samples }) => samples.length > 0);
+    .filter(({ samples }) => samples.length > 0)
+    .sort((a, b) => Number(!draft.guess[a.index]) - Number(!draft.guess[b.index]));
 
   const has = (kind: ColumnKind) => mapping.includes(kind);
   const hasNames = (has('firstName') && has('lastName')) || has('fullName') || has('id');

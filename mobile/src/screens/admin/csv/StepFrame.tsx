@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
-import { space } from '@/constants/theme';
+import { color, space } from '@/constants/theme';
 import { FailureNote } from './FailureNote';
 import type { ImportFlow } from './useImport';
 
@@ -67,5 +67,10 @@ export function StepFrame<Item>({
 const styles = StyleSheet.create({
   intro: { paddingBottom: space.md },
   item: { paddingBottom: space.sm },
-  foot: { paddingBottom: space.md },
+  foot: {
+    marginTop: -space.md,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderColor: color.divider,
+  },
 });

@@ -1,4 +1,9 @@
-import type { ImportChoices, ImportCounts, ImportPreview } from '@church-directory/core';
+import type {
+  ColumnMapping,
+  ImportChoices,
+  ImportCounts,
+  ImportPreview,
+} from '@church-directory/core';
 import { useRef, useState } from 'react';
 import { ApiError } from '@/api/ApiError';
 import { commitImport, previewImport, type ImportOptions } from '@/api/csv';
@@ -10,6 +15,8 @@ export interface Draft {
   file: PickedFile;
   options: ImportOptions;
   preview: ImportPreview;
+  /** The server's own guess, which keeps the columns in one order while the admin changes them. */
+  guess: ColumnMapping;
   choices: ImportChoices;
   /** Set once it is imported. */
   counts?: ImportCounts;
@@ -58,7 +65,8 @@ export function useImport(): ImportFlow {
   function read(file: PickedFile, options: ImportOptions, step: Draft['step']): void {
     attempt('reading', async () => {
       const preview = await previewImport(file, options);
-      return { step, file, options, preview, choices: {} };
+      const guess = draft?.file === file ? draft.guess : preview.mapping;
+      return { step, file, options, preview, guess, choices: {} };
     });
   }
 
