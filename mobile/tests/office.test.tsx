@@ -35,6 +35,14 @@ test('stored values are put in words, and one that stayed the same is shown once
   ]);
 });
 
+test('a name that the headline gives is repeated only when it changed', () => {
+  const after = { name: 'Fox' };
+  expect(fieldsOf(entry({ after }))).toEqual([]);
+  expect(fieldsOf(entry({ before: { name: 'Lee' }, after }))).toEqual([
+    { field: 'Name', before: 'Lee', value: 'Fox' },
+  ]);
+});
+
 test('a hidden field is named in the reader’s language', () => {
   speak('es');
   const hiding = entry({ entity: 'visibility', entityId: 'phone', after: { visible: false } });

@@ -72,7 +72,9 @@ export function timeOf({ churchTime }: LogEntry): string {
 }
 
 export function fieldsOf({ before, after }: LogEntry): FieldInWords[] {
+  const isInHeadline = (field: string) => ['name', 'title'].includes(field) && !(before && after);
   return Object.entries({ ...before, ...after })
+    .filter(([field]) => !isInHeadline(field))
     .sort(([one], [other]) => fieldOrder.indexOf(one) - fieldOrder.indexOf(other))
     .map(([field, value]) => {
       const former = before?.[field];
