@@ -79,20 +79,27 @@ async function readChanges({ db }: Context, member: Member, since: Date): Promis
   };
 }
 
-const readsUnderWay = new Map<string, Promise<Changes>>();
+const CROWD_MS = 3000;
+const reads = new Map<string, { changes: Promise<Changes>; askers: number }>();
 
 /**
  * After an import, an archive or a restart, every device asks for the same large reply within a
- * minute. Those that ask while it is being read wait for that read, so the work does not grow with them.
+ * minute. Those that ask while it is being read wait for that read, and a read that drew a crowd is
+ * kept a moment longer. It cannot go stale, since every write changes the stamp in its key.
  */
 function sharedChanges(context: Context, member: Member, since: Date): Promise<Changes> {
   const { churchId, church, role, hiddenFields } = member;
   const key = JSON.stringify([churchId, church.stamp, role, hiddenFields, since]);
-  const read =
-    readsUnderWay.get(key) ??
-    readChanges(context, member, since).finally(() => readsUnderWay.delete(key));
-  readsUnderWay.set(key, read);
-  return read;
+  const read = reads.get(key) ?? { changes: readChanges(context, member, since), askers: 0 };
+  if (++read.askers === 1) {
+    reads.set(key, read);
+    const forget = () => reads.delete(key);
+    read.changes.then(
+      () => (read.askers > 1 ? setTimeout(forget, CROWD_MS).unref() : forget()),
+      forget,
+    );
+  }
+  return read.changes;
 }
 
 function readNotices({ db }: Context, member: Member, since: Date): Promise<SyncReply['notices']> {
