@@ -1,10 +1,20 @@
 import { join } from 'node:path';
 import { applySync } from '@church-directory/core';
-import { beforeAll, describe, expect, test } from 'vitest';
+import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
+import { readConfig } from '../../src/config';
+import { openDatabase } from '../../src/database/connect';
+import { storeBirthdayNotices } from '../../src/services/birthdayNotices';
 import { postgresUrl } from '../support/database';
 import { newEmail } from '../support/server';
 import { startSmtp } from '../support/smtp';
-import { ADMIN_EMAIL, newFolder, newSettings, runCommand, serve } from './support/program';
+import {
+  ADMIN_EMAIL,
+  eventually,
+  newFolder,
+  newSettings,
+  runCommand,
+  serve,
+} from './support/program';
 
 describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
   let smtp, settings, one, two, tokens;
@@ -63,6 +73,31 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
     await Promise.all(writing);
     await sync(two);
     expect(copy.people).toHaveLength(101);
+  });
+
+  test('run their jobs side by side, and still alert and mail each member once', async () => {
+    const databases = await Promise.all([1, 2].map(() => openDatabase(readConfig(settings))));
+    onTestFinished(() => Promise.all(databases.map((database) => database.close())));
+    const db = databases[0].client;
+    const { id: personId, churchId } = await db.person.findFirst();
+    await db.person.update({ where: { id: personId }, data: { birthday: '--02-29' } });
+    const emails = Array.from({ length: 12 }, newEmail).sort();
+    for (const email of emails) {
+      const user = await db.user.create({ data: { email, churchId, status: 'active' } });
+      await db.birthdayFollow.create({ data: { churchId, personId, userId: user.id } });
+    }
+
+    const clock = () => new Date('2024-02-29T15:00:00Z');
+    await Promise.all(databases.map(({ client }) => storeBirthdayNotices({ db: client, clock })));
+    expect(await db.notice.count({ where: { id: { contains: '2024-02-29' } } })).toBe(12);
+
+    await one.as(tokens).post('/admin/announcements', { title: 'Picnic', body: 'On Sunday' });
+    const mailed = () => smtp.mails.flatMap(({ to }) => to).filter((to) => emails.includes(to));
+    await eventually(async () => {
+      expect(mailed().length).toBeGreaterThan(0);
+      expect(await db.notice.count({ where: { mailDueAt: { not: null } } })).toBe(0);
+    });
+    expect(mailed().sort()).toEqual(emails);
   });
 
   test('go on through a backup and a restore', async () => {
