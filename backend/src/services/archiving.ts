@@ -40,7 +40,9 @@ async function suspendUsers(write: ChurchWrite, personIds: string[]): Promise<Lo
     data: { status: 'suspended' },
   });
   await keepAnAdmin(write);
-  await write.tx.session.deleteMany({ where: { userId: { in: users.map(({ id }) => id) } } });
+  const theirs = { where: { userId: { in: users.map(({ id }) => id) } } };
+  await write.tx.session.deleteMany(theirs);
+  await write.tx.deviceToken.deleteMany(theirs);
   return users.map(({ id, email, personId }) => ({
     action: 'update',
     entity: 'user',

@@ -17,15 +17,27 @@ async function deleteUser(tx: Queries, userId: string): Promise<string[]> {
   return [userId, ...applications.map(({ id }) => id)];
 }
 
+/** A family's name and photo say as much of its last member as their own record does. */
+async function deleteEmptyFamilies(tx: Queries, ids: string[]): Promise<string[]> {
+  await tx.family.deleteMany({ where: { id: { in: ids }, people: { none: {} } } });
+  const kept = await tx.family.findMany({ where: { id: { in: ids } }, select: { id: true } });
+  return ids.filter((id) => !kept.some((family) => family.id === id));
+}
+
 /** Answers the ids that the log may know the person by. */
 async function deletePerson(tx: Queries, personId: string): Promise<string[]> {
   const person = await tx.person.findUnique({ where: { id: personId } });
-  await tx.person.deleteMany({ where: { id: personId } });
-  if (!person?.familyId) return [personId];
-  const emptied = await tx.family.deleteMany({
-    where: { id: person.familyId, people: { none: {} } },
+  if (!person) return [personId];
+  await tx.person.delete({ where: { id: personId } });
+  // Besides its person, an entry about a person names only the families that they joined or left.
+  const entries = await tx.actionLog.findMany({
+    where: { churchId: person.churchId, entity: 'person', entityId: personId },
+    select: { about: true },
   });
-  return emptied.count > 0 ? [personId, person.familyId] : [personId];
+  const familyIds = [person.familyId, ...entries.flatMap(({ about }) => about)].filter(
+    (id): id is string => id !== null && id !== personId,
+  );
+  return [personId, ...(await deleteEmptyFamilies(tx, familyIds))];
 }
 
 /**

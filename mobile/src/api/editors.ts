@@ -111,7 +111,3 @@ export function setMembership(
 export function endMembership(id: string, personId: string): Promise<void> {
   return api.delete(`/admin/groups/${id}/members/${personId}`);
 }
-
-export function reactivateUser(id: string): Promise<unknown> {
-  return api.patch(`/admin/users/${id}`, { status: 'active' });
-}

@@ -16,6 +16,7 @@ export const en = {
   toList: 'Go to the list',
   conflict: 'Not saved yet: someone else changed this while you were editing.',
   conflictNext: 'What you typed is still in the form. Check it, then save again.',
+  notSaved: 'Not saved. The end of the form says why.',
   emptied: '(empty)',
   saveAgain: 'Save again',
   person: {
@@ -154,6 +155,7 @@ export const es: typeof en = {
   toList: 'Ir a la lista',
   conflict: 'Aún no se guardó: otra persona cambió estos datos mientras editabas.',
   conflictNext: 'Lo que escribiste sigue en el formulario. Revísalo y guarda de nuevo.',
+  notSaved: 'No se guardó. El motivo está al final del formulario.',
   emptied: '(vacío)',
   saveAgain: 'Guardar de nuevo',
   person: {

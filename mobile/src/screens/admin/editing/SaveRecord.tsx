@@ -18,18 +18,20 @@ export function SaveRecord<Values extends object, Parsed>({
   describe,
 }: SaveRecordProps<Values, Parsed>): ReactElement {
   const { t } = useTranslation();
-  if (!form.conflict) return <FormSubmit form={form} label={label} />;
-  const theirs = Object.entries(form.conflict).map(([field, value]) => {
+  const { conflict } = form;
+  const theirs = Object.entries(conflict ?? {}).map(([field, value]) => {
     const [name, words] = describe(field as keyof Values, String(value));
     return `• ${name}: ${words || t('editors.emptied')}`;
   });
   return (
     <>
-      <Banner
-        mood="danger"
-        message={[t('editors.conflict'), ...theirs, t('editors.conflictNext')].join('\n')}
-      />
-      <FormSubmit form={form} label={t('editors.saveAgain')} />
+      {conflict && (
+        <Banner
+          mood="danger"
+          message={[t('editors.conflict'), ...theirs, t('editors.conflictNext')].join('\n')}
+        />
+      )}
+      <FormSubmit form={form} label={conflict ? t('editors.saveAgain') : label} />
     </>
   );
 }

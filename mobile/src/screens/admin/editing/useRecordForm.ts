@@ -59,13 +59,13 @@ export function useRecordForm<Row, Values extends object, Parsed extends object>
 
   async function onSubmit(parsed: Parsed): Promise<void> {
     if (!base) return create(parsed);
+    setConflict(null);
     const sent = { ...form.fields.getValues() };
     const typed = typedSince(valuesOf(base));
     const changes = Object.entries(parsed).filter(([name]) => name in typed);
     try {
       const saved = await save(Object.fromEntries(changes) as Partial<Parsed>, base);
       rebase(saved, typedSince(sent));
-      setConflict(null);
       toast(t('common.saved'));
     } catch (error) {
       if (!(error instanceof ApiError && error.code === 'edited_meanwhile')) throw error;
@@ -76,6 +76,12 @@ export function useRecordForm<Row, Values extends object, Parsed extends object>
       setConflict(differences(valuesOf(base), valuesOf(latest))?.after ?? {});
     }
   }
+
+  // Enter saves from any field, and the reason for a failure may then be below the screen's edge.
+  const { failure } = form;
+  useEffect(() => {
+    if (failure || conflict) toast(t('editors.notSaved'), 'warning');
+  }, [failure, conflict, t]);
 
   const followSync = useEffectEvent((copy: LocalCopy) => {
     const latest = findIn(copy);

@@ -1,5 +1,5 @@
 import { fullName, type Group, type Person } from '@church-directory/core';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeGroup, setMembership } from '@/api/editors';
 import { PersonPicker } from '@/components/pickers/PersonPicker';
@@ -8,7 +8,7 @@ import { toast } from '@/components/Toasts';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import type { ScreenProps } from '@/navigation/routes';
-import { findById } from '@/stores/lookups';
+import { findById, rowsOfGroup } from '@/stores/lookups';
 import { EditorPage, MissingRecord, NEW } from '../editing/EditorPage';
 import { ListCard } from '../editing/ListCard';
 import { MembershipRow } from '../editing/MembershipRow';
@@ -24,7 +24,15 @@ function RosterCard({
   onOpen: (personId: string) => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const members = useSearchIndex().search('', { groupId: group.id }).byName;
+  const memberships = useCopy(({ groupMembers }) => rowsOfGroup(groupMembers, group.id));
+  // Leaders come first as of opening, so that a row does not jump away from the finger that ticks it.
+  const [leaderIds] = useState(
+    () => new Set(memberships.filter(({ isLeader }) => isLeader).map(({ personId }) => personId)),
+  );
+  const { byName } = useSearchIndex().search('', { groupId: group.id });
+  const members = [true, false].flatMap((leads) =>
+    byName.filter(({ id }) => leaderIds.has(id) === leads),
+  );
   async function add(person: Person): Promise<void> {
     await setMembership(group.id, person.id);
     toast(t('editors.membership.added', { name: fullName(person) }));

@@ -1,7 +1,8 @@
 import { fullName, type Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { reactivateUser, restorePerson } from '@/api/editors';
+import { changeAccount } from '@/api/administration';
+import { restorePerson } from '@/api/editors';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { askFirst } from '@/components/Confirmations';
@@ -21,7 +22,7 @@ export function ArchivedNote({ person }: { person: Person }): ReactElement | nul
       isHarmless: true,
     });
     if (!isLifted) return toast(t('editors.restore.staysSuspended'), 'info');
-    await reactivateUser(suspendedUser.id);
+    await changeAccount(suspendedUser.id, { status: 'active' });
     toast(t('editors.restore.allowed', { name }));
   });
   if (person.status === 'active') return null;
