@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers';
 import {
   NOTICES_KEPT,
   utcOffsetMinutes,
