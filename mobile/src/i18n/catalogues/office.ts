@@ -13,8 +13,6 @@ export const en = {
     Church: 'Name, time zone and join code',
     ActionLog: 'Who changed what, and when',
   },
-  waiting_one: '{{count}} waiting',
-  waiting_other: '{{count}} waiting',
 
   joinCode: 'Join code',
   joinCodeHint: 'New members sign in and type this code. You then approve them in the Inbox.',
@@ -122,8 +120,6 @@ export const es: typeof en = {
     Church: 'Nombre, zona horaria y código',
     ActionLog: 'Quién cambió qué, y cuándo',
   },
-  waiting_one: '{{count}} pendiente',
-  waiting_other: '{{count}} pendientes',
 
   joinCode: 'Código de la iglesia',
   joinCodeHint:

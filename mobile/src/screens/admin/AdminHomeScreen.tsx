@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/Badge';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { ListRow } from '@/components/ListRow';
@@ -20,13 +19,13 @@ export function AdminHomeScreen(): ReactElement {
         {adminPages.map(({ route, icon }) => (
           <ListRow
             key={route}
-            title={t(`screens.${route}`)}
+            title={
+              route === 'Inbox' && count > 0
+                ? t('common.waiting', { label: t('screens.Inbox'), count })
+                : t(`screens.${route}`)
+            }
             detail={t(`office.about.${route}`)}
             start={<Icon name={icon} size={22} />}
-            end={
-              route === 'Inbox' &&
-              count > 0 && <Badge mood="warning" label={t('office.waiting', { count })} />
-            }
             onPress={() => navigation.navigate(route)}
           />
         ))}

@@ -6,7 +6,9 @@ import { color } from '@/constants/theme';
 import { formatDate } from '@/i18n/dates';
 import { fontFamily } from '@/platform/typeface';
 
-const HEIGHT = 260;
+const HEIGHT = 360;
+/** In less, twelve labels do not fit side by side, so the bars lie down. */
+const WIDTH_FOR_COLUMNS = 480;
 /** The axis reaches at least this far, so that no step of it is a fraction of a person. */
 const AXIS_STEPS = 4;
 
@@ -40,8 +42,9 @@ export function GrowthChart({ newMembers }: Pick<Dashboard, 'newMembers'>): Reac
           yKey="count"
           width={width}
           height={HEIGHT}
+          orientation={width < WIDTH_FOR_COLUMNS ? 'horizontal' : 'vertical'}
           theme={theme}
-          yDomain={{ min: 0, max: Math.max(AXIS_STEPS, most + 1), nice: true }}
+          yDomain={{ min: 0, max: Math.max(AXIS_STEPS, most * 1.1), nice: true }}
           yTickCount={AXIS_STEPS}
           formatYLabel={String}
           showValuesOnTopOfBars

@@ -1,6 +1,6 @@
 import type { Account } from '@church-directory/core';
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '@/components/Choice';
 import { Fetched } from '@/components/Fetched';
@@ -8,7 +8,7 @@ import { Page } from '@/components/Page';
 import { Placeholder } from '@/components/Placeholder';
 import { SearchBox } from '@/components/SearchBox';
 import { AccountCard } from './AccountCard';
-import { useAccounts, useAccountSearch } from './useAccounts';
+import { useAccounts, useAccountSearch, type NamedAccount } from './useAccounts';
 
 const filters = {
   all: () => true,
@@ -23,6 +23,10 @@ function AccountList({ accounts }: { accounts: Account[] }): ReactElement {
   const [filter, setFilter] = useState<Filter>('all');
   const [openId, setOpenId] = useState<string | null>(null);
   const shown = useAccountSearch(accounts)(text).filter(filters[filter]);
+  const list = useRef<FlashListRef<NamedAccount>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text, filter]);
   return (
     <>
       <SearchBox label={t('office.searchUsers')} value={text} onChangeText={setText} />
@@ -40,6 +44,7 @@ function AccountList({ accounts }: { accounts: Account[] }): ReactElement {
         <Placeholder icon="search" title={t('office.noUsers')} message={t('office.noUsersHint')} />
       ) : (
         <FlashList
+          ref={list}
           data={shown}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
