@@ -18,6 +18,10 @@ export function birthdayNoticeId(personId: string, day: CalendarDate): string {
   return `${BIRTHDAY_ID_PREFIX}${personId}:${day}`;
 }
 
+export function dayOfBirthdayNotice(id: string): CalendarDate {
+  return id.slice(id.lastIndexOf(':') + 1);
+}
+
 export function birthdayWords(person: Named, language: Language): { title: string; body: string } {
   const values = { name: fullName(person) };
   return {

@@ -19,7 +19,7 @@ function namesOf({ people: [one, other] }: Celebration, t: TFunction): string {
 
 function occasionOf({ kind, years }: Celebration, t: TFunction): string {
   if (kind === 'birthday')
-    return years ? t('celebrations.turns', { age: years }) : t('common.field.birthday');
+    return years ? t('celebrations.turns', { count: years }) : t('common.field.birthday');
   return years ? t('celebrations.married', { count: years }) : t('celebrations.wedding');
 }
 

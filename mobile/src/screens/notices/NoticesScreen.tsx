@@ -1,4 +1,4 @@
-import { fullName, type Notice } from '@church-directory/core';
+import { dayOfBirthdayNotice, fullName, type Notice } from '@church-directory/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,26 +11,31 @@ import { Placeholder } from '@/components/Placeholder';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useCopy } from '@/hooks/useCopy';
-import { formatMoment } from '@/i18n/dates';
+import { formatDate, formatMoment } from '@/i18n/dates';
 import { findById } from '@/stores/lookups';
 
 function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const person = useCopy((copy) => findById(copy.people, notice.personId));
+  const isBirthday = notice.kind === 'birthday';
   return (
     <Card>
       <Row gap="md">
-        <IconDisc icon={notice.kind === 'birthday' ? 'gift' : 'volume-2'} />
+        <IconDisc icon={isBirthday ? 'gift' : 'volume-2'} />
         <Column grow>
           <Words look="title" level={2}>
             {notice.title}
           </Words>
-          <Words look="caption">{formatMoment(notice.createdAt)}</Words>
+          <Words look="caption">
+            {isBirthday
+              ? formatDate(dayOfBirthdayNotice(notice.id))
+              : formatMoment(notice.createdAt)}
+          </Words>
         </Column>
       </Row>
       {/* A birthday's text says "today", which is soon untrue. */}
-      {notice.kind === 'announcement' && <Words selectable>{notice.body}</Words>}
+      {!isBirthday && <Words selectable>{notice.body}</Words>}
       {person && (
         <Row>
           <Button

@@ -35,7 +35,7 @@ export function DeletionCard({ isMember }: { isMember: boolean }): ReactElement 
       {open ? (
         <Banner
           message={t('settings.deletionOpen', {
-            date: formatMoment(open.createdAt, { dateStyle: 'long' }),
+            date: formatMoment(open.createdAt, { day: 'numeric', month: 'long', year: 'numeric' }),
           })}
         />
       ) : (
