@@ -75,7 +75,10 @@ const permit = (granted) =>
 
 function soundWhatIsDue() {
   for (const [id, alert] of waiting)
-    if (alert.timestamp <= Date.now()) waiting.delete(id) && sounded.push(alert);
+    if (alert.timestamp <= Date.now()) {
+      waiting.delete(id);
+      sounded.push(alert);
+    }
 }
 
 /** A member who follows Ana, whose birthday is tomorrow. */
