@@ -1,4 +1,4 @@
-import { setTimeout } from 'node:timers';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   NOTICES_KEPT,
   utcOffsetMinutes,
@@ -95,10 +95,9 @@ function sharedChanges(context: Context, member: Member, since: Date): Promise<C
   if (++read.askers === 1) {
     reads.set(key, read);
     const forget = () => reads.delete(key);
-    read.changes.then(
-      () => (read.askers > 1 ? setTimeout(forget, CROWD_MS).unref() : forget()),
-      forget,
-    );
+    void read.changes
+      .then(() => (read.askers > 1 ? sleep(CROWD_MS, null, { ref: false }) : null))
+      .then(forget, forget);
   }
   return read.changes;
 }
