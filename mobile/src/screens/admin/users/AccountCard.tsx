@@ -51,7 +51,7 @@ export function AccountCard({ account, isOpen, onPress }: AccountCardProps): Rea
 }
 
 const styles = StyleSheet.create({
-  card: { marginBottom: space.sm, paddingVertical: space.md },
+  card: { paddingVertical: space.md },
   name: { rowGap: 0 },
   title: { flexShrink: 1 },
 });

@@ -1,14 +1,13 @@
 import type { Account } from '@church-directory/core';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Choice } from '@/components/Choice';
 import { Fetched } from '@/components/Fetched';
 import { Page } from '@/components/Page';
 import { Placeholder } from '@/components/Placeholder';
-import { SearchBox } from '@/components/SearchBox';
+import { SearchableList } from '@/components/SearchableList';
 import { AccountCard } from './AccountCard';
-import { useAccounts, useAccountSearch, type NamedAccount } from './useAccounts';
+import { useAccounts, useAccountSearch } from './useAccounts';
 
 const filters = {
   all: () => true,
@@ -19,17 +18,11 @@ type Filter = keyof typeof filters;
 
 function AccountList({ accounts }: { accounts: Account[] }): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useState('');
   const [filter, setFilter] = useState<Filter>('all');
   const [openId, setOpenId] = useState<string | null>(null);
-  const shown = useAccountSearch(accounts)(text).filter(filters[filter]);
-  const list = useRef<FlashListRef<NamedAccount>>(null);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [text, filter]);
+  const search = useAccountSearch(accounts);
   return (
     <>
-      <SearchBox label={t('office.searchUsers')} value={text} onChangeText={setText} />
       <Choice
         label={t('office.show')}
         isLabelHidden
@@ -40,24 +33,18 @@ function AccountList({ accounts }: { accounts: Account[] }): ReactElement {
         value={filter}
         onChange={setFilter}
       />
-      {shown.length === 0 ? (
-        <Placeholder icon="search" title={t('office.noUsers')} message={t('office.noUsersHint')} />
-      ) : (
-        <FlashList
-          ref={list}
-          data={shown}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
-          renderItem={({ item }) => (
-            <AccountCard
-              account={item}
-              isOpen={item.id === openId}
-              onPress={() => setOpenId(item.id === openId ? null : item.id)}
-            />
-          )}
-        />
-      )}
+      <SearchableList
+        label={t('office.searchUsers')}
+        find={(text) => search(text).filter(filters[filter])}
+        whenEmpty={<Placeholder icon="users" title={t('office.noUsers')} />}
+        renderRow={(account) => (
+          <AccountCard
+            account={account}
+            isOpen={account.id === openId}
+            onPress={() => setOpenId(account.id === openId ? null : account.id)}
+          />
+        )}
+      />
     </>
   );
 }
