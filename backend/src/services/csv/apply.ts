@@ -95,8 +95,9 @@ export async function applyEffects(
   const changed = updates.map((update) => ({ ...update, id: update.person.id }));
   const everyone = [...added, ...changed];
   // A connection keeps the plan it made for a foreign key while the table was small, and would scan
-  // the table for every row. ANALYZE makes it plan again.
+  // the table for every row. ANALYZE makes it plan again, and a small sample is enough for that.
   const isLarge = everyone.length > 200;
+  if (isLarge) await write.tx.$executeRaw`SET LOCAL default_statistics_target = 10`;
 
   await insertFamiliesAndGroups(write, everyone);
   if (isLarge) await write.tx.$executeRaw`ANALYZE "Family" ("churchId"), "Group" ("churchId")`;

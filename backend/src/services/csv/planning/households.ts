@@ -6,7 +6,8 @@ import type { Match } from './matcher';
 /** A family of the directory, or one that the import would add, under a passing id. */
 export type PlannedFamily = StoredFamily & { isNew?: true };
 
-function commonest(values: string[]): string | undefined {
+function commonest(values: (string | undefined)[]): string | undefined {
+  if (values.every((value) => value === values[0])) return values[0];
   const runs = [...groupBy(values, (value) => value).values()];
   return runs.sort((a, b) => b.length - a.length)[0]?.[0];
 }
@@ -33,16 +34,14 @@ class Households {
 
   /** The rows share another program's household id, so only their people can say which family it is. */
   placeByMembers(rows: Match[]): void {
-    const name = commonest(rows.flatMap(({ entry }) => entry.family ?? []));
+    const name = commonest(rows.map(({ entry }) => entry.family));
+    const key = name && familyKey(name);
     const current = rows
-      .flatMap((row) => this.familyOf(row) ?? [])
-      .filter((family) => !this.taken.has(family.id))
-      .filter((family) => !name || familyKey(family.name) === familyKey(name));
-    const surnames = rows.flatMap(
-      (row) => row.entry.details.lastName ?? row.person?.lastName ?? [],
-    );
+      .map((row) => this.familyOf(row))
+      .filter((own) => own && !this.taken.has(own.id) && (!key || familyKey(own.name) === key));
+    const surnames = rows.map((row) => row.entry.details.lastName ?? row.person?.lastName);
     const family =
-      this.families.get(commonest(current.map(({ id }) => id)) ?? '') ??
+      this.families.get(commonest(current.map((own) => own?.id)) ?? '') ??
       this.add(name ?? commonest(surnames) ?? '');
     this.taken.add(family.id);
     for (const row of rows) this.placed.set(row, family);
@@ -50,7 +49,7 @@ class Households {
 
   /** The rows share a household name. Whoever is in a family of that name stays in it. */
   placeByName(rows: Match[], key: string): void {
-    const name = commonest(rows.flatMap(({ entry }) => entry.family ?? [])) ?? '';
+    const name = commonest(rows.map(({ entry }) => entry.family)) ?? '';
     const ownFamily = (row: Match) => {
       const family = this.familyOf(row);
       return family && familyKey(family.name) === key ? family : undefined;
@@ -70,9 +69,10 @@ class Households {
 
   private add(name: string): PlannedFamily {
     const family: PlannedFamily = { id: `new ${this.added++}`, name, isNew: true };
-    const namesakes = this.byName.get(familyKey(name));
+    const key = familyKey(name);
+    const namesakes = this.byName.get(key);
     if (namesakes) namesakes.push(family);
-    else this.byName.set(familyKey(name), [family]);
+    else this.byName.set(key, [family]);
     return family;
   }
 }

@@ -4,11 +4,13 @@ import { nameKey } from '../nameKey';
 
 /** Direction marks and zero-width spaces, which come along when a number or address is pasted. */
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
+const MAY_BE_DRESSED = /^['=]|[^ -~]|[.,]00?$/;
 const NOTHING = /^([-–—?.]+|#?n\/a|na|none|null|\\n|unknown|ninguno|ninguna|no tiene)$/i;
 /** UTF-8 that was once read as Windows-1252, and letters that a save replaced. */
 const GARBLED = /[ÃÅÄ][\u0080-\u00bf‚„…™›‰‘“šœ]|â€|\ufffd|\p{L}\?|\?[\p{L}?]/u;
 
 export function plainText(cell: string): string {
+  if (!MAY_BE_DRESSED.test(cell)) return cell;
   const text = /[^ -~]/.test(cell)
     ? cell.normalize().replace(INVISIBLE, '').replaceAll('\u00a0', ' ').trim()
     : cell;
@@ -52,6 +54,7 @@ export function isRoundedNumber(text: string): boolean {
 
 /** The first number of the cell, or the one marked as mobile. */
 export function firstPhone(text: string): string {
+  if (/^[\d ()+.-]+$/.test(text)) return text;
   const hasNumber = (part: string) => part.replace(/\D/g, '').length >= 7;
   const parts = text.split(/:::|[;,/|\n]| or? /).filter((part) => part.trim());
   const isList = parts.length > 0 && parts.every(hasNumber);

@@ -43,23 +43,26 @@ export class Columns {
 
   /** The cells of this kind that hold something, in the order in which they count. */
   filled(row: TableRow, kind: ColumnKind): Cell[] {
-    const cells: Cell[] = [];
-    for (const at of this.positions.get(kind) ?? []) {
-      const text = this.textAt(row, at, kind);
-      if (text) cells.push({ header: this.headers[at] ?? '', text });
-    }
-    return cells;
+    const positions = this.positions.get(kind) ?? [];
+    return positions.map((at) => this.cellAt(row, at, kind)).filter((cell) => cell !== undefined);
   }
 
   first(row: TableRow, kind: ColumnKind): Cell | undefined {
-    return this.filled(row, kind)[0];
+    for (const at of this.positions.get(kind) ?? []) {
+      const cell = this.cellAt(row, at, kind);
+      if (cell) return cell;
+    }
   }
 
   phone(row: TableRow): Cell | undefined {
     const mobile = this.labelledPhones.find((at) => isMobileLabel(row.cells[at - 1] ?? ''));
-    const phones = this.filled(row, 'phone');
-    const labelled = phones.find(({ header }) => header === this.headers[mobile ?? -1]);
-    return this.first(row, 'mobile') ?? labelled ?? phones[0];
+    const labelled = mobile === undefined ? undefined : this.cellAt(row, mobile, 'phone');
+    return this.first(row, 'mobile') ?? labelled ?? this.first(row, 'phone');
+  }
+
+  private cellAt(row: TableRow, at: number, kind: ColumnKind): Cell | undefined {
+    const text = this.textAt(row, at, kind);
+    return text ? { header: this.headers[at] ?? '', text } : undefined;
   }
 
   private textAt({ cells }: TableRow, at: number, kind: ColumnKind): string {

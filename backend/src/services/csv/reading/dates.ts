@@ -96,5 +96,6 @@ export function possibleOrders(dates: Readings[]): DateOrder[] {
 }
 
 export function meaningsOf(readings: Readings, orders: DateOrder[]): CalendarDate[] {
-  return [...new Set(orders.flatMap((order) => readings[order] ?? []))];
+  const dates = orders.map((order) => readings[order]).filter((date) => date !== undefined);
+  return dates.length > 1 ? [...new Set(dates)] : dates;
 }
