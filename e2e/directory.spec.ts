@@ -126,7 +126,8 @@ test('the people last opened lead the list, until sign-out', async ({ site, devi
   await expect(heading(page, 'Recently opened')).toBeVisible();
 
   await page.goto('/settings');
-  await page.getByRole('button', { name: 'Sign out', exact: true }).click();
+  await button(page, 'Sign out').click();
+  await button(page.getByRole('dialog'), 'Sign out').click();
   await signIn(page, site, member.email);
   await expect(tally(page)).toHaveText('8 people');
   await expect(heading(page, 'Recently opened')).toHaveCount(0);

@@ -1,7 +1,8 @@
-import { useImperativeHandle, useRef, type ReactElement } from 'react';
+import { memo, useCallback, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, type TextInput } from 'react-native';
 import { radius, space, TOUCH_TARGET } from '@/constants/theme';
+import { Box } from '@/platform/lean';
 import { IconButton } from './Button';
 import { Input, type InputProps } from './form/Field';
 import { Icon } from './Icon';
@@ -13,16 +14,19 @@ interface SearchBoxProps extends InputProps {
   onChangeText: (text: string) => void;
 }
 
+const ClearButton = memo(IconButton);
+
 export function SearchBox({ label, ref, ...props }: SearchBoxProps): ReactElement {
   const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!, []);
-  const clear = () => {
-    props.onChangeText('');
+  const { onChangeText } = props;
+  const clear = useCallback(() => {
+    onChangeText('');
     input.current?.focus();
-  };
+  }, [onChangeText]);
   return (
-    <View style={styles.box}>
+    <Box style={styles.box}>
       <Input
         ref={input}
         role="searchbox"
@@ -37,15 +41,15 @@ export function SearchBox({ label, ref, ...props }: SearchBoxProps): ReactElemen
         style={styles.input}
         {...props}
       />
-      <View style={styles.glass}>
+      <Box style={styles.glass}>
         <Icon name="search" />
-      </View>
+      </Box>
       {props.value !== '' && (
-        <View style={styles.clear}>
-          <IconButton icon="x" label={t('directory.clear')} onPress={clear} />
-        </View>
+        <Box style={styles.clear}>
+          <ClearButton icon="x" label={t('directory.clear')} onPress={clear} />
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

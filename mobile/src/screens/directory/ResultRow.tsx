@@ -1,19 +1,18 @@
 import { fullName, highlight, type Named } from '@church-directory/core';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/Avatar';
-import { Touchable } from '@/components/Touchable';
-import { Words } from '@/components/Words';
 import { color, radius, space, typography } from '@/constants/theme';
+import { Box, Line, Span, Tap } from '@/platform/lean';
 import { ROW_PADDING } from './list/useRowMetrics';
 import type { Detail, HeadingRow, PersonRow } from './rows';
 
 function marked(name: string | Named, text: string): ReactNode[] {
   return highlight(name, text).map((segment, at) =>
     segment.matched ? (
-      <Text key={at} style={styles.match}>
+      <Span key={at} style={styles.match}>
         {segment.text}
-      </Text>
+      </Span>
     ) : (
       segment.text
     ),
@@ -24,9 +23,9 @@ function detailLine(detail: Detail | undefined, text: string): ReactNode {
   if (!detail) return null;
   const { before, name, after, lines, isReason } = detail;
   return (
-    <Text numberOfLines={lines} style={styles.detail}>
+    <Line numberOfLines={lines} style={styles.detail}>
       {isReason ? [before, ...marked(name, text), after] : before + name + after}
-    </Text>
+    </Line>
   );
 }
 
@@ -38,23 +37,25 @@ interface ResultRowProps {
   isOpen: boolean;
   /** Where the arrow keys have got to. */
   isPointedAt: boolean;
+  isTabStop: boolean;
   onOpen: (personId: string) => void;
 }
 
-/** Every keystroke draws a screenful of these, so it holds few views and only fixed styles. */
 export const ResultRow = memo(function ResultRow({
   id,
   row,
   text,
   isOpen,
   isPointedAt,
+  isTabStop,
   onOpen,
 }: ResultRowProps): ReactElement {
   const { person } = row;
   return (
-    <Touchable
+    <Tap
       id={id}
       aria-current={isOpen || undefined}
+      tabIndex={isTabStop ? 0 : -1}
       onPress={() => onOpen(person.id)}
       style={[
         styles.row,
@@ -66,24 +67,24 @@ export const ResultRow = memo(function ResultRow({
       ]}
     >
       <Avatar person={person} />
-      <View style={styles.lines}>
-        <Text numberOfLines={row.nameLines} style={text ? styles.searchedName : styles.name}>
+      <Box style={styles.lines}>
+        <Line numberOfLines={row.nameLines} style={text ? styles.searchedName : styles.name}>
           {text ? marked(person, text) : fullName(person)}
-        </Text>
+        </Line>
         {detailLine(row.family, text)}
         {detailLine(row.groups, text)}
-      </View>
-    </Touchable>
+      </Box>
+    </Tap>
   );
 });
 
 export function ResultHeading({ row }: { row: HeadingRow }): ReactElement {
   return (
-    <View style={[styles.heading, { height: row.height }]}>
-      <Words look="title" tone="deepTeal" level={2}>
+    <Box style={[styles.heading, { height: row.height }]}>
+      <Line role="heading" aria-level={2} style={styles.title}>
         {row.title}
-      </Words>
-    </View>
+      </Line>
+    </Box>
   );
 }
 
@@ -111,5 +112,6 @@ const styles = StyleSheet.create({
   searchedName: { ...typography.title, textAlign: 'left', fontWeight: '400' },
   detail: { ...typography.caption, textAlign: 'left' },
   match: { fontWeight: '900', color: color.deepTeal },
+  title: { ...typography.title, color: color.deepTeal },
   heading: { justifyContent: 'flex-end', paddingHorizontal: ROW_PADDING, paddingBottom: space.xs },
 });

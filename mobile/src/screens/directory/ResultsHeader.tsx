@@ -1,9 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
-import { space } from '@/constants/theme';
+import { color, space, typography } from '@/constants/theme';
+import { Box, Line } from '@/platform/lean';
 import { FilterChip } from './FilterChip';
 import { FirstPeople } from './FirstPeople';
 import { CopyWarnings } from './Freshness';
@@ -41,22 +40,30 @@ export function ResultsHeader({
   }, [tally, isNarrowed]);
 
   return (
-    <Column gap="sm" style={query.text !== '' && styles.aboveRows}>
+    <Box style={[styles.header, query.text !== '' && styles.aboveRows]}>
       {!needsRoom && <CopyWarnings />}
-      <Row wrap>
+      <Box style={styles.chips}>
         {(!needsRoom || query.groupId) && <FilterChip filter="groupId" id={query.groupId} />}
         {(!needsRoom || query.familyId) && <FilterChip filter="familyId" id={query.familyId} />}
-        <Words role="status" look="label" tone="quiet" style={styles.tally}>
+        <Line role="status" style={styles.tally}>
           {tally}
-        </Words>
-      </Row>
+        </Line>
+      </Box>
       <Suggestions families={found.families} groups={found.groups} query={query} />
       {isNarrowed ? count === 0 && <NoResult index={index} query={query} /> : <FirstPeople />}
-    </Column>
+    </Box>
   );
 }
 
 const styles = StyleSheet.create({
+  header: { gap: space.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   aboveRows: { paddingBottom: space.sm },
-  tally: { flexGrow: 1, textAlign: 'right', paddingRight: space.xs },
+  tally: {
+    ...typography.label,
+    color: color.quiet,
+    flexGrow: 1,
+    textAlign: 'right',
+    paddingRight: space.xs,
+  },
 });

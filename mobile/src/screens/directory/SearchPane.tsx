@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { SearchBox } from '@/components/SearchBox';
 import { space } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
+import { Box } from '@/platform/lean';
 import { watchSearchKeys } from '@/platform/searchKeys';
 import { changeSearch, useSearch } from '@/stores/search';
 import { familyWording } from '../families/familyLabel';
@@ -27,6 +28,9 @@ interface SearchPaneProps {
   /** Only the box and its results may take up height. */
   needsRoom: boolean;
 }
+
+/** The arrows reach the rest. Tab would otherwise pass the whole church on its way out of the list. */
+const TAB_STOPS = 10;
 
 const setText = (text: string) => changeSearch({ text });
 
@@ -59,7 +63,7 @@ export function SearchPane({
     () => layOut(sections, { index, families, text, metrics, ...wording }),
     [sections, index, families, text, metrics, wording],
   );
-  const cursor = useCursor(layout, query, list);
+  const cursor = useCursor(layout, query, list, openId);
 
   const isFocused = useIsFocused();
   const moveCursor = useEffectEvent(cursor.move);
@@ -90,8 +94,8 @@ export function SearchPane({
   return (
     <View id={id} style={styles.pane}>
       {ruler}
-      <View style={styles.top}>
-        <View style={styles.box}>
+      <Box style={styles.top}>
+        <Box style={styles.box}>
           <SearchBox
             ref={box}
             label={t('directory.search')}
@@ -102,9 +106,9 @@ export function SearchPane({
             blurOnSubmit={false}
             aria-activedescendant={cursor.position === undefined ? undefined : id + cursor.position}
           />
-        </View>
+        </Box>
         {!text && sections.length > 1 && <LetterJump sections={sections} onJump={jumpTo} />}
-      </View>
+      </Box>
       <WindowedList
         ref={list}
         layout={layout}
@@ -119,6 +123,7 @@ export function SearchPane({
               text={text}
               isOpen={row.person.id === openId}
               isPointedAt={position === cursor.position}
+              isTabStop={position < TAB_STOPS}
               onOpen={onOpen}
             />
           ) : (

@@ -1,11 +1,11 @@
 import type { Family, Group } from '@church-directory/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
-import { color, radius, space, typography } from '@/constants/theme';
+import { color, radius, space, TOUCH_TARGET, typography } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
+import { Box, Line, Strip, Tap } from '@/platform/lean';
 import { firstNamesOfFamily } from '@/stores/rosters';
 import { changeSearch, type Query } from '@/stores/search';
 import { filterIcons, type Filter } from './FilterChip';
@@ -40,22 +40,22 @@ const Suggestion = memo(function Suggestion({
   purpose,
 }: Offer & { purpose: string }): ReactElement {
   return (
-    <Touchable
+    <Tap
       aria-label={`${purpose} ${name}, ${detail}`}
       // The text named this group or family, so the chip now says all that it did.
       onPress={() => changeSearch({ text: '', [filter]: id })}
       style={styles.suggestion}
     >
       <Icon name={filterIcons[filter]} size={18} />
-      <View style={styles.lines}>
-        <Text numberOfLines={1} style={styles.name}>
+      <Box style={styles.lines}>
+        <Line numberOfLines={1} style={styles.name}>
           {name}
-        </Text>
-        <Text numberOfLines={1} style={styles.detail}>
+        </Line>
+        <Line numberOfLines={1} style={styles.detail}>
           {detail}
-        </Text>
-      </View>
-    </Touchable>
+        </Line>
+      </Box>
+    </Tap>
   );
 });
 
@@ -91,11 +91,11 @@ export function Suggestions({
   if (offers.length === 0) return null;
   const purpose = t('directory.showOnly');
   return (
-    <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.strip}>
+    <Strip style={styles.strip}>
       {offers.map((offer, at) => (
         <Suggestion key={at} purpose={purpose} {...offer} />
       ))}
-    </ScrollView>
+    </Strip>
   );
 }
 
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
+    minHeight: TOUCH_TARGET,
     maxWidth: 240,
     paddingHorizontal: space.md,
     paddingVertical: 2,

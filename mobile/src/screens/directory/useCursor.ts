@@ -14,16 +14,19 @@ export function useCursor(
   layout: RowLayout<Row>,
   query: Query,
   list: RefObject<WindowedListHandle | null>,
+  openId: string | undefined,
 ): Cursor {
   const [pointed, setPointed] = useState<{ query: Query; key: string }>();
   const position =
     pointed?.query === query ? layout.find(({ key }) => key === pointed.key) : undefined;
 
   function move(step: 1 | -1) {
+    const inSight = list.current?.inSight() ?? [];
+    const from = position ?? inSight.find((at) => openId && layout.at(at)?.person?.id === openId);
     const next =
-      position === undefined
-        ? layout.find(isPerson, list.current?.firstVisible())
-        : layout.find(isPerson, position + step, step);
+      from === undefined
+        ? layout.find(isPerson, inSight[0])
+        : layout.find(isPerson, from + step, step);
     if (next === undefined) return;
     setPointed({ query, key: layout.at(next)!.key });
     list.current?.reveal(next);

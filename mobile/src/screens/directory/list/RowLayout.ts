@@ -54,6 +54,13 @@ export class RowLayout<Row extends SizedRow> {
     return low;
   }
 
+  /** The positions of the rows that lie between two heights. */
+  between(top: number, bottom: number): number[] {
+    const first = this.positionAt(top);
+    const length = this.at(first) ? this.positionAt(bottom) - first + 1 : 0;
+    return Array.from({ length }, (_, step) => first + step);
+  }
+
   /** The nearest position from `start` on, going by `step`, whose row is wanted. */
   find(isWanted: (row: Row) => boolean, start = 0, step = 1): number | undefined {
     for (let position = start, row; (row = this.at(position)); position += step)

@@ -17,6 +17,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { space } from '@/constants/theme';
+import { Box } from '@/platform/lean';
 import type { RowLayout, SizedRow } from './RowLayout';
 
 export interface WindowedListHandle {
@@ -24,7 +25,7 @@ export interface WindowedListHandle {
   jumpTo: (position: number) => void;
   /** Scrolls no further than it takes to show a row. */
   reveal: (position: number) => void;
-  firstVisible: () => number;
+  inSight: () => number[];
 }
 
 interface WindowedListProps<Row extends SizedRow> {
@@ -62,12 +63,12 @@ export function WindowedList<Row extends SizedRow>({
 
   const scrollTo = (offset: number) => scroller.current?.scrollTo({ y: offset, animated: false });
   const keepPlace = () => y > 0 && scrollTo(headerHeight.current + y);
+  // The rows are drawn first, since the list may not be long enough to scroll there until they are.
+  const [jump, setJump] = useState<{ y: number }>();
   function goTo(target: number) {
-    // A new `seen` is drawn at once; the scroll follows when the rows are there to scroll to.
     setSeen({ layout, subject, y: target });
     setJump({ y: target });
   }
-  const [jump, setJump] = useState<{ y: number }>();
 
   useLayoutEffect(() => {
     if (isScrolled.current) scrollTo(0);
@@ -88,10 +89,10 @@ export function WindowedList<Row extends SizedRow>({
       if (layout.topOf(position) < y) goTo(position <= 1 ? 0 : layout.topOf(position));
       else if (bottom > y + room) goTo(Math.max(1, bottom - height));
     },
-    firstVisible: () => layout.positionAt(y),
+    inSight: () => layout.between(y, y + height),
   }));
 
-  /** A browser reports no height for a screen that lies behind another. */
+  /** A browser reports no size and no offset for a screen that lies behind another. */
   const whenShown =
     (note: (height: number) => void) =>
     ({ nativeEvent }: LayoutChangeEvent) => {
@@ -102,11 +103,7 @@ export function WindowedList<Row extends SizedRow>({
 
   // Spare rows are for scrolling, and would only slow a keystroke.
   const spare = y > 0 ? height : 0;
-  const first = layout.positionAt(y - spare);
-  const last = layout.positionAt(y + height + spare);
-  const rows: ReactElement[] = [];
-  for (let position = first, row; position <= last && (row = layout.at(position)); position++)
-    rows.push(renderRow(row, position));
+  const drawn = layout.between(y - spare, y + height + spare);
 
   return (
     <ScrollView
@@ -114,7 +111,8 @@ export function WindowedList<Row extends SizedRow>({
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
       onLayout={whenShown(setHeight)}
-      onScroll={({ nativeEvent: { contentOffset } }) => {
+      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
+        if (layoutMeasurement.width === 0) return;
         isScrolled.current = contentOffset.y > 0;
         setSeen({ layout, subject, y: Math.max(0, contentOffset.y - headerHeight.current) });
       }}
@@ -122,7 +120,9 @@ export function WindowedList<Row extends SizedRow>({
       contentContainerStyle={styles.content}
     >
       <View onLayout={whenShown((measured) => (headerHeight.current = measured))}>{header}</View>
-      <View style={{ height: layout.height, paddingTop: layout.topOf(first) }}>{rows}</View>
+      <Box style={{ height: layout.height, paddingTop: layout.topOf(drawn[0] ?? 0) }}>
+        {drawn.map((position) => renderRow(layout.at(position)!, position))}
+      </Box>
     </ScrollView>
   );
 }

@@ -1,0 +1,81 @@
+import { useState, type CSSProperties, type ReactElement } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
+import type { BoxProps, LineProps, TapProps } from './lean';
+
+/**
+ * react-native-web's View and Text each sift some 150 props and run half a dozen hooks, which was
+ * most of a keystroke's time. These go straight to the page, with its StyleSheet for their classes.
+ */
+const resolve = StyleSheet as unknown as (styles: unknown[]) => [string, CSSProperties | null];
+
+function styled(...styles: unknown[]): { className: string; style?: CSSProperties } {
+  const [className, style] = resolve(styles);
+  return { className, style: style ?? undefined };
+}
+
+export function Box({ style, ...props }: BoxProps): ReactElement {
+  return <div {...styled(base.box, style)} {...props} />;
+}
+
+export function Line({
+  style,
+  numberOfLines,
+  allowFontScaling,
+  ...props
+}: LineProps): ReactElement {
+  const limit =
+    numberOfLines &&
+    (numberOfLines === 1 ? base.oneLine : [base.someLines, { WebkitLineClamp: numberOfLines }]);
+  return <div dir="auto" {...styled(limit, style)} {...props} />;
+}
+
+export function Span({ style, children }: LineProps): ReactElement {
+  return <span {...styled(style)}>{children}</span>;
+}
+
+export function Strip({ style, children }: BoxProps): ReactElement {
+  return <div {...styled(base.box, base.strip, style)}>{children}</div>;
+}
+
+export function Tap({ style, onPress, ...props }: TapProps): ReactElement {
+  const [isPressed, setPressed] = useState(false);
+  const release = () => setPressed(false);
+  return (
+    <button
+      type="button"
+      onClick={onPress}
+      onPointerDown={() => setPressed(true)}
+      onPointerUp={release}
+      onPointerLeave={release}
+      {...styled(base.box, base.button, style, isPressed && base.pressed)}
+      {...props}
+    />
+  );
+}
+
+const base = StyleSheet.create({
+  box: {
+    display: 'flex',
+    flexDirection: 'column',
+    flexShrink: 0,
+    position: 'relative',
+    boxSizing: 'border-box',
+    minWidth: 0,
+  },
+  button: {
+    padding: 0,
+    borderWidth: 0,
+    borderStyle: 'solid',
+    textAlign: 'left',
+    cursor: 'pointer',
+  },
+  strip: { flexDirection: 'row', overflowX: 'auto', scrollbarWidth: 'thin' },
+  pressed: { opacity: 0.65 },
+  oneLine: { overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap' },
+  someLines: {
+    display: '-webkit-box',
+    WebkitBoxOrient: 'vertical',
+    overflow: 'hidden',
+    overflowWrap: 'anywhere',
+  },
+} as unknown as Record<string, TextStyle>);
