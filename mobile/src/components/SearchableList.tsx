@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, useState, type ReactElement } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
@@ -27,7 +27,6 @@ export function SearchableList<Row extends { id: string }>({
   autoFocus,
 }: SearchableListProps<Row>): ReactElement {
   const { t } = useTranslation();
-  const list = useRef<FlashListRef<Row>>(null);
   const [text, setText] = useState('');
   const rows = find(text);
   const nothingFound = (
@@ -40,20 +39,16 @@ export function SearchableList<Row extends { id: string }>({
       <SearchBox
         label={label}
         value={text}
-        onChangeText={(typed) => {
-          setText(typed);
-          list.current?.scrollToOffset({ offset: 0, animated: false });
-        }}
+        onChangeText={setText}
         onSubmitEditing={() => rows.length === 1 && onOnlyRow?.(rows[0]!)}
         autoFocus={autoFocus}
       />
       <FlashList
-        ref={list}
+        // A new list starts at the top. One that shrinks between two layouts throws on the web.
+        key={text}
         data={rows}
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
-        // A list that followed its first row would not return to the top as the text changes.
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={text ? nothingFound : whenEmpty}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       />
