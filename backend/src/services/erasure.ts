@@ -1,6 +1,6 @@
 import type { DeletionRequest } from '@church-directory/core';
 import type { Queries } from '../database/connect';
-import type { Erasure } from '../generated/client';
+import { Prisma, type Erasure } from '../generated/client';
 import { found, Refusal } from '../refusal';
 import type { ChurchWrite, Logged } from './churchWrite';
 import { keepAnAdmin } from './lastAdmin';
@@ -40,6 +40,18 @@ async function deletePerson(tx: Queries, personId: string): Promise<string[]> {
   return [personId, ...(await deleteEmptyFamilies(tx, familyIds))];
 }
 
+/** Other churches know a user only from an application, so the rest of their logs is not read. */
+async function blankLog(tx: Queries, churchId: string | null, ids: string[]): Promise<void> {
+  const churches = await tx.church.findMany({ select: { id: true } });
+  const about = { hasSome: ids };
+  const data = { label: null, before: Prisma.DbNull, after: Prisma.DbNull };
+  if (churchId) await tx.actionLog.updateMany({ where: { churchId, about }, data });
+  await tx.actionLog.updateMany({
+    where: { churchId: { in: churches.map(({ id }) => id) }, entity: 'application', about },
+    data,
+  });
+}
+
 /**
  * Removes a user, a person or both; the database's cascades take what hangs on them. It never
  * refuses and passes over what is already gone, since restoring a backup replays it.
@@ -52,10 +64,7 @@ export async function eraseRecords(
     ...(userId ? await deleteUser(tx, userId) : []),
     ...(personId ? await deletePerson(tx, personId) : []),
   ];
-  // In every church: one that once rejected their application has it in its log.
-  await tx.$executeRaw`
-    UPDATE "ActionLog" SET "label" = NULL, "before" = NULL, "after" = NULL
-    WHERE "about" && ${ids}::text[]`;
+  await blankLog(tx, churchId, ids);
   if (churchId) await tx.importPreview.deleteMany({ where: { churchId } });
   return tx.erasure.create({ data: { churchId, userId, personId, at: now } });
 }
