@@ -12,5 +12,5 @@ const NOT_BACKED_UP: string[] = [
 export const ALL_TABLES: string[] = Object.values(Prisma.ModelName);
 export const BACKED_UP_TABLES = ALL_TABLES.filter((table) => !NOT_BACKED_UP.includes(table));
 
-/** How much of a table is held in memory at a time. */
-export const BATCH_BYTES = 1_000_000;
+/** How much of a table moves at a time. Prisma holds on to its last hundred queries. */
+export const BATCH_BYTES = 250_000;
