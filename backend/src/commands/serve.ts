@@ -3,13 +3,21 @@ import { outboxFolder } from '../mailer';
 import { startServer } from '../server';
 import { setupLink } from '../services/churches';
 
+const FIRST_PARENT = process.ppid;
+
+/** It may be told more than once: under npm, Ctrl-C arrives twice. */
+function whenToldToStop(stop: () => void): void {
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  // npm passes a signal only to its shell, and Debian's then dies without passing it on.
+  if (['start', 'cli', 'npx'].includes(process.env.npm_lifecycle_event ?? '')) {
+    setInterval(() => process.ppid === FIRST_PARENT || stop(), 250).unref();
+  }
+}
+
 export async function serve(config: Config): Promise<void> {
   const server = await startServer(config);
-  // Under npm a signal arrives twice, and the second must not cut the first one's work short.
   let stopping: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.on(signal, () => void (stopping ??= server.stop()));
-  }
+  whenToldToStop(() => void (stopping ??= server.stop()));
 
   const link = await setupLink(server.context);
   const lines = [`Church Directory is running at ${server.context.config.publicUrl}`];

@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { readConfig } from '../../src/config';
 import { openDatabase } from '../../src/database/connect';
-import { newFolder, newSettings, runCommand, serve } from './support/program';
+import { FROM_SOURCE, newFolder, newSettings, runCommand, serve } from './support/program';
 
 async function occupyPort() {
   const server = createServer((socket) => socket.destroy()).listen(0, '127.0.0.1');
@@ -66,6 +66,15 @@ test('a busy port ends it with one line, and port 0 prints the port that was pic
   const server = await serve(settings);
   expect((await server.anonymous.get('/health')).body).toEqual({ status: 'ok' });
   expect(server.output).toContain(`:${new URL(server.url).port}/setup?token=`);
+}, 180_000);
+
+test('under npm start, the server stops with the shell that npm ran it in', async () => {
+  const args = JSON.stringify([...FROM_SOURCE, 'serve']);
+  const shell = `child_process.spawn(process.execPath, ${args}, { stdio: 'inherit' })`;
+  const settings = { ...(await newSettings()), npm_lifecycle_event: 'start' };
+  const server = await serve(settings, { program: ['-e', shell] });
+  await server.signal('SIGTERM');
+  await expect(server.anonymous.get('/health')).rejects.toThrow('fetch failed');
 }, 180_000);
 
 test('a database of a newer release is refused', async () => {

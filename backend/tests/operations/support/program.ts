@@ -8,7 +8,7 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 import { afterAll, vi } from 'vitest';
 import { createPostgresDatabase, postgresUrl } from '../../support/database';
 
-const FROM_SOURCE = [
+export const FROM_SOURCE = [
   '--import',
   pathToFileURL(createRequire(import.meta.url).resolve('tsx')).href,
   fileURLToPath(new URL('../../../src/cli.ts', import.meta.url)),
