@@ -1,4 +1,4 @@
-import { box, button, heading, smallParish } from './support/parish';
+import { box, button, heading, largeParish, smallParish } from './support/parish';
 import { expect, expectAccessible, sizes, test } from './support/test';
 
 for (const size of Object.keys(sizes)) {
@@ -29,6 +29,34 @@ for (const size of Object.keys(sizes)) {
     await expect(page.getByText('5550100')).toBeVisible();
   });
 }
+
+test('Back from a family returns to its place in the list, which fast typing does not upset', async ({
+  site,
+  device,
+}) => {
+  const { member, admin } = await largeParish(site);
+  for (const name of ['Aaron', 'Gaard']) {
+    const person = await site.call(admin, 'POST', '/admin/people', {
+      firstName: 'Al',
+      lastName: name,
+    });
+    await site.call(admin, 'POST', '/admin/families', { name, personId: person.id });
+  }
+  const page = await device(member, { path: '/families' });
+  const family = (name) => page.getByRole('main').getByText(name, { exact: true });
+  await box(page).pressSequentially('garzz');
+  await box(page).fill('');
+  await family('Aaron').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 600);
+    await expect(family('Gaard')).toBeVisible({ timeout: 500 });
+  }).toPass();
+  await family('Gaard').click();
+  await expect(heading(page, 'Gaard family')).toBeVisible();
+  await page.goBack();
+  await expect(family('Gaard')).toBeInViewport();
+  expect(await page.locator('button').count()).toBeLessThan(80);
+});
 
 test('an address that names no family says so', async ({ site, device }) => {
   const page = await device((await smallParish(site)).member, { path: '/families/none' });

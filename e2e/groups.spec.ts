@@ -25,6 +25,14 @@ for (const size of Object.keys(sizes)) {
   });
 }
 
+test('a tab that was left is out of the keyboard’s reach', async ({ site, device }) => {
+  const page = await device((await smallParish(site)).member);
+  await page.getByRole('tab', { name: 'Groups' }).click();
+  await expect(button(page, /^Choir/)).toBeVisible();
+  await expect(page.getByText('Billie Adams')).toBeHidden();
+  await expectAccessible(page);
+});
+
 test('an admin’s view of a group leaves out archived people, and says when the group is gone', async ({
   site,
   device,

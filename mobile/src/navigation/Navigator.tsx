@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { color } from '@/constants/theme';
 import { useIsAdmin } from '@/hooks/useCopy';
 import { useLayout } from '@/hooks/useLayout';
+import { coveredScreens } from '@/platform/coveredScreens';
 import { FamiliesScreen } from '@/screens/families/FamiliesScreen';
 import { FamilyScreen } from '@/screens/families/FamilyScreen';
 import { GroupScreen } from '@/screens/groups/GroupScreen';
@@ -44,7 +45,7 @@ export function Navigator({ standing }: { standing: Standing }): ReactElement {
   return (
     <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, presentation: coveredScreens.presentation }}
         screenLayout={withinBoundary}
         layout={({ children, state, navigation }) => (
           <View style={styles.frame}>

@@ -1,6 +1,9 @@
+import { useIsFocused } from '@react-navigation/native';
 import { reloadAppAsync } from 'expo';
 import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
 import { LoadFailure, Loading } from '@/components/Placeholder';
+import { Column } from '@/components/Stack';
+import { coveredScreens } from '@/platform/coveredScreens';
 
 /**
  * Keeps a screen that fails from taking the whole app with it. Retry starts the app afresh, which
@@ -20,6 +23,18 @@ export class ScreenBoundary extends Component<{ children: ReactNode }, { error: 
   }
 }
 
+function Coverable({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Column grow style={!useIsFocused() && coveredScreens.style}>
+      {children}
+    </Column>
+  );
+}
+
 export function withinBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ScreenBoundary>{children}</ScreenBoundary>;
+  return (
+    <Coverable>
+      <ScreenBoundary>{children}</ScreenBoundary>
+    </Coverable>
+  );
 }

@@ -62,7 +62,6 @@ export function WindowedList<Row extends SizedRow>({
   }, [seen, layout, subject]);
 
   const scrollTo = (offset: number) => scroller.current?.scrollTo({ y: offset, animated: false });
-  const keepPlace = () => y > 0 && scrollTo(headerHeight.current + y);
   // The rows are drawn first, since the list may not be long enough to scroll there until they are.
   const [jump, setJump] = useState<{ y: number }>();
   function goTo(target: number) {
@@ -92,14 +91,10 @@ export function WindowedList<Row extends SizedRow>({
     inSight: () => layout.between(y, y + height),
   }));
 
-  /** A browser reports no size and no offset for a screen that lies behind another. */
-  const whenShown =
-    (note: (height: number) => void) =>
-    ({ nativeEvent }: LayoutChangeEvent) => {
-      if (nativeEvent.layout.width === 0) return;
-      note(nativeEvent.layout.height);
-      keepPlace();
-    };
+  function keepPlaceUnderHeader({ nativeEvent }: LayoutChangeEvent) {
+    headerHeight.current = nativeEvent.layout.height;
+    if (y > 0) scrollTo(headerHeight.current + y);
+  }
 
   // Spare rows are for scrolling, and would only slow a keystroke.
   const spare = y > 0 ? height : 0;
@@ -110,16 +105,15 @@ export function WindowedList<Row extends SizedRow>({
       ref={scroller}
       keyboardShouldPersistTaps="handled"
       scrollEventThrottle={16}
-      onLayout={whenShown(setHeight)}
-      onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
-        if (layoutMeasurement.width === 0) return;
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onScroll={({ nativeEvent: { contentOffset } }) => {
         isScrolled.current = contentOffset.y > 0;
         setSeen({ layout, subject, y: Math.max(0, contentOffset.y - headerHeight.current) });
       }}
       style={styles.scroller}
       contentContainerStyle={styles.content}
     >
-      <View onLayout={whenShown((measured) => (headerHeight.current = measured))}>{header}</View>
+      <View onLayout={keepPlaceUnderHeader}>{header}</View>
       <Box style={{ height: layout.height, paddingTop: layout.topOf(drawn[0] ?? 0) }}>
         {drawn.map((position) => renderRow(layout.at(position)!, position))}
       </Box>

@@ -61,7 +61,6 @@ export function useRowMetrics(): { metrics: RowMetrics; ruler: ReactElement } {
         aria-hidden
         style={styles.ruler}
         onLayout={({ nativeEvent: { layout } }) => {
-          if (layout.width === 0) return;
           setWidth(layout.width);
           setScale(layout.height / NAME_LINE);
         }}
