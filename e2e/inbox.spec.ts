@@ -60,17 +60,29 @@ test('an applicant is linked to a suggested person, or to any other', async ({ s
   await button(card(page, 'jose luis nunez'), 'Approve').click();
   await button(card(dialog, 'José Núñez'), 'Link and approve').click();
   await button(card(page, 'Beth'), 'Approve').click();
-  async function link(name) {
-    await button(dialog, 'Find a person').click();
-    await dialog.getByRole('button', { name }).click();
-    await button(card(dialog, name), 'Link and approve').click();
-  }
-  await link('Ana Ruiz');
-  await expect(dialog).toContainText('That person already has an account');
-  await link('Elizabeth Stone');
+  await button(dialog, 'Find a person').click();
+  await dialog.getByRole('button', { name: 'Elizabeth Stone' }).click();
+  await button(card(dialog, 'Elizabeth Stone'), 'Link and approve').click();
   await expect(page.getByText('Nothing is waiting')).toBeVisible();
   expect((await personOf(site, users[0])).id).toBe(jose.id);
   expect((await personOf(site, users[1])).id).toBe(beth.id);
+});
+
+test('someone who has an account is never offered for linking, but a namesake is pointed out', async ({
+  site,
+  device,
+}) => {
+  const { church } = await churchWithAna(site);
+  await church.addPerson({ firstName: 'Tom', lastName: 'Baker' });
+  await apply(site, church, 'Ana Ruiz');
+  const page = await device(church.admin, { path });
+  const dialog = page.getByRole('dialog');
+  await button(page, 'Approve').click();
+  await expect(dialog).toContainText('Ana Ruiz already has an account');
+  await expect(button(dialog, 'Link and approve')).toHaveCount(0);
+  await button(dialog, 'Find a person').click();
+  await expect(dialog.getByRole('button', { name: 'Tom Baker' })).toBeVisible();
+  await expect(dialog.getByRole('button', { name: 'Ana Ruiz' })).toHaveCount(0);
 });
 
 test('an admin who is second to decide is told, and keeps what they typed', async ({

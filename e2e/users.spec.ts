@@ -63,19 +63,17 @@ test('an admin links a user to another person, but not to one who is taken', asy
   device,
 }) => {
   const church = await site.church();
-  const mel = await church.addMember();
+  await church.addMember();
   await church.addPerson();
   const page = await device(church.admin, { path: '/manage/users' });
-  async function linkTo(name) {
-    await button(page, 'Link to person').click();
-    await card(page.getByRole('dialog'), name).click();
-    await button(page.getByRole('dialog'), 'Link to person').click();
-  }
+  const dialog = page.getByRole('dialog');
 
   await card(page, church.admin.email).click();
-  await linkTo('Mel Member');
-  await expect(page.getByRole('alert')).toContainText(`already linked to ${mel.email}`);
-  await linkTo('Ana Ruiz');
+  await button(page, 'Link to person').click();
+  await expect(card(dialog, 'Ana Ruiz')).toBeVisible();
+  await expect(card(dialog, 'Mel Member')).toHaveCount(0);
+  await card(dialog, 'Ana Ruiz').click();
+  await button(dialog, 'Link to person').click();
   await expect(card(page, church.admin.email)).toContainText('Ana Ruiz');
   await agreeTo(page, 'Unlink person');
   await expect(card(page, church.admin.email)).toContainText('Not linked to a person');

@@ -101,6 +101,7 @@ test('an admin links an applicant to the suggested person', async () => {
   const inbox = (applications) => ({ applications, changeRequests: [], deletionRequests: [] });
   server.reads['/admin/inbox'] = inbox([{ ...application, createdAt }]);
   server.answer = () => void (server.reads['/admin/inbox'] = inbox([]));
+  server.reads['/admin/users'] = { users: [] };
   await show(InboxScreen);
   await press('Approve');
   await press('Link and approve');

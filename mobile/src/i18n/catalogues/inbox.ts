@@ -21,7 +21,9 @@ export const en = {
   admitTitle: 'Approve {{name}}',
   known: 'Already in the directory?',
   linkHint: 'Linking keeps the person’s details as they are, and lets the applicant see them all.',
-  noMatch: 'No one has this name, e-mail or phone.',
+  noMatch: 'No one without an account has this name, e-mail or phone.',
+  namesake:
+    '{{name}} already has an account. If this is the same person with a new e-mail, first unlink the old account under “Users and roles”.',
   same: { name: 'Similar name', email: 'Same e-mail', phone: 'Same phone' },
   link: 'Link and approve',
   findPerson: 'Find a person',
@@ -57,7 +59,9 @@ export const es: typeof en = {
   admitTitle: 'Aprobar a {{name}}',
   known: '¿Ya está en el directorio?',
   linkHint: 'Al vincular, los datos de la persona no cambian y quien solicita podrá verlos todos.',
-  noMatch: 'Nadie tiene este nombre, correo o teléfono.',
+  noMatch: 'Nadie sin cuenta tiene este nombre, correo o teléfono.',
+  namesake:
+    '{{name}} ya tiene una cuenta. Si es la misma persona con otro correo, primero desvincula la cuenta anterior en «Usuarios y roles».',
   same: { name: 'Nombre parecido', email: 'Mismo correo', phone: 'Mismo teléfono' },
   link: 'Vincular y aprobar',
   findPerson: 'Buscar a una persona',

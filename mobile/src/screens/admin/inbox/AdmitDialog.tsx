@@ -8,6 +8,7 @@ import { Avatar } from '@/components/Avatar';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
+import { Fetched } from '@/components/Fetched';
 import { FormSubmit } from '@/components/form/FormFields';
 import { PersonFields } from '@/components/form/PersonFields';
 import { ListRow } from '@/components/ListRow';
@@ -17,6 +18,7 @@ import { Words } from '@/components/Words';
 import { color, radius, space } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { linkedPeople, useAccounts } from '../users/useAccounts';
 import { approve, type Pending } from './decide';
 import { suggestPeople, type Suggestion } from './suggestions';
 
@@ -56,7 +58,12 @@ export function AdmitDialog({
 }): ReactElement {
   const { t } = useTranslation();
   const people = useCopy((copy) => copy.people);
-  const suggestions = useMemo(() => suggestPeople(application, people), [application, people]);
+  const accounts = useAccounts();
+  const linkedIds = useMemo(() => linkedPeople(accounts.data), [accounts.data]);
+  const { linkable, namesake } = useMemo(
+    () => suggestPeople(application, people, linkedIds),
+    [application, people, linkedIds],
+  );
   const [isPicking, setPicking] = useState(false);
   const [picked, setPicked] = useState<Person>();
   const form = useSchemaForm({
@@ -69,6 +76,7 @@ export function AdmitDialog({
     return (
       <PersonPicker
         title={t('inbox.findPerson')}
+        exclude={linkedIds}
         onClose={() => setPicking(false)}
         onPick={(person) => {
           setPicked(person);
@@ -78,28 +86,39 @@ export function AdmitDialog({
     );
   }
 
-  const candidates = picked ? [{ person: picked, same: [] }] : suggestions;
+  const candidates = picked ? [{ person: picked, same: [] }] : linkable;
   return (
     <Dialog title={t('inbox.admitTitle', { name: application.name })} onClose={onClose}>
-      <Column gap="sm">
-        <Words look="title" level={3}>
-          {t('inbox.known')}
-        </Words>
-        <Words tone="quiet">{t(candidates.length > 0 ? 'inbox.linkHint' : 'inbox.noMatch')}</Words>
-        {candidates.map((candidate) => (
-          <Candidate
-            key={candidate.person.id}
-            {...candidate}
-            onLink={() => approve(application.id, { personId: candidate.person.id }).then(onClose)}
-          />
-        ))}
-        <Button
-          kind="secondary"
-          icon="search"
-          label={t('inbox.findPerson')}
-          onPress={() => setPicking(true)}
-        />
-      </Column>
+      <Fetched query={accounts}>
+        {() => (
+          <Column gap="sm">
+            <Words look="title" level={3}>
+              {t('inbox.known')}
+            </Words>
+            {namesake && (
+              <Banner mood="warning" message={t('inbox.namesake', { name: fullName(namesake) })} />
+            )}
+            <Words tone="quiet">
+              {t(candidates.length > 0 ? 'inbox.linkHint' : 'inbox.noMatch')}
+            </Words>
+            {candidates.map((candidate) => (
+              <Candidate
+                key={candidate.person.id}
+                {...candidate}
+                onLink={() =>
+                  approve(application.id, { personId: candidate.person.id }).then(onClose)
+                }
+              />
+            ))}
+            <Button
+              kind="secondary"
+              icon="search"
+              label={t('inbox.findPerson')}
+              onPress={() => setPicking(true)}
+            />
+          </Column>
+        )}
+      </Fetched>
       <Column gap="md">
         <Words look="title" level={3}>
           {t('inbox.newPerson')}

@@ -15,11 +15,17 @@ const wordsOf = (name: string) => name.split(/[\s,-]+/).map(foldName);
 /** The end of a number is the same with or without its country and area. */
 const lastDigits = (phone: string) => phone.replace(/\D/g, '').slice(-7);
 
-/** The people whom an applicant may already be in the directory as, likeliest first. */
+/**
+ * The people whom an applicant may already be in the directory as, likeliest first. Those in
+ * `linkedIds` have an account and cannot be linked; one of the same name is still worth a warning,
+ * since they may be applying with a new address.
+ */
 export function suggestPeople(
   applicant: { name: string; email: string; phone: string },
   people: readonly Person[],
-): Suggestion[] {
+  linkedIds: readonly string[],
+): { linkable: Suggestion[]; namesake: Person | undefined } {
+  const linked = new Set(linkedIds);
   const words = new Set(wordsOf(applicant.name).filter(Boolean));
   const whole = foldName(applicant.name);
   const digits = lastDigits(applicant.phone);
@@ -33,10 +39,14 @@ export function suggestPeople(
   };
   const likenesses = Object.keys(weights) as Likeness[];
   const score = ({ same }: Suggestion) => same.reduce((sum, like) => sum + weights[like], 0);
-  return people
+  const alike = people
     .filter(({ status }) => status === 'active')
     .map((person) => ({ person, same: likenesses.filter((like) => isSame[like](person)) }))
     .filter(({ same }) => same.length > 0)
-    .sort((a, b) => score(b) - score(a))
-    .slice(0, MOST_SUGGESTED);
+    .sort((a, b) => score(b) - score(a));
+  return {
+    linkable: alike.filter(({ person }) => !linked.has(person.id)).slice(0, MOST_SUGGESTED),
+    namesake: alike.find(({ person, same }) => linked.has(person.id) && same.includes('name'))
+      ?.person,
+  };
 }

@@ -9,7 +9,7 @@ import { Row } from '@/components/Stack';
 import { toast } from '@/components/Toasts';
 import { useAction } from '@/hooks/useAction';
 import { useViewer } from '@/hooks/useCopy';
-import type { NamedAccount } from './useAccounts';
+import { linkedPeople, useAccounts, type NamedAccount } from './useAccounts';
 
 const changing = (change: AccountChange) => (id: string) => changeAccount(id, change);
 
@@ -62,6 +62,7 @@ function DeedButton({ deed, account }: { deed: Deed; account: NamedAccount }): R
 export function AccountActions({ account }: { account: NamedAccount }): ReactElement {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
+  const accounts = useAccounts().data;
   const link = useDeed('link', account);
   const { role, status, personId, email } = account;
   return (
@@ -79,7 +80,7 @@ export function AccountActions({ account }: { account: NamedAccount }): ReactEle
       {isPicking && (
         <PersonPicker
           title={t('office.pickPerson', { email })}
-          exclude={personId ? [personId] : []}
+          exclude={linkedPeople(accounts)}
           onClose={() => setPicking(false)}
           onPick={(person) => {
             setPicking(false);

@@ -16,6 +16,11 @@ export function useAccounts(): UseQueryResult<Account[]> {
   return useQuery({ queryKey: ['admin', 'users'], queryFn: fetchAccounts });
 }
 
+/** A person has one account at most, so no other can be linked to these. */
+export function linkedPeople(accounts: readonly Account[] = []): string[] {
+  return accounts.flatMap(({ personId }) => personId ?? []);
+}
+
 /** Finds users by their person's name, in the directory's order, and then by any part of their address. */
 export function useAccountSearch(accounts: Account[]): (text: string) => NamedAccount[] {
   const people = useCopy((copy) => copy.people);
