@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   announcementSchema,
   type Announcement,
@@ -11,7 +10,8 @@ import type { Announcement as AnnouncementRow } from '../generated/client';
 import { found } from '../refusal';
 import { countReach, recipientsOf } from './audience';
 import type { Member } from './caller';
-import { writeAsAdmin, writeChurch, type ChurchWrite } from './churchWrite';
+import { writeChurch, type ChurchWrite } from './churchWrite';
+import { createOnce } from './createOnce';
 
 const ANNOUNCEMENTS_LISTED = 50;
 
@@ -51,35 +51,35 @@ function enqueue(
   context: Context,
   admin: Member,
   { title, body, groupId }: AnnouncementDraft,
-  id: string,
+  idempotencyKey: string | undefined,
 ): Promise<AnnouncementRow> {
-  return writeAsAdmin(context, admin, async ({ tx, churchId, now }) => {
-    const earlier = await tx.announcement.findUnique({ where: { id } });
-    if (earlier) return { result: earlier, log: [] };
-
-    const groupName = groupId
-      ? found(await tx.group.findFirst({ where: { id: groupId, churchId } })).name
-      : null;
-    const result = await tx.announcement.create({
-      data: { id, churchId, title, body, groupId, groupName, sentBy: admin.id, sentAt: now },
-    });
-    const after = { title, body, ...(groupName !== null && { group: groupName }) };
-    return {
-      result,
-      log: [{ action: 'send', entity: 'announcement', entityId: id, label: title, after }],
-    };
+  return createOnce(context, admin, {
+    draft: ['announcement', title, body, groupId],
+    idempotencyKey,
+    find: ({ tx }, id) => tx.announcement.findUnique({ where: { id } }),
+    async create({ tx, churchId, now }, id) {
+      const groupName = groupId
+        ? found(await tx.group.findFirst({ where: { id: groupId, churchId } })).name
+        : null;
+      const result = await tx.announcement.create({
+        data: { id, churchId, title, body, groupId, groupName, sentBy: admin.id, sentAt: now },
+      });
+      const after = { title, body, ...(groupName !== null && { group: groupName }) };
+      return {
+        result,
+        log: [{ action: 'send', entity: 'announcement', entityId: id, label: title, after }],
+      };
+    },
   });
 }
 
-/** The same draft under the same key is the same announcement, so Retry never sends it twice. */
 export async function announce(
   context: Context,
   admin: Member,
   draft: AnnouncementDraft,
-  idempotencyKey: string = randomUUID(),
+  idempotencyKey?: string,
 ): Promise<Announcement> {
-  const id = context.secret.hash('announcement', JSON.stringify([admin.id, idempotencyKey, draft]));
-  const queued = await enqueue(context, admin, draft, id);
+  const queued = await enqueue(context, admin, draft, idempotencyKey);
   // It is safely queued: the job delivers it, or logs why it cannot.
   return viewAnnouncement(await deliverNow(context, queued).catch(() => queued));
 }

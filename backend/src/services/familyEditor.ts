@@ -4,6 +4,7 @@ import type { Family as FamilyRow } from '../generated/client';
 import { found } from '../refusal';
 import type { Member } from './caller';
 import { writeAsAdmin, type ChurchWrite, type LogDraft } from './churchWrite';
+import { createOnce } from './createOnce';
 import { uncontestedDifferences } from './edits';
 import { changeAndLog } from './peopleEditor';
 import { findPerson } from './personRecords';
@@ -21,15 +22,24 @@ export function createFamily(
   context: Context,
   admin: Member,
   { name, personId }: NewFamily,
+  idempotencyKey?: string,
 ): Promise<Family> {
-  return writeAsAdmin(context, admin, async (write) => {
-    const family = await write.tx.family.create({ data: { name, churchId: write.churchId } });
-    const log: LogDraft[] = [{ action: 'create', ...aboutFamily(family), after: { name } }];
-    if (personId) {
-      const person = await findPerson(write, personId);
-      log.push(...(await changeAndLog(write, person, { familyId: family.id })).log);
-    }
-    return { result: viewFamily(family), log };
+  return createOnce(context, admin, {
+    draft: ['family', name, personId],
+    idempotencyKey,
+    async find({ tx }, id) {
+      const family = await tx.family.findUnique({ where: { id } });
+      return family && viewFamily(family);
+    },
+    async create(write, id) {
+      const family = await write.tx.family.create({ data: { id, name, churchId: write.churchId } });
+      const log: LogDraft[] = [{ action: 'create', ...aboutFamily(family), after: { name } }];
+      if (personId) {
+        const person = await findPerson(write, personId);
+        log.push(...(await changeAndLog(write, person, { familyId: family.id })).log);
+      }
+      return { result: viewFamily(family), log };
+    },
   });
 }
 

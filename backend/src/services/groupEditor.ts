@@ -10,6 +10,7 @@ import type { Context } from '../context';
 import { found } from '../refusal';
 import type { Member } from './caller';
 import { writeAsAdmin, type ChurchWrite, type LogDraft } from './churchWrite';
+import { createOnce } from './createOnce';
 import { actionBetween, uncontestedDifferences } from './edits';
 import { findPerson } from './personRecords';
 
@@ -27,10 +28,16 @@ export function createGroup(
   context: Context,
   admin: Member,
   details: GroupDetails,
+  idempotencyKey?: string,
 ): Promise<Group> {
-  return writeAsAdmin(context, admin, async ({ tx, churchId }) => {
-    const group = await tx.group.create({ data: { ...details, churchId } });
-    return { result: group, log: [{ action: 'create', ...aboutGroup(group), after: details }] };
+  return createOnce<Group>(context, admin, {
+    draft: ['group', details],
+    idempotencyKey,
+    find: ({ tx }, id) => tx.group.findUnique({ where: { id } }),
+    async create({ tx, churchId }, id) {
+      const group = await tx.group.create({ data: { ...details, id, churchId } });
+      return { result: group, log: [{ action: 'create', ...aboutGroup(group), after: details }] };
+    },
   });
 }
 

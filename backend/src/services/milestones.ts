@@ -8,6 +8,7 @@ import type { Context } from '../context';
 import { found, refuseProblems } from '../refusal';
 import type { Member } from './caller';
 import { writeAsAdmin, type LogDraft } from './churchWrite';
+import { createOnce } from './createOnce';
 import { findPerson } from './personRecords';
 
 function entryFor(milestone: Milestone, name: string, action: 'create' | 'delete'): LogDraft {
@@ -26,14 +27,20 @@ export function addMilestone(
   admin: Member,
   personId: string,
   details: MilestoneDetails,
+  idempotencyKey?: string,
 ): Promise<Milestone> {
-  return writeAsAdmin(context, admin, async (write) => {
-    const person = await findPerson(write, personId);
-    refuseProblems(milestoneProblems(details, write.today));
-    const milestone = await write.tx.milestone.create({
-      data: { ...details, personId, churchId: write.churchId },
-    });
-    return { result: milestone, log: [entryFor(milestone, fullName(person), 'create')] };
+  return createOnce<Milestone>(context, admin, {
+    draft: ['milestone', personId, details],
+    idempotencyKey,
+    find: ({ tx }, id) => tx.milestone.findUnique({ where: { id } }),
+    async create(write, id) {
+      const person = await findPerson(write, personId);
+      refuseProblems(milestoneProblems(details, write.today));
+      const milestone = await write.tx.milestone.create({
+        data: { ...details, id, personId, churchId: write.churchId },
+      });
+      return { result: milestone, log: [entryFor(milestone, fullName(person), 'create')] };
+    },
   });
 }
 

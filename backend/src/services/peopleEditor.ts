@@ -13,6 +13,7 @@ import { Refusal } from '../refusal';
 import { archivePeople, restorePeople } from './archiving';
 import type { Member } from './caller';
 import { writeAsAdmin, type ChurchWrite, type LogDraft, type Logged } from './churchWrite';
+import { createOnce } from './createOnce';
 import { eraseRecords } from './erasure';
 import { keepAnAdmin } from './lastAdmin';
 import { changePerson, findPerson, insertPerson } from './personRecords';
@@ -57,14 +58,27 @@ export async function changeAndLog(
   };
 }
 
-export function createPerson(context: Context, admin: Member, values: NewPerson): Promise<Person> {
-  return writeAsAdmin(context, admin, async (write) => {
-    const person = await insertPerson(write, values);
-    const after = Object.fromEntries(Object.entries(values).filter(([, value]) => value));
-    return {
-      result: viewPerson(person, FULL_SIGHT),
-      log: [await personEntry(write, person, { after })],
-    };
+export function createPerson(
+  context: Context,
+  admin: Member,
+  values: NewPerson,
+  idempotencyKey?: string,
+): Promise<Person> {
+  return createOnce(context, admin, {
+    draft: ['person', values],
+    idempotencyKey,
+    async find({ tx }, id) {
+      const person = await tx.person.findUnique({ where: { id } });
+      return person && viewPerson(person, FULL_SIGHT);
+    },
+    async create(write, id) {
+      const person = await insertPerson(write, { ...values, id });
+      const after = Object.fromEntries(Object.entries(values).filter(([, value]) => value));
+      return {
+        result: viewPerson(person, FULL_SIGHT),
+        log: [await personEntry(write, person, { after })],
+      };
+    },
   });
 }
 

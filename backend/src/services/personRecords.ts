@@ -25,7 +25,10 @@ async function check(
     found(await tx.family.findFirst({ where: { id: values.familyId, churchId } }));
 }
 
-export async function insertPerson(write: ChurchWrite, values: PersonValues): Promise<PersonRow> {
+export async function insertPerson(
+  write: ChurchWrite,
+  values: PersonValues & { id?: string },
+): Promise<PersonRow> {
   await check(write, values);
   return write.tx.person.create({
     data: { ...values, churchId: write.churchId, updatedAt: write.now },

@@ -20,8 +20,10 @@ import { photoPart } from '@/platform/photoPart';
 import type { PickedPhoto } from '@/platform/pickPhoto';
 import { api } from './client';
 
-export function createPerson(person: NewPerson): Promise<Person> {
-  return api.post('/admin/people', person);
+const keyed = (idempotencyKey: string) => ({ headers: { 'idempotency-key': idempotencyKey } });
+
+export function createPerson(person: NewPerson, key: string): Promise<Person> {
+  return api.post('/admin/people', person, keyed(key));
 }
 
 export function editPerson(id: string, edit: PersonEdit): Promise<Person> {
@@ -48,8 +50,12 @@ export function removeRelation({ personId, relatedPersonId }: Relation): Promise
   return api.delete(`/admin/people/${personId}/relations/${relatedPersonId}`);
 }
 
-export function addMilestone(personId: string, details: MilestoneDetails): Promise<Milestone> {
-  return api.post(`/admin/people/${personId}/milestones`, details);
+export function addMilestone(
+  personId: string,
+  details: MilestoneDetails,
+  key: string,
+): Promise<Milestone> {
+  return api.post(`/admin/people/${personId}/milestones`, details, keyed(key));
 }
 
 export function removeMilestone({ id, personId }: Milestone): Promise<void> {
@@ -68,8 +74,8 @@ export function removePhoto(owner: PhotoOwner): Promise<unknown> {
   return api.delete(`/admin/${owner}/photo`);
 }
 
-export function createFamily(family: NewFamily): Promise<Family> {
-  return api.post('/admin/families', family);
+export function createFamily(family: NewFamily, key: string): Promise<Family> {
+  return api.post('/admin/families', family, keyed(key));
 }
 
 export function editFamily(id: string, edit: FamilyEdit): Promise<Family> {
@@ -88,8 +94,8 @@ export function leaveFamily(id: string, personId: string): Promise<Person> {
   return api.delete(`/admin/families/${id}/members/${personId}`);
 }
 
-export function createGroup(group: GroupDetails): Promise<Group> {
-  return api.post('/admin/groups', group);
+export function createGroup(group: GroupDetails, key: string): Promise<Group> {
+  return api.post('/admin/groups', group, keyed(key));
 }
 
 export function editGroup(id: string, edit: GroupEdit): Promise<Group> {

@@ -1,7 +1,12 @@
 import type { PersonDetails } from '@church-directory/core';
 import { formatDate } from './dates';
 
-const DATES: (keyof PersonDetails)[] = ['birthday', 'anniversary', 'baptismDate', 'joinDate'];
+export const dateDetails: (keyof PersonDetails)[] = [
+  'birthday',
+  'anniversary',
+  'baptismDate',
+  'joinDate',
+];
 
 /** One of a person's details as it is read, or `null` if it is empty. */
 export function formatDetail(
@@ -9,5 +14,5 @@ export function formatDetail(
   value: string | null | undefined,
 ): string | null {
   if (!value) return null;
-  return DATES.includes(field) ? formatDate(value) : value;
+  return dateDetails.includes(field) ? formatDate(value) : value;
 }

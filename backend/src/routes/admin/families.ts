@@ -2,6 +2,7 @@ import {
   newFamily,
   familyEdit,
   familySchema,
+  idempotencyHeaders,
   idParams,
   photoUpload,
   personSchema,
@@ -24,8 +25,9 @@ export const familyRoutes: Routes = (api, context) => {
 
   api.post(
     '/families',
-    { schema: { body: newFamily, response: { 200: familySchema } } },
-    (request) => createFamily(context, memberOf(request), request.body),
+    { schema: { headers: idempotencyHeaders, body: newFamily, response: { 200: familySchema } } },
+    (request) =>
+      createFamily(context, memberOf(request), request.body, request.headers['idempotency-key']),
   );
 
   api.patch('/families/:id', { schema: { ...oneFamily, body: familyEdit } }, (request) =>

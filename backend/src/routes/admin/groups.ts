@@ -3,6 +3,7 @@ import {
   groupEdit,
   groupMemberSchema,
   groupSchema,
+  idempotencyHeaders,
   idParams,
   membershipDetails,
   withPersonParams,
@@ -20,8 +21,9 @@ import type { Routes } from '../routes';
 export const groupRoutes: Routes = (api, context) => {
   api.post(
     '/groups',
-    { schema: { body: groupDetails, response: { 200: groupSchema } } },
-    (request) => createGroup(context, memberOf(request), request.body),
+    { schema: { headers: idempotencyHeaders, body: groupDetails, response: { 200: groupSchema } } },
+    (request) =>
+      createGroup(context, memberOf(request), request.body, request.headers['idempotency-key']),
   );
 
   api.patch(

@@ -1,5 +1,6 @@
 import {
   archiveOptions,
+  idempotencyHeaders,
   idParams,
   photoUpload,
   milestoneDetails,
@@ -29,8 +30,11 @@ import type { Routes } from '../routes';
 export const peopleRoutes: Routes = (api, context) => {
   const onePerson = { params: idParams, response: { 200: personSchema } };
 
-  api.post('/people', { schema: { body: newPerson, response: { 200: personSchema } } }, (request) =>
-    createPerson(context, memberOf(request), request.body),
+  api.post(
+    '/people',
+    { schema: { headers: idempotencyHeaders, body: newPerson, response: { 200: personSchema } } },
+    (request) =>
+      createPerson(context, memberOf(request), request.body, request.headers['idempotency-key']),
   );
 
   api.patch('/people/:id', { schema: { ...onePerson, body: personEdit } }, (request) =>
@@ -74,8 +78,22 @@ export const peopleRoutes: Routes = (api, context) => {
 
   api.post(
     '/people/:id/milestones',
-    { schema: { params: idParams, body: milestoneDetails, response: { 200: milestoneSchema } } },
-    (request) => addMilestone(context, memberOf(request), request.params.id, request.body),
+    {
+      schema: {
+        params: idParams,
+        headers: idempotencyHeaders,
+        body: milestoneDetails,
+        response: { 200: milestoneSchema },
+      },
+    },
+    (request) =>
+      addMilestone(
+        context,
+        memberOf(request),
+        request.params.id,
+        request.body,
+        request.headers['idempotency-key'],
+      ),
   );
 
   api.delete(

@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { announce, fetchReach } from '@/api/announcements';
-import { uniqueKey } from '@/api/uniqueKey';
 import { Card } from '@/components/Card';
 import { Choice } from '@/components/Choice';
 import { askFirst } from '@/components/Confirmations';
@@ -13,6 +12,7 @@ import { toast } from '@/components/Toasts';
 import { Words } from '@/components/Words';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { useSendOnce } from '../useSendOnce';
 import { describeOutcome, describeReach, statusMoods } from './outcome';
 
 function AudienceChoice({
@@ -52,8 +52,7 @@ function AudienceChoice({
 export function AnnounceForm({ mailIsSetUp }: { mailIsSetUp?: boolean }): ReactElement {
   const { t } = useTranslation();
   const [group, setGroup] = useState<Group | null>(null);
-  // Renewed only by an answer, so that Retry after a lost one does not announce again.
-  const [idempotencyKey, setIdempotencyKey] = useState(uniqueKey);
+  const sendOnce = useSendOnce();
   const form = useSchemaForm({
     schema: announcementDraft,
     defaults: { title: '', body: '' },
@@ -66,8 +65,7 @@ export function AnnounceForm({ mailIsSetUp }: { mailIsSetUp?: boolean }): ReactE
         isHarmless: true,
       });
       if (!agreed) return;
-      const sent = await announce({ ...words, groupId: group?.id }, idempotencyKey);
-      setIdempotencyKey(uniqueKey());
+      const sent = await sendOnce((key) => announce({ ...words, groupId: group?.id }, key));
       toast(describeOutcome(sent, t), statusMoods[sent.deliveryStatus]);
       if (sent.deliveryStatus !== 'failed') form.fields.reset();
     },

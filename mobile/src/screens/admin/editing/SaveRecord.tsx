@@ -8,7 +8,7 @@ interface SaveRecordProps<Values extends object, Parsed> {
   form: RecordForm<Values, Parsed>;
   label: string;
   /** A field's label and its value, in words. */
-  describe: (field: keyof Values, value: string) => [string, string];
+  describe: (field: keyof Values, value: string) => [string, string | null];
 }
 
 /** The form's button, under what another admin wrote if their save came first. */

@@ -8,6 +8,7 @@ import { toast } from '@/components/Toasts';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { syncNow, useSync } from '@/stores/sync';
+import { useSendOnce } from '../useSendOnce';
 
 interface Options<Row, Values, Parsed> {
   /** Without one, the form creates. */
@@ -16,7 +17,7 @@ interface Options<Row, Values, Parsed> {
   schema: z.ZodType<Parsed, Values>;
   valuesOf: (record: Row | undefined) => Values;
   moreProblems?: (values: Parsed) => Problems;
-  create: (values: Parsed) => Promise<void>;
+  create: (values: Parsed, idempotencyKey: string) => Promise<void>;
   /** `base` is the record that the changes were made to. */
   save: (changes: Partial<Parsed>, base: Row) => Promise<Row>;
 }
@@ -42,6 +43,7 @@ export function useRecordForm<Row, Values extends object, Parsed extends object>
   const { t } = useTranslation();
   const [base, setBase] = useState(record);
   const [conflict, setConflict] = useState<Partial<Values> | null>(null);
+  const sendOnce = useSendOnce();
   const form = useSchemaForm({ ...rules, defaults: valuesOf(base), onSubmit });
   useLeaveGuard(form);
 
@@ -58,7 +60,7 @@ export function useRecordForm<Row, Values extends object, Parsed extends object>
   }
 
   async function onSubmit(parsed: Parsed): Promise<void> {
-    if (!base) return create(parsed);
+    if (!base) return sendOnce((key) => create(parsed, key));
     setConflict(null);
     const sent = { ...form.fields.getValues() };
     const typed = typedSince(valuesOf(base));

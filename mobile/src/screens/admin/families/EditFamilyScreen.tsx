@@ -30,8 +30,8 @@ function NameCard({
     findIn: ({ families }) => findById(families, family?.id),
     schema: familyDetails,
     valuesOf: (family) => ({ name: family?.name ?? '' }),
-    async create(details) {
-      onCreated(await createFamily(details));
+    async create(details, key) {
+      onCreated(await createFamily(details, key));
       toast(t('editors.family.added'));
     },
     save: (changes, { id, name }) => editFamily(id, { ...changes, was: { name } }),

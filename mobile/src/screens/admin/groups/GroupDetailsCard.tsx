@@ -29,8 +29,8 @@ export function GroupDetailsCard({
     findIn: ({ groups }) => findById(groups, group?.id),
     schema: groupDetails,
     valuesOf,
-    async create(details) {
-      onCreated(await createGroup(details));
+    async create(details, key) {
+      onCreated(await createGroup(details, key));
       toast(t('editors.group.added'));
     },
     save: (changes, base) => editGroup(base.id, { ...changes, was: valuesOf(base) }),

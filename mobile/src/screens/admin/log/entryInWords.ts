@@ -7,6 +7,7 @@ import {
 import { t } from 'i18next';
 import { en } from '@/i18n/catalogues/actionLog';
 import { formatDate, formatMoment } from '@/i18n/dates';
+import { dateDetails } from '@/i18n/personDetail';
 
 type Value = LoggedValues[string];
 
@@ -17,7 +18,7 @@ export interface FieldInWords {
   value: string;
 }
 
-const dateFields = ['birthday', 'anniversary', 'baptismDate', 'joinDate', 'date'];
+const dateFields = [...dateDetails, 'date'];
 /** The texts that name the values of each field. */
 const valueNames: Record<string, string> = {
   type: 'common.groupType',

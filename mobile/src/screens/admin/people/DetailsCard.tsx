@@ -7,12 +7,10 @@ import { PersonFields, personFormValues } from '@/components/form/PersonFields';
 import { toast } from '@/components/Toasts';
 import { Words } from '@/components/Words';
 import { useToday } from '@/hooks/useCopy';
-import { formatDate } from '@/i18n/dates';
+import { formatDetail } from '@/i18n/personDetail';
 import { findById } from '@/stores/lookups';
 import { SaveRecord } from '../editing/SaveRecord';
 import { useRecordForm } from '../editing/useRecordForm';
-
-const dateFields = ['birthday', 'anniversary', 'baptismDate', 'joinDate'];
 
 export function DetailsCard({
   person,
@@ -29,8 +27,8 @@ export function DetailsCard({
     schema: personDetails,
     valuesOf: personFormValues,
     moreProblems: (details) => futureDateProblems(details, today),
-    async create(details) {
-      onCreated(await createPerson(details));
+    async create(details, key) {
+      onCreated(await createPerson(details, key));
       toast(t('editors.person.added'));
     },
     save: (changes, { id, version }) => editPerson(id, { ...changes, version }),
@@ -42,10 +40,7 @@ export function DetailsCard({
       <SaveRecord
         form={form}
         label={t(person ? 'common.save' : 'editors.person.add')}
-        describe={(field, value) => [
-          t(`common.field.${field}`),
-          value && dateFields.includes(field) ? formatDate(value) : value,
-        ]}
+        describe={(field, value) => [t(`common.field.${field}`), formatDetail(field, value)]}
       />
     </Card>
   );

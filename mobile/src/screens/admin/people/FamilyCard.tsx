@@ -14,6 +14,7 @@ import { findById } from '@/stores/lookups';
 import { ListCard } from '../editing/ListCard';
 import { PickButton } from '../editing/PickButton';
 import { RemoveButton } from '../editing/RemoveButton';
+import { useSendOnce } from '../useSendOnce';
 
 function NewFamilyDialog({
   person,
@@ -23,10 +24,12 @@ function NewFamilyDialog({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
+  const sendOnce = useSendOnce();
   const form = useSchemaForm({
     schema: familyDetails,
     defaults: { name: person.lastName },
-    onSubmit: ({ name }) => createFamily({ name, personId: person.id }).then(onClose),
+    onSubmit: ({ name }) =>
+      sendOnce((key) => createFamily({ name, personId: person.id }, key)).then(onClose),
   });
   return (
     <Dialog title={t('editors.family.new')} onClose={onClose}>

@@ -12,19 +12,21 @@ import { formatDate } from '@/i18n/dates';
 import { rowsOfPerson } from '@/stores/lookups';
 import { ListCard } from '../editing/ListCard';
 import { RemoveButton } from '../editing/RemoveButton';
+import { useSendOnce } from '../useSendOnce';
 
 export function MilestonesCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const milestones = useCopy((copy) => rowsOfPerson(copy.milestones, person.id));
   const [isAdding, setAdding] = useState(false);
+  const sendOnce = useSendOnce();
   // Held outside the dialog, so that closing it by mistake loses nothing.
   const form = useSchemaForm({
     schema: milestoneDetails,
     defaults: { label: '', date: '' },
     moreProblems: (details) => milestoneProblems(details, today),
     async onSubmit(details): Promise<void> {
-      await addMilestone(person.id, details);
+      await sendOnce((key) => addMilestone(person.id, details, key));
       setAdding(false);
       form.fields.reset();
     },

@@ -1,0 +1,76 @@
+import { card, dialog, field, press, title, typeDate } from './support/editors';
+import { expect, expectAccessible, test, untilReadyForOffline } from './support/test';
+
+/** Saves while the reply goes missing, then presses Retry. */
+async function saveTwice(page, form, label, path) {
+  await page.route(
+    `**${path}`,
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await press(form, label);
+  await expect(form.getByRole('alert')).toContainText('cannot be reached');
+  await press(form, 'Retry');
+}
+
+test('Retry after a lost reply adds no second person, family, milestone or group', async ({
+  site,
+  device,
+}) => {
+  const church = await site.church();
+  const page = await device(church.admin, { path: '/manage/people/new' });
+  await field(page, 'First name').fill('Ana');
+  await field(page, 'Last name').fill('Ruiz');
+  await saveTwice(page, card(page, 'Details'), 'Add person', '/admin/people');
+  await expect(title(page)).toHaveText('Ana Ruiz');
+
+  await press(page, 'New family');
+  await saveTwice(page, dialog(page), 'Add family', '/admin/families');
+  await expect(dialog(page)).toBeHidden();
+
+  await press(page, 'Add a milestone');
+  await field(page, 'Occasion').fill('Confirmed');
+  await typeDate(dialog(page), 'Date', '2001-05-06');
+  await saveTwice(page, dialog(page), 'Save', '/milestones');
+  await expect(dialog(page)).toBeHidden();
+
+  await page.goto('/manage/groups/new');
+  await field(page, 'Group name').fill('Choir');
+  await saveTwice(page, card(page, 'Details'), 'Add group', '/admin/groups');
+  await expect(title(page)).toHaveText('Choir');
+
+  const copy = await site.call(church.admin, 'GET', '/sync');
+  for (const table of ['people', 'families', 'milestones', 'groups'])
+    expect(copy[table], table).toHaveLength(1);
+});
+
+test('offline, an editor says that it needs a connection, keeps what was typed, and saves once it is back', async ({
+  site,
+  device,
+}) => {
+  const church = await site.church();
+  const ana = await church.addPerson();
+  const phoneOf = async () => (await site.call(church.admin, 'GET', '/sync')).people[0].phone;
+  const page = await device(church.admin, { path: `/manage/people/${ana.id}` });
+  const note = page.getByText('This page needs a connection');
+  await expect(title(page)).toHaveText('Ana Ruiz');
+  await untilReadyForOffline(page);
+  await page.context().setOffline(true);
+  await page.reload();
+  await expect(note).toBeVisible();
+
+  await field(page, 'Phone').fill('5550100');
+  await press(page, 'Save');
+  await expect(card(page, 'Details').getByRole('alert')).toContainText('cannot be reached');
+  await expectAccessible(page);
+
+  await page.context().setOffline(false);
+  await expect(note).toBeHidden();
+  expect(await phoneOf()).toBeNull();
+  await press(card(page, 'Details'), 'Retry');
+  await expect(page.getByText('Saved', { exact: true })).toBeVisible();
+  expect(await phoneOf()).toBe('5550100');
+});
