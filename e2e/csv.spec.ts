@@ -165,3 +165,20 @@ test('a new church imports its list and finds people in it with the server gone'
     await server.remove();
   }
 });
+
+test('for a file in an old encoding, the admin picks the right spelling', async ({
+  site,
+  device,
+}) => {
+  const { admin } = await site.church();
+  const page = await device(admin, { path });
+  await choose(page, Buffer.from('First,Last\nJos\x8e,Mu\x96oz', 'latin1'));
+  await expect(page.getByText('Answer the question about spelling first.')).toBeVisible();
+  await expect(button(page, 'Next')).toBeDisabled();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: /^José/ }).click();
+  await button(page, 'Next').click();
+  await button(page, 'Import 1 person').click();
+  await expect(page.getByText('Added: 1.')).toBeVisible();
+  expect(await peopleOf(site, admin)).toMatchObject([{ firstName: 'José', lastName: 'Muñoz' }]);
+});

@@ -1,11 +1,12 @@
 import { expect } from 'vitest';
 
 /** Sends a file as the screen does. `file` is text or bytes. */
-export function sendFile(admin, file, { mapping, dateOrder } = {}, headers = {}) {
+export function sendFile(admin, file, { mapping, dateOrder, encoding } = {}, headers = {}) {
   const form = new FormData();
   form.append('file', new Blob([file]), 'people.csv');
   if (mapping) form.append('mapping', JSON.stringify(mapping));
   if (dateOrder) form.append('dateOrder', dateOrder);
+  if (encoding) form.append('encoding', encoding);
   return admin.post('/admin/import/preview', form, headers);
 }
 

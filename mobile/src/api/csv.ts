@@ -14,7 +14,7 @@ export type ImportOptions = Omit<ImportPreviewRequest, 'file'>;
 
 export async function previewImport(
   file: PickedFile,
-  { mapping, dateOrder }: ImportOptions,
+  { mapping, dateOrder, encoding }: ImportOptions,
 ): Promise<ImportPreview> {
   if (file.size > IMPORT_LIMITS.bytes)
     throw new ApiError(413, { code: 'csv_too_large', message: t('csv.tooLarge') });
@@ -22,6 +22,7 @@ export async function previewImport(
   form.append('file', file.part);
   if (mapping) form.append('mapping', JSON.stringify(mapping));
   if (dateOrder) form.append('dateOrder', dateOrder);
+  if (encoding) form.append('encoding', encoding);
   return api.post('/admin/import/preview', form, { skipSync: true });
 }
 

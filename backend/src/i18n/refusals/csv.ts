@@ -36,11 +36,6 @@ export const csvRefusals = {
     en: 'This is not a CSV file. Open your list in Excel, Numbers or Google Sheets, save it as “CSV UTF-8”, and choose that file.',
     es: 'Este no es un archivo CSV. Abre tu lista en Excel, Numbers o Google Sheets, guárdala como «CSV UTF-8» y elige ese archivo.',
   },
-  csv_encoding: {
-    status: 400,
-    en: 'The letters in this file cannot be read for sure (its encoding is unclear). Save it again as “CSV UTF-8”.',
-    es: 'No se pueden leer con seguridad las letras del archivo (su codificación no está clara). Guárdalo de nuevo como «CSV UTF-8».',
-  },
   csv_quotes: {
     status: 400,
     en: 'A quotation mark (") on line {{line}} is out of place or never closed. Remove it, or save the file again from a spreadsheet.',

@@ -13,6 +13,7 @@ import type { Member } from '../caller';
 import { writeAsAdmin, type ChurchWrite } from '../churchWrite';
 import { readDirectory } from './directory';
 import { fingerprintOf, listGroups, planImport, type Step } from './planning/plan';
+import { decodeText } from './reading/decode';
 import { readEntries, type EntryList } from './reading/entries';
 import { guessMapping } from './reading/guessMapping';
 import { readTable, type Table } from './reading/table';
@@ -75,10 +76,11 @@ function newGroupsOf(plan: Step[]): string[] {
 export async function previewImport(
   context: Context,
   admin: Member,
-  { file, dateOrder, mapping: chosen }: ImportPreviewRequest,
+  { file, dateOrder, encoding, mapping: chosen }: ImportPreviewRequest,
   language: Language,
 ): Promise<ImportPreview> {
-  const table = readTable(Buffer.from(file));
+  const { text, encodingQuestion } = decodeText(Buffer.from(file), encoding);
+  const table = readTable(text);
   const mapping = chosen ?? guessMapping(table);
   if (mapping.length !== table.headers.length)
     throw new Refusal('csv_mapping', { values: { columns: table.headers.length } });
@@ -101,6 +103,7 @@ export async function previewImport(
     columns: describeColumns(table),
     mapping,
     dateQuestion,
+    encodingQuestion,
     newGroups: newGroupsOf(plan),
     rows: plan.map((step) => describeStep(step, language)),
   };

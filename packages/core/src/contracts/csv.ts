@@ -42,6 +42,18 @@ export type ColumnMapping = z.infer<typeof columnMapping>;
 export const dateOrders = ['mdy', 'dmy', 'ymd'] as const;
 export type DateOrder = (typeof dateOrders)[number];
 
+/** What spreadsheets write when not told to use UTF-8: Windows by region, and the Mac. */
+export const oldEncodings = [
+  'windows-1252',
+  'macintosh',
+  'windows-1250',
+  'windows-1251',
+  'windows-1253',
+  'windows-1254',
+  'cp949',
+] as const;
+export type OldEncoding = (typeof oldEncodings)[number];
+
 const jsonText = z.string().transform((text, context): unknown => {
   try {
     return JSON.parse(text);
@@ -58,6 +70,7 @@ export const importPreviewRequest = z.object({
     .meta({ type: 'string', format: 'binary' }),
   mapping: jsonText.pipe(columnMapping).optional(),
   dateOrder: z.enum(dateOrders).optional(),
+  encoding: z.enum(oldEncodings).optional(),
 });
 export type ImportPreviewRequest = z.infer<typeof importPreviewRequest>;
 
@@ -106,12 +119,18 @@ const dateQuestion = z.object({
 });
 export type DateQuestion = z.infer<typeof dateQuestion>;
 
+/** Some of the file's words, as each encoding reads them. */
+const encodingQuestion = z.array(z.object({ encoding: z.enum(oldEncodings), sample: z.string() }));
+export type EncodingQuestion = z.infer<typeof encodingQuestion>;
+
 export const importPreview = z.object({
   id: z.string(),
   columns: z.array(z.object({ header: z.string(), samples: z.array(z.string()) })),
   mapping: columnMapping,
   /** Set when the file cannot tell day from month. Until `dateOrder` is sent, such rows are errors. */
   dateQuestion: dateQuestion.nullable(),
+  /** Set when the file is not Unicode. Until `encoding` is sent, it is read as Windows-1252. */
+  encodingQuestion: encodingQuestion.nullable(),
   newGroups: z.array(z.string()),
   rows: z.array(importRow),
 });

@@ -1,62 +1,60 @@
 import { isUtf8 } from 'node:buffer';
-import chardet from 'chardet';
+import { oldEncodings, type EncodingQuestion, type OldEncoding } from '@church-directory/core';
 import iconv from 'iconv-lite';
 import { Refusal } from '../../../refusal';
 
-const SAMPLE_BYTES = 65_536;
+/** Workbooks (zip, OLE), PDF, RTF, web pages, PNG, JPEG, GIF, WebP and HEIC. */
+const OTHER_FORMAT = /^(PK\W|\xd0\xcf|%PDF|\{\\rtf|<[?!a-z]|\x89PNG|\xff\xd8|GIF8|RIFF|.{4}ftyp)/s;
+const LONGEST_SAMPLE_WORD = 24;
 
-/** What a wrong encoding makes of a word. */
-const GARBLED = [
-  // A control character, or a symbol against a letter.
-  /[\p{Cc}\ufffd]/u,
-  /\p{L}[^\p{L}\p{M}\0-\x7f’´”»°…–—·]|[^\p{L}\p{M}\0-\x7f‘’´“«¿¡–—·]\p{L}|[ªº]\p{L}/u,
-  // An accented capital among small letters.
-  /\p{Ll}(?![A-Z])\p{Lu}|\p{Lu}(?![A-Z])\p{Lu}\p{Ll}|(?![A-Z])\p{Lu}\p{Lu}\p{Ll}/u,
-  // Nothing but accents and symbols, or two scripts in one word.
-  /[À-ž]{4}|^[¡-ž‘-›]{2,}$/u,
-  /[a-z][^\0-\u036f\P{L}]|[^\0-\u036f\P{L}][a-z]/u,
-  // The Slavic -ić, řá and Č, as Windows-1252 reads them.
-  /iæ$|ø[áí]|^È\p{Ll}{3}/u,
-  // A Mac's ñ, ó and -ía, likewise.
-  /^\p{Lu}\p{Ll}*[–—]\p{Ll}|\p{Ll}{3}’a$/u,
-];
+/** UTF-16 starts with its byte-order mark, or with a zero byte beside each Latin letter. */
+function unicodeOf(bytes: Buffer): 'utf-8' | 'utf-16le' | 'utf-16be' | undefined {
+  const start = bytes.toString('hex', 0, 2);
+  if (/^(fffe|..00)$/.test(start)) return 'utf-16le';
+  if (/^(feff|00..)$/.test(start)) return 'utf-16be';
+  return isUtf8(bytes) ? 'utf-8' : undefined;
+}
 
-function readsWell(text: string): boolean {
-  // Turkish ı, ğ and ş come out as Icelandic letters, but without Icelandic vowels.
-  if (/[ýðþÝÞ]/.test(text) && !/[áéíóúæø]/i.test(text)) return false;
-  const words = [...new Set(text.split(/[\s,;|"]+/))].filter((word) => /[^ -~]/.test(word));
-  const garbled = words.filter((word) => GARBLED.some((sign) => sign.test(word)));
-  return garbled.length <= words.length / 10;
+/** Each encoding's reading of a few words, chosen so that no two encodings on offer look alike. */
+function questionOf(bytes: Buffer): EncodingQuestion {
+  const words = bytes
+    .toString('latin1')
+    .split(/[\0- ,;|"]+/)
+    .filter((word) => /[^ -~]/.test(word));
+  const accented = Buffer.from(
+    [...new Set(words)].map((word) => word.slice(0, LONGEST_SAMPLE_WORD)).join(' '),
+    'latin1',
+  );
+  const offered: { encoding: OldEncoding; reading: string[] }[] = [];
+  const telling = new Set([0]);
+  for (const encoding of oldEncodings) {
+    const text = iconv.decode(accented, encoding);
+    if (/[\p{Cc}\ufffd]/u.test(text)) continue;
+    const reading = text.split(' ');
+    const differsAt = offered.map((other) =>
+      reading.findIndex((word, at) => word !== other.reading[at]),
+    );
+    if (differsAt.includes(-1)) continue;
+    for (const at of differsAt) telling.add(at);
+    offered.push({ encoding, reading });
+  }
+  return offered.map(({ encoding, reading }) => ({
+    encoding,
+    sample: [...telling].map((at) => reading[at]).join(', '),
+  }));
 }
 
 /**
- * chardet goes by the letter pairs of prose. On lists of names it takes Spanish for Turkish and
- * Polish for Chinese, so what Excel writes in the Americas and western Europe is tried first.
+ * Bytes do not say which old encoding they are in, and on lists of names detectors often guess
+ * wrong (Muñoz becomes Muńoz). So a file that is not Unicode comes with a question for the admin.
  */
-function encodingOf(bytes: Buffer): string | undefined {
-  // In UTF-16, every other byte of a header in Latin letters is zero.
-  const isWide = /\0.\0.\0/s.test(bytes.toString('latin1', 0, 200));
-  if (isUtf8(bytes) && !isWide) return 'utf-8';
-  const [best] = chardet.analyse(bytes.subarray(0, SAMPLE_BYTES));
-  if (best?.name.startsWith('UTF-') && best.confidence === 100) return best.name;
-  if (isWide) return 'utf-16';
-
-  const accents = bytes.filter((byte) => byte >= 0x80);
-  const mayBeMac = accents.filter((byte) => byte < 0xa0).length > accents.length / 2;
-  const isTrusted = best?.confidence === 100 || /^windows-125[01]$/.test(best?.name ?? '');
-  return ['windows-1252', mayBeMac && 'macintosh', isTrusted && best?.name]
-    .filter((name) => typeof name === 'string')
-    .find((name) => iconv.encodingExists(name) && readsWell(iconv.decode(bytes, name)));
-}
-
-/** Workbooks (zip, OLE), PDF, RTF, web pages, PNG, JPEG, GIF, WebP and HEIC. */
-const OTHER_FORMAT = /^(PK\W|\xd0\xcf|%PDF|\{\\rtf|<[?!a-z]|\x89PNG|\xff\xd8|GIF8|RIFF|.{4}ftyp)/s;
-
-export function decodeText(bytes: Buffer): string {
+export function decodeText(
+  bytes: Buffer,
+  chosen: OldEncoding = 'windows-1252',
+): { text: string; encodingQuestion: EncodingQuestion | null } {
   if (OTHER_FORMAT.test(bytes.toString('latin1', 0, 8))) throw new Refusal('csv_not_text');
-  const encoding = encodingOf(bytes);
-  if (!encoding) throw new Refusal('csv_encoding');
-  const text = iconv.decode(bytes, encoding);
+  const unicode = unicodeOf(bytes);
+  const text = iconv.decode(bytes, unicode ?? chosen);
   if (/[^\P{Cc}\s]{4}/u.test(text.slice(0, 1000))) throw new Refusal('csv_not_text');
-  return text;
+  return { text, encodingQuestion: unicode ? null : questionOf(bytes) };
 }

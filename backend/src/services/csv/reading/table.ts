@@ -1,7 +1,6 @@
 import { IMPORT_LIMITS } from '@church-directory/core';
 import Papa from 'papaparse';
 import { Refusal } from '../../../refusal';
-import { decodeText } from './decode';
 import { kindOfHeader } from './headers';
 
 export interface TableRow {
@@ -80,8 +79,8 @@ function findSeparator(text: string): string {
   return SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
 }
 
-export function readTable(file: Buffer): Table {
-  const text = decodeText(file)
+export function readTable(file: string): Table {
+  const text = file
     .replace(/\r\r?\n?/g, (ending) => (ending === '\r\r' ? '\n\n' : '\n'))
     // Old programs end a file with Ctrl-Z.
     .replace(/\cZ\n?$/, '')

@@ -1,9 +1,4 @@
-import {
-  columnKinds,
-  isDateKind,
-  type ColumnKind,
-  type DateQuestion,
-} from '@church-directory/core';
+import { columnKinds, isDateKind, type ColumnKind } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/Button';
@@ -13,8 +8,8 @@ import { Choice } from '@/components/Choice';
 import { Dialog } from '@/components/Dialog';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
-import { formatDate } from '@/i18n/dates';
 import { kindLabel } from './labels';
+import { FileQuestions, unansweredQuestion } from './FileQuestions';
 import { StepFrame } from './StepFrame';
 import type { Draft, ImportFlow } from './useImport';
 
@@ -55,26 +50,10 @@ function ColumnCard({
   );
 }
 
-function DateOrderCard({ question, flow }: { question: DateQuestion; flow: ImportFlow }) {
-  const { t } = useTranslation();
-  const { line, value, readings } = question;
-  return (
-    <Card>
-      <Choice
-        label={t('csv.dateQuestion', { line, value })}
-        options={readings.map(({ order, date }) => ({ value: order, label: formatDate(date) }))}
-        value={flow.draft?.options.dateOrder}
-        onChange={(dateOrder) => flow.reread({ dateOrder })}
-      />
-      <Words look="caption">{t('csv.dateHint')}</Words>
-    </Card>
-  );
-}
-
 export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState<FileColumn | null>(null);
-  const { columns, mapping, dateQuestion } = draft.preview;
+  const { columns, mapping } = draft.preview;
   const filled = columns
     .map(({ header, samples }, index) => ({
       index,
@@ -87,7 +66,7 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
 
   const has = (kind: ColumnKind) => mapping.includes(kind);
   const hasNames = (has('firstName') && has('lastName')) || has('fullName') || has('id');
-  const needsDateOrder = dateQuestion !== null && !draft.options.dateOrder;
+  const obstacle = hasNames ? unansweredQuestion(draft) : 'csv.needsNames';
   const isReading = flow.activity === 'reading';
 
   function assign({ index }: FileColumn, kind: ColumnKind | 'none'): void {
@@ -107,7 +86,7 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
       intro={
         <>
           <Words>{t('csv.columnsIntro', { name: draft.file.name })}</Words>
-          {dateQuestion && <DateOrderCard question={dateQuestion} flow={flow} />}
+          <FileQuestions flow={flow} draft={draft} />
         </>
       }
       items={filled}
@@ -115,12 +94,12 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
       renderItem={(column) => (
         <ColumnCard column={column} onPress={() => !isReading && setOpen(column)} />
       )}
-      note={hasNames ? needsDateOrder && t('csv.needsDateOrder') : t('csv.needsNames')}
+      note={obstacle && t(obstacle)}
     >
       <Button
         label={t('csv.next')}
         isBusy={isReading}
-        disabled={!hasNames || needsDateOrder}
+        disabled={obstacle !== undefined}
         onPress={() => flow.change({ step: 'review' })}
       />
       <Button kind="secondary" label={t('csv.otherFile')} onPress={flow.pickFile} />

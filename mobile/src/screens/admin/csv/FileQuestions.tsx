@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card } from '@/components/Card';
+import { Choice } from '@/components/Choice';
+import { Words } from '@/components/Words';
+import { formatDate } from '@/i18n/dates';
+import type { Draft, ImportFlow } from './useImport';
+
+/** The text that asks for the first answer still missing. */
+export function unansweredQuestion({
+  preview,
+  options,
+}: Draft): 'csv.needsEncoding' | 'csv.needsDateOrder' | undefined {
+  if (preview.encodingQuestion && !options.encoding) return 'csv.needsEncoding';
+  if (preview.dateQuestion && !options.dateOrder) return 'csv.needsDateOrder';
+  return undefined;
+}
+
+/** What the file cannot tell by itself, asked with examples from it. */
+export function FileQuestions({ flow, draft }: { flow: ImportFlow; draft: Draft }): ReactElement {
+  const { t } = useTranslation();
+  const { encodingQuestion, dateQuestion } = draft.preview;
+  return (
+    <>
+      {encodingQuestion && (
+        <Card>
+          <Choice
+            label={t('csv.encodingQuestion')}
+            options={encodingQuestion.map(({ encoding, sample }) => ({
+              value: encoding,
+              label: sample,
+            }))}
+            value={draft.options.encoding}
+            onChange={(encoding) => flow.reread({ encoding })}
+          />
+          <Words look="caption">{t('csv.encodingHint')}</Words>
+        </Card>
+      )}
+      {dateQuestion && (
+        <Card>
+          <Choice
+            label={t('csv.dateQuestion', { line: dateQuestion.line, value: dateQuestion.value })}
+            options={dateQuestion.readings.map(({ order, date }) => ({
+              value: order,
+              label: formatDate(date),
+            }))}
+            value={draft.options.dateOrder}
+            onChange={(dateOrder) => flow.reread({ dateOrder })}
+          />
+          <Words look="caption">{t('csv.dateHint')}</Words>
+        </Card>
+      )}
+    </>
+  );
+}
