@@ -6,7 +6,7 @@ import { resetEveryCopy } from '../services/churchWrite';
 import { readBackup } from './readBackup';
 import { reinstateAdmins, repeatErasures } from './repeatErasures';
 import { replaceTables } from './replaceTables';
-import { ALL_TABLES } from './tables';
+import { lockTables } from './tables';
 
 export interface Restored {
   madeAt: string;
@@ -17,7 +17,7 @@ export interface Restored {
 
 /** What a restore must not turn back. The lock keeps a running server from adding to it meanwhile. */
 async function whatOutlasts(tx: Queries) {
-  await tx.$executeRawUnsafe(`LOCK ${ALL_TABLES.map((table) => `"${table}"`).join(', ')}`);
+  await lockTables(tx, 'EXCLUSIVE');
   return {
     // Running servers hold the secret in memory.
     secrets: await tx.secret.findMany({ where: { name: 'server' } }),

@@ -8,7 +8,7 @@ import type { Queries } from '../database/connect';
 import { migrationsOf, WITHOUT_HURRY } from '../database/migrate';
 import { flushToDisk, moveIntoPlace } from '../flushToDisk';
 import { FORMAT, FORMAT_VERSION, type Header, type TableHeading } from './format';
-import { BACKED_UP_TABLES, BATCH_BYTES } from './tables';
+import { BACKED_UP_TABLES, BATCH_BYTES, lockTables } from './tables';
 
 export const UNFINISHED_SUFFIX = '.unfinished';
 
@@ -33,6 +33,8 @@ async function* dumpTable(tx: Queries, table: string): AsyncGenerator<string> {
 }
 
 async function* dump(tx: Queries, now: Date): AsyncGenerator<string> {
+  // Before the snapshot, to which the tables of a restore under way would look empty. Writes go on.
+  await lockTables(tx, 'SHARE');
   yield line({
     format: FORMAT,
     version: FORMAT_VERSION,

@@ -2,7 +2,7 @@ import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import type { Config } from '../config';
 import { PrismaClient, type Prisma } from '../generated/client';
-import { OperatorError, reasonOf } from '../operatorError';
+import { explaining, OperatorError } from '../operatorError';
 import { openEmbedded, type Embedded } from './embedded';
 import { EmbeddedConnection } from './embeddedConnection';
 import { migrate, WITHOUT_HURRY } from './migrate';
@@ -51,13 +51,11 @@ async function connect(
       .finally(() => pool.end())
       .finally(afterClose);
   try {
-    await checkServer(pool);
-    await client.$transaction(migrate, WITHOUT_HURRY);
+    const migrated = checkServer(pool).then(() => client.$transaction(migrate, WITHOUT_HURRY));
+    await explaining('The database cannot be opened', migrated);
   } catch (error) {
     await close();
-    throw error instanceof OperatorError
-      ? error
-      : new OperatorError(`The database cannot be opened: ${reasonOf(error)}`);
+    throw error;
   }
   return { client, close };
 }

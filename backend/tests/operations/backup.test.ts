@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { cpSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { gunzipSync, gzipSync } from 'node:zlib';
 import { expect, test, vi } from 'vitest';
 import { restoreBackup } from '../../src/backup/restoreBackup';
@@ -168,6 +169,14 @@ test('a backup made during writes holds one moment', async () => {
   await restore(await backingUp);
   const where = { churchId: church.id };
   expect(await db.person.count({ where })).toBe(await db.family.count({ where }));
+});
+
+test('a backup begun during a restore holds the church from before or after it, never nothing', async () => {
+  await server.church();
+  const restoring = restore(await backUp());
+  await sleep(100);
+  const [{ churches }, file] = await Promise.all([restoring, backUp()]);
+  expect(await restore(file)).toMatchObject({ churches });
 });
 
 test('a backup that cannot be finished leaves no file', async () => {
