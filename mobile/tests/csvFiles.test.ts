@@ -3,9 +3,6 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { csvFiles } from '@/platform/csvFiles';
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
 test('a picked file is sent by its address, and cancelling picks nothing', async () => {
   const asset = { name: 'list.csv', size: 12, uri: 'file:///cache/DocumentPicker/1.csv' };
   getDocumentAsync
@@ -21,5 +18,6 @@ test('an export reaches the share sheet byte for byte, and does not stay on the 
   const [uri] = shareAsync.mock.calls[0];
   expect([...(await new File(uri).bytes())]).toEqual([...bytes]);
   csvFiles.discard();
+  await Promise.resolve();
   expect(new Directory(Paths.cache, 'exports').exists).toBe(false);
 });

@@ -53,17 +53,18 @@ async function call<Reply>(
 ): Promise<Reply> {
   const own = session;
   if (!own) throw ApiError.signedOut();
-  const reply = await send<Reply>(own.http, { method, url, data, ...options }).catch(
-    (error: unknown) => {
+  const reply = await send<Reply>(own.http, { method, url, data, ...options })
+    .finally(() => {
+      // An answer or a failure that outlived its user must not reach the next one's stores.
+      if (session !== own) throw ApiError.signedOut();
+    })
+    .catch((error: unknown) => {
       if (session === own && error instanceof ApiError) {
         if (error.code === 'signed_out') own.events.onRevoked();
         if (error.status === 403) own.events.onForbidden();
       }
       throw error;
-    },
-  );
-  // A reply that outlived its user must not reach the next one's stores.
-  if (session !== own) throw ApiError.signedOut();
+    });
   if (method !== 'GET' && !skipSync) await own.events.onWritten();
   return reply;
 }

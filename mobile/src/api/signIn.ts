@@ -13,6 +13,19 @@ export function postPublic<Reply>(url: string, data: unknown): Promise<Reply> {
   return send(axios, { method: 'POST', url, data });
 }
 
+let spent: { proof: string; tokens: Tokens } | null = null;
+
+/** A code or a set-up link works once. If the step after it fails, Retry gets the same tokens. */
+async function spendProof(url: string, data: unknown): Promise<Tokens> {
+  const proof = JSON.stringify(data);
+  if (spent?.proof !== proof) spent = { proof, tokens: await postPublic<Tokens>(url, data) };
+  return spent.tokens;
+}
+
+export function forgetSpentProof(): void {
+  spent = null;
+}
+
 export function fetchSignInOptions(serverAddress: string): Promise<SignInOptions> {
   return send(axios, { baseURL: serverAddress, url: '/auth/options' });
 }
@@ -22,11 +35,11 @@ export function requestCode(email: string): Promise<void> {
 }
 
 export function verifyCode(email: string, code: string): Promise<Tokens> {
-  return postPublic('/auth/otp/verify', { email, code });
+  return spendProof('/auth/otp/verify', { email, code });
 }
 
 export function setUpChurch(request: SetupRequest): Promise<Tokens> {
-  return postPublic('/auth/setup', request);
+  return spendProof('/auth/setup', request);
 }
 
 export function fetchSocialProvider(): Promise<SocialProvider> {

@@ -21,7 +21,9 @@ function deliverAndReport(): void {
 /** Keeps a member's alerts in step with all that they depend on, and wipes them when no one is signed in. */
 export function useNoticeDelivery(): void {
   const memberId = useSession(({ account }) => (account?.isMember ? account.userId : null));
+  const isUnreadable = useSession((session) => session.isUnreadable);
   useEffect(() => {
+    if (isUnreadable) return;
     // Where the system refuses, notices still come when the app is opened.
     runInBackground(memberId !== null).catch(() => {});
     if (memberId === null) return void clearAlerts();
@@ -36,5 +38,5 @@ export function useNoticeDelivery(): void {
       () => foreground.remove(),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [memberId]);
+  }, [memberId, isUnreadable]);
 }

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { discardWorkingFiles, EXPORT_FOLDER } from './workingFiles';
 
 export interface PickedFile {
   name: string;
@@ -17,9 +18,6 @@ export interface CsvFiles {
   discard(): void;
 }
 
-const exportFolder = () => new Directory(Paths.cache, 'exports');
-const pickerFolder = () => new Directory(Paths.cache, 'DocumentPicker');
-
 export const csvFiles: CsvFiles = {
   async pick() {
     // Android knows a CSV file under many types, and greys out those that are not asked for.
@@ -31,13 +29,14 @@ export const csvFiles: CsvFiles = {
   },
 
   async save(name, bytes) {
-    exportFolder().create({ idempotent: true });
-    const file = new File(exportFolder(), name);
+    const folder = new Directory(Paths.cache, EXPORT_FOLDER);
+    folder.create({ idempotent: true });
+    const file = new File(folder, name);
     file.write(new Uint8Array(bytes));
     await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
   },
 
   discard() {
-    for (const folder of [exportFolder(), pickerFolder()]) if (folder.exists) folder.delete();
+    discardWorkingFiles().catch(() => {});
   },
 };

@@ -6,6 +6,7 @@ import { refreshAccount, restoreSession, useSession } from './session';
 
 async function syncWithoutScreen(): Promise<void> {
   await restoreSession();
+  if (useSession.getState().isUnreadable) return;
   await refreshAccount();
   await sendQueue();
   // The sync may have found that the user was signed out.

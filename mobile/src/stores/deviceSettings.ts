@@ -5,6 +5,7 @@ import { setServerAddress } from '@/api/transport';
 import { speak } from '@/i18n';
 import { ownServerAddress } from '@/platform/credentials';
 import { storage } from '@/platform/storage';
+import { readJson } from './readJson';
 
 const KEY = 'device';
 
@@ -30,13 +31,14 @@ function apply(changes: Partial<DeviceSettings>): void {
   speak(language ?? chooseLanguage(getLocales().map(({ languageTag }) => languageTag)));
 }
 
+/** Rejects if the device cannot be read, having applied the defaults. */
 export async function restoreDeviceSettings(): Promise<void> {
-  apply(
-    await storage
-      .get(KEY)
-      .then((text) => JSON.parse(text ?? '{}') as Partial<DeviceSettings>)
-      .catch(() => ({})),
-  );
+  let stored: Partial<DeviceSettings> | null = null;
+  try {
+    stored = await readJson<Partial<DeviceSettings>>(KEY);
+  } finally {
+    apply(stored ?? {});
+  }
 }
 
 /** With storage full, the change holds until the app is closed. */

@@ -2,15 +2,18 @@ import type { Me, Tokens } from '@church-directory/core';
 import { create } from 'zustand';
 import { fetchMe } from '@/api/account';
 import { closeApiSession, openApiSession, type SessionEvents } from '@/api/client';
+import { forgetSpentProof } from '@/api/signIn';
 import { revokeStoredSession, TokenKeeper } from '@/api/tokens';
 import { whenReachabilityKnown } from '@/api/transport';
 import { announceAccountChange } from '@/platform/appWindow';
 import { saveTokens } from '@/platform/credentials';
 import { storage } from '@/platform/storage';
+import { discardWorkingFiles } from '@/platform/workingFiles';
 import { useConnection } from './connection';
 import { changeDeviceSettings, restoreDeviceSettings, useDeviceSettings } from './deviceSettings';
 import { prunePhotos } from './photos';
 import { queryClient } from './queryClient';
+import { readJson } from './readJson';
 import { runSignOutTasks } from './signOutTasks';
 import { forgetCopy, restoreCopy, syncNow, useSync } from './sync';
 import { openUserStorage, wipeUserStorage } from './userStorage';
@@ -24,8 +27,19 @@ export interface Account {
   isMember: boolean;
 }
 
-export const useSession = create<{ isRestored: boolean; account: Account | null }>(() => ({
+interface SessionState {
+  isRestored: boolean;
+  /**
+   * The device's storage would not open, as on an iPhone that has not been unlocked since it started.
+   * That is no sign-out: nothing is wiped, and each refresh tries again.
+   */
+  isUnreadable: boolean;
+  account: Account | null;
+}
+
+export const useSession = create<SessionState>(() => ({
   isRestored: false,
+  isUnreadable: false,
   account: null,
 }));
 
@@ -50,28 +64,30 @@ const events: SessionEvents = {
   },
 };
 
+/** Rises at each sign-in and sign-out, so that work begun before one can tell. */
+let epoch = 0;
+let restoring: Promise<void> | undefined;
+let revoking: Promise<void> | undefined;
+
 async function enter({ user }: Me): Promise<void> {
+  const began = epoch;
   const account = { userId: user.id, email: user.email, isMember: user.status === 'active' };
   openUserStorage(account.userId);
   // With storage full, the user stays signed in until the app is closed.
   await storage.set(ACCOUNT_KEY, JSON.stringify(account)).catch(() => {});
+  if (epoch !== began) return;
   useSession.setState({ account });
   if (account.isMember) void syncNow();
 }
 
 function wipeDevice(): Promise<unknown> {
-  return Promise.all([wipeUserStorage(), prunePhotos(null)].map((wipe) => wipe.catch(() => {})));
+  const wipes = [wipeUserStorage(), prunePhotos(null), discardWorkingFiles()];
+  return Promise.all(wipes.map((wipe) => wipe.catch(() => {})));
 }
 
 async function restore(): Promise<void> {
   whenReachabilityKnown((isOnline) => useConnection.setState({ isOnline }));
-  const [account] = await Promise.all([
-    storage
-      .get(ACCOUNT_KEY)
-      .then((text) => JSON.parse(text ?? 'null') as Account | null)
-      .catch(() => null),
-    restoreDeviceSettings(),
-  ]);
+  const [account] = await Promise.all([readJson<Account>(ACCOUNT_KEY), restoreDeviceSettings()]);
   if (account) {
     openUserStorage(account.userId);
     openApiSession(new TokenKeeper(), events);
@@ -80,21 +96,27 @@ async function restore(): Promise<void> {
     // Finishes a sign-out that a crash cut short.
     await wipeDevice();
   }
-  useSession.setState({ isRestored: true, account });
+  useSession.setState({ isRestored: true, isUnreadable: false, account });
 }
 
-let restoring: Promise<void> | undefined;
-
-/** Reads only the device, so that the directory shows before any network call. */
+/** Reads only the device, so that the directory shows before any network call. It never rejects. */
 export function restoreSession(): Promise<void> {
-  return (restoring ??= restore());
+  return (restoring ??= restore().catch(() => {
+    restoring = undefined;
+    useSession.setState({ isRestored: true, isUnreadable: true });
+  }));
 }
 
 export async function signIn(tokens: Tokens): Promise<void> {
+  // Either of these, ending later, would clear what is stored below.
+  await Promise.all([restoring, revoking]);
+  epoch++;
+  useSession.setState({ isUnreadable: false });
   await changeDeviceSettings({ owesSignOut: false });
   await saveTokens(tokens);
   openApiSession(new TokenKeeper(tokens), events);
   const me = await fetchMe();
+  forgetSpentProof();
   queryClient.setQueryData(meQuery.queryKey, me);
   await enter(me);
   announceAccountChange();
@@ -102,9 +124,11 @@ export async function signIn(tokens: Tokens): Promise<void> {
 
 /** Takes effect on the device at once. The server is told now or at the next chance. */
 export async function signOut(): Promise<void> {
+  epoch++;
   closeApiSession();
+  forgetSpentProof();
   const wiped = Promise.all([
-    storage.remove([ACCOUNT_KEY]),
+    storage.remove([ACCOUNT_KEY]).catch(() => {}),
     wipeDevice(),
     changeDeviceSettings({ owesSignOut: true }),
   ]);
@@ -118,11 +142,12 @@ export async function signOut(): Promise<void> {
 
 /** Asks the server whatever is due: a member's changes, an applicant's status, an owed sign-out. */
 export async function refreshAccount(): Promise<void> {
+  if (useSession.getState().isUnreadable) await restoreSession();
   const { account } = useSession.getState();
   if (account) return account.isMember ? syncNow() : queryClient.prefetchQuery(meQuery);
   if (!useDeviceSettings.getState().owesSignOut) return;
-  await revokeStoredSession().then(
-    () => changeDeviceSettings({ owesSignOut: false }),
-    () => {},
-  );
+  return (revoking ??= revokeStoredSession()
+    .then(() => changeDeviceSettings({ owesSignOut: false }))
+    .catch(() => {})
+    .finally(() => (revoking = undefined)));
 }

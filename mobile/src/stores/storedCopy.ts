@@ -1,6 +1,7 @@
 import type { LocalCopy } from '@church-directory/core';
 import { withUserStorage, type UserStorage } from './userStorage';
 
+/** A phone may be updated while offline, so a later format must still read the one in tests/fixtures. */
 const FORMAT = 1;
 const MANIFEST = 'copy';
 const CHUNK_PREFIX = 'copy/';

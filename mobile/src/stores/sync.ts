@@ -53,10 +53,12 @@ async function pull(): Promise<void> {
   if (before && before.stamp !== reply.stamp)
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   if (reply.full) prunePhotos(stored.copy).catch(() => {});
-  await saveCopy(stored).then(
-    () => useSync.setState({ isUnsaved: false }),
-    () => useSync.setState({ isUnsaved: true }),
+  const isUnsaved = await saveCopy(stored).then(
+    () => false,
+    () => true,
   );
+  // The user may have signed out during the save.
+  if (useSync.getState().copy === stored.copy) useSync.setState({ isUnsaved });
 }
 
 /**

@@ -1,0 +1,4 @@
+/** A browser keeps no copy of what is picked or saved. */
+export function discardWorkingFiles(): Promise<void> {
+  return Promise.resolve();
+}
