@@ -26,7 +26,7 @@ function answer(agreed: boolean): void {
 
 whenSignedOut(() => answer(false));
 
-/** Whether the user agrees. `Alert.alert` does nothing on the web. iOS shows one dialog at a time, so close any other first. */
+/** Whether the user agrees. `Alert.alert` does nothing on the web. */
 export function askFirst(question: Question): Promise<boolean> {
   answer(false);
   return new Promise((resolve) => useQuestion.setState({ open: { ...question, resolve } }));

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/constants/theme';
+import { useDialogTurn } from '@/platform/dialogTurn';
 import { IconButton } from './Button';
 import { Card } from './Card';
 import { Column, Row } from './Stack';
@@ -20,8 +21,10 @@ interface DialogProps {
 export function Dialog({ title, onClose, holdsList, children }: DialogProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
+  const hasTurn = useDialogTurn();
   return (
     <Modal
+      visible={hasTurn}
       transparent
       aria-label={title}
       onRequestClose={onClose}

@@ -83,6 +83,8 @@ export function TextField({ label, hint, error, ...props }: FieldWords & InputPr
 const styles = StyleSheet.create({
   input: {
     ...typography.body,
+    // With one, iOS sets a single line off centre and clips a long one.
+    lineHeight: undefined,
     minHeight: 48,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,

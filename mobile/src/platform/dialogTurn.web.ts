@@ -1,0 +1,4 @@
+/** A browser stacks dialogs by itself. */
+export function useDialogTurn(): boolean {
+  return true;
+}
