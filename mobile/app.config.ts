@@ -30,6 +30,12 @@ const config: ExpoConfig = {
     package: 'org.churchdirectory.app',
     // The local copy must stay out of cloud backups.
     allowBackup: false,
+    // Expo's template and modules ask for these. The system's pickers need none of them.
+    blockedPermissions: [
+      'SYSTEM_ALERT_WINDOW',
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+    ].map((name) => `android.permission.${name}`),
     adaptiveIcon: { foregroundImage: './assets/adaptive-icon.png', backgroundColor: '#006e94' },
   },
   web: { output: 'single' },
