@@ -25,18 +25,6 @@ jest.mock('@/api/account');
 jest.mock('@/api/notifications');
 jest.mock('@/api/signIn');
 jest.mock('@/stores/photos', () => ({ prunePhotos: async () => {} }));
-jest.mock('expo-linking', () => ({ createURL: (path) => `app://${path}`, openURL: jest.fn() }));
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-task', () => ({
-  BackgroundTaskResult: { Success: 1, Failed: 2 },
-  registerTaskAsync: jest.fn(async () => {}),
-  unregisterTaskAsync: jest.fn(async () => {}),
-}));
-jest.mock('expo-notifications', () => ({
-  getPermissionsAsync: jest.fn(),
-  requestPermissionsAsync: jest.fn(),
-  getDevicePushTokenAsync: jest.fn(async () => ({ data: 'a'.repeat(64) })),
-}));
 
 const EIGHT = '2027-01-07T14:00:00Z';
 const ID = 'birthday:person-0:2027-01-07';
@@ -288,5 +276,5 @@ test('the background task syncs with no screen, sounds what came, and a tap open
   expect(await defineTask.mock.calls[0][1]()).toBe(BackgroundTask.BackgroundTaskResult.Success);
   expect(titles()).toEqual(['Lunch']);
   await notifee.onBackgroundEvent.mock.calls[0][0]({ type: EventType.PRESS });
-  expect(openURL).toHaveBeenCalledWith('app://notices');
+  expect(openURL).toHaveBeenCalledWith('churchdirectory://notices');
 });

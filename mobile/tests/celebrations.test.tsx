@@ -13,11 +13,6 @@ import { useSync } from '@/stores/sync';
 import { openUserStorage } from '@/stores/userStorage';
 import { copyOf } from './support/copies';
 
-jest.mock('expo-notifications', () => ({
-  getPermissionsAsync: async () => ({ granted: false, canAskAgain: true }),
-  requestPermissionsAsync: jest.fn(async () => ({ granted: false, canAskAgain: false })),
-}));
-
 const settle = () => act(() => jest.advanceTimersByTimeAsync(100));
 let copy;
 

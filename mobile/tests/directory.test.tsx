@@ -12,9 +12,6 @@ import { useSync } from '@/stores/sync';
 import { openUserStorage } from '@/stores/userStorage';
 import { copyOf } from './support/copies';
 
-jest.mock('expo-linking', () => ({ canOpenURL: jest.fn(), openURL: jest.fn(async () => true) }));
-jest.mock('expo-notifications', () => ({ getPermissionsAsync: async () => ({ granted: false }) }));
-
 const neverAnswers = jest.fn(() => new Promise(() => {}));
 const pass = (milliseconds) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 

@@ -1,5 +1,3 @@
-// Jest lays nothing out, and a list whose rows have no height draws them all.
-import '@shopify/flash-list/jestSetup';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';

@@ -36,7 +36,7 @@ test('a queue stored in format 1 opens, and each user sends only their own', asy
   await store();
   await sendQueue();
   expect(entries()).toMatchObject([{ refusal: { message: 'That could not be found.' } }]);
-  expect(JSON.parse(server.writes[0].body.get('changes'))).toEqual({
+  expect(JSON.parse(server.writes[0].body.getAll('changes')[0])).toEqual({
     phone: '5550199',
     email: null,
   });

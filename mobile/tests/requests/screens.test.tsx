@@ -13,19 +13,6 @@ import { queryClient } from '@/stores/queryClient';
 import { sendQueue } from '@/stores/queue';
 import { reset, server, setReachable, signInAs } from './scriptedServer';
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => {
-  const image = { saveAsync: async () => ({ base64: '/9j/2Q==' }), release() {} };
-  const editor = { resize: jest.fn(), renderAsync: async () => image, release() {} };
-  return { ImageManipulator: { manipulate: () => editor }, SaveFormat: { JPEG: 'jpeg' } };
-});
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
-// axios notes the global FormData as it loads, and on a phone that is React Native's.
-jest.mock('axios', () => {
-  global.FormData = require('react-native/Libraries/Network/FormData').default;
-  return jest.requireActual('axios');
-});
-
 const Stack = createNativeStackNavigator();
 const patiently = { timeout: 30_000 };
 const createdAt = '2027-01-06T15:00:00.000Z';
