@@ -219,6 +219,11 @@ test('at 200% text size a long name is shown whole', async ({ site, device }) =>
     await expect.poll(() => rows(page).first().evaluate(isWhole)).toBe(true);
   }
   await expectAccessible(page);
+
+  await box(page).fill('concep');
+  await rows(page).first().click();
+  await button(page, 'Ruiz family').last().click();
+  await expect(heading(page, 'Ruiz family')).toBeVisible();
 });
 
 test('a small phone with its keyboard open still shows results', async ({ site, device }) => {

@@ -1,9 +1,10 @@
 import { initials, type Named } from '@church-directory/core';
 import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { avatarColors, color, radius } from '@/constants/theme';
 import { usePhoto } from '@/hooks/usePhoto';
+import { Box, Line } from '@/platform/lean';
 import { fontFamily } from '@/platform/typeface';
 
 const THUMBNAIL_UP_TO = 64;
@@ -36,15 +37,15 @@ export function Avatar({
   size?: number;
 }): ReactElement {
   return (
-    <View
+    <Box
       aria-hidden
       style={[styles.circle, { width: size, height: size, backgroundColor: colorOf(person.id) }]}
     >
-      <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.38 }]}>
+      <Line allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.38 }]}>
         {initials(person)}
-      </Text>
+      </Line>
       {person.photoUrl ? <Portrait photoUrl={person.photoUrl} size={size} /> : null}
-    </View>
+    </Box>
   );
 }
 

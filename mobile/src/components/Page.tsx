@@ -52,6 +52,23 @@ export function Page({
       <Button kind="secondary" label={t('common.retry')} onPress={() => void refreshAccount()} />
     </Banner>
   );
+  // It scrolls with the page where it can, since a long title in large text fills a phone.
+  const titleRow = (
+    <Row wrap style={[styles.titleRow, !holdsList && styles.scrollingTitle]}>
+      <Row wrap gap="md" style={styles.title}>
+        <Words
+          look="pageTitle"
+          level={1}
+          numberOfLines={holdsList ? 3 : undefined}
+          style={styles.titleText}
+        >
+          {title}
+        </Words>
+        {!isOnline && <Badge mood="warning" icon="wifi-off" label={t('common.offline')} />}
+      </Row>
+      {actions}
+    </Row>
+  );
 
   return (
     <KeyboardAvoidingView
@@ -62,7 +79,9 @@ export function Page({
         { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <Column style={[column, styles.head, isHeadHidden && styles.hidden]}>
+      <Column
+        style={[column, styles.head, holdsList && styles.aboveList, isHeadHidden && styles.hidden]}
+      >
         {!isTab && (
           <Button
             kind="plain"
@@ -72,15 +91,7 @@ export function Page({
             style={styles.back}
           />
         )}
-        <Row wrap style={styles.titleRow}>
-          <Row wrap gap="md" style={styles.title}>
-            <Words look="pageTitle" level={1} style={styles.titleText}>
-              {title}
-            </Words>
-            {!isOnline && <Badge mood="warning" icon="wifi-off" label={t('common.offline')} />}
-          </Row>
-          {actions}
-        </Row>
+        {holdsList && titleRow}
       </Column>
       {holdsList ? (
         <Column
@@ -97,6 +108,7 @@ export function Page({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[column, styles.content, { paddingBottom: bottom + space.xxl }]}
         >
+          {titleRow}
           {offlineNote}
           {children}
         </ScrollView>
@@ -108,11 +120,13 @@ export function Page({
 const styles = StyleSheet.create({
   page: { flex: 1, backgroundColor: color.ground },
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.lg },
-  head: { paddingTop: space.sm, paddingBottom: space.sm },
+  head: { paddingTop: space.sm },
+  aboveList: { paddingBottom: space.sm },
   hidden: { display: 'none' },
   back: { alignSelf: 'flex-start', marginLeft: -space.sm },
   titleRow: { minHeight: 48, alignContent: 'center' },
+  scrollingTitle: { marginBottom: -space.xs },
   title: { flexGrow: 1, flexShrink: 1 },
-  titleText: { flexShrink: 1 },
-  content: { gap: space.lg, paddingTop: space.xs },
+  titleText: { flexShrink: 1, minWidth: 0 },
+  content: { gap: space.lg },
 });

@@ -34,6 +34,12 @@ const places: { route: Place; icon: IconName }[] = [
   { route: 'Admin', icon: tabIcons.Admin },
 ];
 
+const placeOfDetail: Record<string, Place> = {
+  Group: 'Groups',
+  Family: 'Families',
+  RequestChange: 'Profile',
+};
+
 /** Takes the tabs' place on wide screens, and stays while a detail is open. */
 export function SideBar({
   state,
@@ -52,7 +58,7 @@ export function SideBar({
     route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Directory') : route.name,
   );
   const current = opened
-    .map((name) => (name in adminScreens ? 'Admin' : name))
+    .map((name) => (name in adminScreens ? 'Admin' : (placeOfDetail[name] ?? name)))
     .reverse()
     .find((name) => places.some(({ route }) => route === name));
 

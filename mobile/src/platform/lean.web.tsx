@@ -4,7 +4,7 @@ import type { BoxProps, LineProps, TapProps } from './lean';
 
 /**
  * react-native-web's View and Text each sift some 150 props and run half a dozen hooks, which was
- * most of a keystroke's time. These go straight to the page, with its StyleSheet for their classes.
+ * half of a keystroke's render. These go straight to the page, with its StyleSheet for their classes.
  */
 const resolve = StyleSheet as unknown as (styles: unknown[]) => [string, CSSProperties | null];
 

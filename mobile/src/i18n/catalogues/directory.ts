@@ -96,7 +96,7 @@ export const en = {
 
 export const es: typeof en = {
   search: 'Buscar en el directorio',
-  searchHint: 'Nombre, familia o grupo',
+  searchHint: 'Nombre o grupo',
   clear: 'Borrar la búsqueda',
   searchPeople: 'Buscar personas',
   searchFamilies: 'Buscar familias',

@@ -10,7 +10,7 @@ import { Words } from '@/components/Words';
 import { useIsAdmin, useToday } from '@/hooks/useCopy';
 import { formatDate } from '@/i18n/dates';
 import { ContactButton } from './ContactButton';
-import { Fact } from './Fact';
+import { IconFact } from './IconFact';
 
 export function ContactCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
@@ -45,14 +45,14 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
           {email ? <ContactButton way="email" address={email} /> : null}
         </Row>
       </Column>
-      <Fact icon="mail" label={t('common.field.email')} value={email} />
-      <Fact icon="map-pin" label={t('common.field.address')} value={address} />
-      <Fact
+      <IconFact icon="mail" label={t('common.field.email')} value={email} />
+      <IconFact icon="map-pin" label={t('common.field.address')} value={address} />
+      <IconFact
         icon="gift"
         label={t('common.field.birthday')}
         value={age === null ? born : t('directory.withAge', { date: born, age })}
       />
-      <Fact
+      <IconFact
         icon="heart"
         label={t('common.field.anniversary')}
         value={anniversary && formatDate(anniversary)}

@@ -13,7 +13,7 @@ import { noteOpened } from '@/stores/recents';
 import { familyTitle } from '../families/familyLabel';
 import { householdOf, relativesOf } from '../families/kinship';
 import { ContactCard } from './ContactCard';
-import { Fact } from './Fact';
+import { IconFact } from './IconFact';
 
 interface PersonDetailsProps {
   person: Person;
@@ -97,7 +97,7 @@ function Milestones({ person }: { person: Person }): ReactElement | null {
   return all.length === 0 ? null : (
     <Card title={t('directory.milestones')}>
       {all.map(({ id, label, date }) => (
-        <Fact key={id} icon="flag" label={label} value={formatDate(date)} />
+        <IconFact key={id} icon="flag" label={label} value={formatDate(date)} />
       ))}
     </Card>
   );

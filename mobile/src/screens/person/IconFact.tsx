@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { Fact } from '@/components/Fact';
 import { Icon, type IconName } from '@/components/Icon';
 import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
 
-export function Fact({
+export function IconFact({
   icon,
   label,
   value,
@@ -16,8 +16,7 @@ export function Fact({
     <Row gap="md">
       <Icon name={icon} />
       <Column grow>
-        <Words look="caption">{label}</Words>
-        <Words selectable>{value}</Words>
+<Fact label={label} value={value} />
       </Column>
     </Row>
   ) : null;
