@@ -1,3 +1,5 @@
+import { create } from 'zustand';
+import { whenSignedOut } from './signOutTasks';
 import { withUserStorage, type UserStorage } from './userStorage';
 
 const KEY = 'recents';
@@ -12,16 +14,34 @@ async function read(own: UserStorage): Promise<string[]> {
   return stored?.format === FORMAT ? stored.ids : [];
 }
 
-/** The ids of the people last opened on this device, newest first. */
-export function loadRecents(): Promise<string[]> {
-  return withUserStorage(read).catch(() => []);
+/** The people last opened on this device, newest first. `null` until the device has been read. */
+export const useRecentIds = create<{ ids: string[] | null }>(() => ({ ids: null }));
+
+let signOuts = 0;
+whenSignedOut(() => {
+  signOuts++;
+  useRecentIds.setState({ ids: null });
+});
+
+/** With storage full a change is not remembered for long, which is not worth a message. */
+function withStoredIds(change?: (ids: string[]) => string[]): void {
+  const startedAt = signOuts;
+  withUserStorage(async (own) => {
+    const stored = await read(own);
+    const ids = change?.(stored) ?? stored;
+    if (startedAt === signOuts) useRecentIds.setState({ ids });
+    if (change) await own.set(KEY, JSON.stringify({ format: FORMAT, ids }));
+  }).catch(() => {});
 }
 
-/** With storage full the person is not remembered, which is not worth a message. */
+export function restoreRecents(): void {
+  withStoredIds();
+}
+
 export function noteOpened(personId: string): void {
-  withUserStorage(async (own) => {
-    const others = (await read(own)).filter((id) => id !== personId);
-    const ids = [personId, ...others].slice(0, KEPT);
-    await own.set(KEY, JSON.stringify({ format: FORMAT, ids }));
-  }).catch(() => {});
+  const ledByPerson = (ids: string[]) =>
+    [personId, ...ids.filter((id) => id !== personId)].slice(0, KEPT);
+  // Storage may be slower than the way back to the list.
+  useRecentIds.setState(({ ids }) => ({ ids: ids && ledByPerson(ids) }));
+  withStoredIds(ledByPerson);
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { findById } from '@/stores/lookups';
-import { loadRecents } from '@/stores/recents';
+import { restoreRecents, useRecentIds } from '@/stores/recents';
 import { findActivePerson } from '@/stores/rosters';
 import { useSearch, type Query } from '@/stores/search';
 import { browsingSections, matchSections, type Section } from './sections';
@@ -37,17 +37,16 @@ function useCloseMatches(index: DirectoryIndex, query: Query): Person[] {
   return shown;
 }
 
-/** Read as the whole list comes back into view, so that opening someone never shifts it under the pointer. */
+/** They change only while out of sight, so that opening someone never shifts the list under the pointer. */
 function useRecents(isWanted: boolean): Person[] {
-  const isFocused = useIsFocused();
+  const isInSight = useIsFocused() && isWanted;
   const people = useCopy((copy) => copy.people);
-  const [ids, setIds] = useState<string[]>([]);
-  useEffect(() => {
-    if (!isWanted || !isFocused) return;
-    void loadRecents().then((now) => setIds((old) => (old.join() === now.join() ? old : now)));
-  }, [isWanted, isFocused]);
+  const latest = useRecentIds((recents) => recents.ids);
+  const [ids, setIds] = useState(latest);
+  if (ids !== latest && (ids === null || !isInSight)) setIds(latest);
+  useEffect(restoreRecents, []);
   const recents = useMemo(
-    () => ids.flatMap((id) => findActivePerson(people, id) ?? []),
+    () => (ids?.length ? ids.flatMap((id) => findActivePerson(people, id) ?? []) : NO_ONE),
     [ids, people],
   );
   return isWanted ? recents : NO_ONE;

@@ -24,7 +24,7 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
       <Column gap="md" style={styles.top}>
         <Avatar person={person} size={person.photoUrl ? 144 : 88} />
         {phone ? (
-          <Column>
+          <Column style={styles.phone}>
             <Words look="caption" centered>
               {t('common.field.phone')}
             </Words>
@@ -64,5 +64,6 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'center' },
+  phone: { alignSelf: 'stretch' },
   buttons: { justifyContent: 'center', alignSelf: 'stretch' },
 });

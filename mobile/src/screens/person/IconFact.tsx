@@ -16,7 +16,7 @@ export function IconFact({
     <Row gap="md">
       <Icon name={icon} />
       <Column grow>
-<Fact label={label} value={value} />
+        <Fact label={label} value={value} />
       </Column>
     </Row>
   ) : null;
