@@ -19,7 +19,7 @@ export function Badge({
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: color[ground] }]}>
       {icon && <Icon name={icon} size={13} tone={tone} />}
-      <Words look="caption" tone={tone}>
+      <Words look="caption" tone={tone} style={styles.label}>
         {label}
       </Words>
     </Row>
@@ -27,5 +27,6 @@ export function Badge({
 }
 
 const styles = StyleSheet.create({
-  badge: { paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.pill },
+  label: { flexShrink: 1 },
+  badge: { maxWidth: '100%', paddingHorizontal: 10, paddingVertical: 3, borderRadius: radius.pill },
 });

@@ -23,10 +23,20 @@ export function Words({
   return (
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}
-      style={[looks[look], tone && { color: color[tone] }, centered && styles.centered, style]}
+      style={[
+        styles.fitted,
+        looks[look],
+        tone && { color: color[tone] },
+        centered && styles.centered,
+        style,
+      ]}
       {...props}
     />
   );
 }
 
-const styles = StyleSheet.create({ centered: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  // In a browser's row, a long word would otherwise run off the screen.
+  fitted: { minWidth: 0, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});
