@@ -1,6 +1,11 @@
+let mustLeave = false;
+
 // Tabs share one cookie and one storage, so none may go on as a user who has left.
 const accountChanges = 'BroadcastChannel' in window ? new BroadcastChannel('account') : null;
-accountChanges?.addEventListener('message', () => location.replace('/'));
+accountChanges?.addEventListener('message', () => {
+  mustLeave = true;
+  location.replace('/');
+});
 
 export function announceAccountChange(): void {
   accountChanges?.postMessage('changed');
@@ -8,4 +13,11 @@ export function announceAccountChange(): void {
 
 export function setDocumentLanguage(language: string): void {
   document.documentElement.lang = language;
+}
+
+/** The browser asks before the page is reloaded or closed, until the function returned is called. */
+export function askBeforeClosing(): () => void {
+  const ask = (event: Event) => mustLeave || event.preventDefault();
+  addEventListener('beforeunload', ask);
+  return () => removeEventListener('beforeunload', ask);
 }

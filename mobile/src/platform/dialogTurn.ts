@@ -1,4 +1,5 @@
 import { useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 
 /** React Native reports no dismissal for a modal that was unmounted, so the gap is timed. */
@@ -28,6 +29,8 @@ function showNewest(): void {
 export function useDialogTurn(): boolean {
   const id = useId();
   useLayoutEffect(() => {
+    // A dialog makes room only for a keyboard that opens after it.
+    Keyboard.dismiss();
     open.push(id);
     showNewest();
     return () => {
