@@ -25,6 +25,7 @@ export function Photo({ label, photoUrl, localUri, style }: PhotoProps): ReactEl
           source={source}
           contentFit="contain"
           cachePolicy="memory"
+          accessible
           accessibilityLabel={label}
           style={StyleSheet.absoluteFill}
         />

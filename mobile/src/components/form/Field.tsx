@@ -1,6 +1,7 @@
 import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { color, radius, space, typography } from '@/constants/theme';
+import { useSpokenError } from '@/platform/spokenError';
 import { Column } from '../Stack';
 import { Words } from '../Words';
 
@@ -18,6 +19,7 @@ export function Field({
   noteId,
   children,
 }: FieldWords & { noteId: string; children: ReactNode }): ReactElement {
+  useSpokenError(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
       <Words look="label">{label}</Words>

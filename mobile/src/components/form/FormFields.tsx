@@ -3,6 +3,7 @@ import { useController, type FieldValues, type Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ApiError, messageOf } from '@/api/ApiError';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
+import { useSpokenError } from '@/platform/spokenError';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { DateField } from './DateField';
@@ -67,9 +68,11 @@ export function FormSubmit({
 }): ReactElement {
   const { t } = useTranslation();
   const { failure } = form;
+  const message = failure ? messageOf(failure) : undefined;
+  useSpokenError(message);
   return (
     <>
-      {failure ? <Banner mood="danger" message={messageOf(failure)} /> : null}
+      {message ? <Banner mood="danger" message={message} /> : null}
       <Button
         label={failure instanceof ApiError && failure.isTemporary ? t('common.retry') : label}
         isBusy={form.isSubmitting}
