@@ -1,4 +1,5 @@
 import {
+  differences,
   fullName,
   type ArchiveOptions,
   type LoggedValues,
@@ -90,7 +91,9 @@ export function editPerson(
 ): Promise<Person> {
   return writeAsAdmin(context, admin, async (write) => {
     const current = await findPerson(write, id);
-    if (current.version !== version) throw new Refusal('edited_meanwhile');
+    // Retry after a lost reply carries the old version, but overwrites nothing.
+    if (current.version !== version && differences<EditedValues>(current, values))
+      throw new Refusal('edited_meanwhile');
     return changeAndLog(write, current, values);
   });
 }

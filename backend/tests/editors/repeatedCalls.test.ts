@@ -42,3 +42,13 @@ test('the same key and values in another church make that church’s own record'
   const send = async () => ok((await server.church()).admin.post(path, body, withKey('one')));
   expect((await send()).id).not.toBe((await send()).id);
 });
+
+test('a repeated edit is not taken for another admin’s, and is logged once', async () => {
+  const church = await server.church();
+  const { id, version } = (await church.addMember()).person;
+  const edit = (phone) => church.admin.patch(`/admin/people/${id}`, { phone, version });
+  const saved = await ok(edit('5550199'));
+  expect(await ok(edit('5550199'))).toEqual(saved);
+  expect(await entriesOf(church)).toHaveLength(1);
+  expect((await edit('5550155')).body.code).toBe('edited_meanwhile');
+});
