@@ -13,6 +13,7 @@ import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
 import { Words } from '@/components/Words';
 import { space } from '@/constants/theme';
+import { useTextShare } from '../useTextShare';
 import { GrowthChart } from './GrowthChart';
 
 const tiles = [
@@ -24,13 +25,14 @@ const tiles = [
 function Figures({ dashboard }: { dashboard: Dashboard }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const share = useTextShare(104);
   const { newMembers } = dashboard;
   const joined = newMembers.reduce((sum, { count }) => sum + count, 0);
   return (
     <>
       <Row wrap gap="md" style={styles.tiles}>
         {tiles.map(({ figure, icon, route }) => (
-          <Touchable key={figure} onPress={() => navigation.navigate(route)} style={styles.place}>
+          <Touchable key={figure} onPress={() => navigation.navigate(route)} style={share}>
             <Card style={styles.tile}>
               <Icon name={icon} size={22} />
               <Words look="pageTitle" tone="ink">
@@ -54,7 +56,7 @@ export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ queryKey: ['admin', 'dashboard'], queryFn: fetchDashboard });
   return (
-    <Page title={t('screens.Dashboard')} width="wide" needsConnection>
+    <Page title={t('screens.Dashboard')} width="wide" needsConnection={query.data !== undefined}>
       <Fetched query={query}>{(dashboard) => <Figures dashboard={dashboard} />}</Fetched>
     </Page>
   );
@@ -62,6 +64,5 @@ export function DashboardScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   tiles: { alignItems: 'stretch' },
-  place: { flexGrow: 1, flexBasis: 104 },
   tile: { flexGrow: 1, gap: space.xs },
 });

@@ -1,12 +1,16 @@
 import { fullName, type Group, type Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { endMembership, setMembership } from '@/api/editors';
 import { Chip } from '@/components/Chip';
-import { ListRow } from '@/components/ListRow';
+import { Row } from '@/components/Stack';
+import { Touchable } from '@/components/Touchable';
+import { Words } from '@/components/Words';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { rowsOfPerson } from '@/stores/lookups';
+import { useTextShare } from '../useTextShare';
 import { RemoveButton } from './RemoveButton';
 
 interface MembershipRowProps {
@@ -24,31 +28,33 @@ export function MembershipRow({ person, group, title, onOpen }: MembershipRowPro
   );
   const toggle = useAction(() => setMembership(group.id, person.id, { isLeader: !isLeader }));
   const names = { name: fullName(person), group: group.name };
+  const share = useTextShare(130);
   return (
-    <ListRow
-      title={title}
-      onPress={onOpen}
-      end={
-        <>
-          <Chip
-            role="checkbox"
-            label={t('editors.membership.leader')}
-            icon={isLeader ? 'check-square' : 'square'}
-            aria-label={t('editors.membership.leaderOf', { title })}
-            aria-checked={isLeader}
-            aria-busy={toggle.isBusy}
-            isChosen={isLeader}
-            onPress={toggle.run}
-          />
-          <RemoveButton
-            isIcon
-            label={t('editors.removeNamed', { name: title })}
-            question={t('editors.membership.removeQuestion', names)}
-            consequence={t('editors.staysInDirectory', names)}
-            remove={() => endMembership(group.id, person.id)}
-          />
-        </>
-      }
-    />
+    <Row wrap style={styles.row}>
+      <Touchable onPress={onOpen} style={[share, styles.name]}>
+        <Words look="title">{title}</Words>
+      </Touchable>
+      <Row>
+        <Chip
+          role="checkbox"
+          label={t('editors.membership.leader')}
+          icon={isLeader ? 'check-square' : 'square'}
+          aria-label={t('editors.membership.leaderOf', { title })}
+          aria-checked={isLeader}
+          aria-busy={toggle.isBusy}
+          isChosen={isLeader}
+          onPress={toggle.run}
+        />
+        <RemoveButton
+          isIcon
+          label={t('editors.removeNamed', { name: title })}
+          question={t('editors.membership.removeQuestion', names)}
+          consequence={t('editors.staysInDirectory', names)}
+          remove={() => endMembership(group.id, person.id)}
+        />
+      </Row>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { rowGap: 0 }, name: { justifyContent: 'center' } });

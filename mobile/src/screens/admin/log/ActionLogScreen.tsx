@@ -13,11 +13,9 @@ import { useAction } from '@/hooks/useAction';
 import { EntryCard } from './EntryCard';
 import { isFiltering, LogFilters, type LogFilter } from './LogFilters';
 
-function Entries({ filter }: { filter: LogFilter }): ReactElement {
-  const { t } = useTranslation();
-  const { actor, ...rest } = filter;
+function useLog({ actor, ...rest }: LogFilter) {
   const wanted = { ...rest, userId: actor?.id };
-  const query = useInfiniteQuery({
+  return useInfiniteQuery({
     queryKey: ['admin', 'log', wanted],
     queryFn: ({ pageParam }) => fetchLog({ ...wanted, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
@@ -25,6 +23,16 @@ function Entries({ filter }: { filter: LogFilter }): ReactElement {
     // Otherwise the next visit would fetch again every page that this one opened.
     gcTime: 0,
   });
+}
+
+function Entries({
+  query,
+  isFiltered,
+}: {
+  query: ReturnType<typeof useLog>;
+  isFiltered: boolean;
+}): ReactElement {
+  const { t } = useTranslation();
   const older = useAction(() => query.fetchNextPage({ throwOnError: true }));
 
   return (
@@ -37,7 +45,7 @@ function Entries({ filter }: { filter: LogFilter }): ReactElement {
           focusable
           maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
-            isFiltering(filter) ? (
+            isFiltered ? (
               <Placeholder icon="search" title={t('actionLog.noMatch')} />
             ) : (
               <Placeholder
@@ -67,10 +75,11 @@ function Entries({ filter }: { filter: LogFilter }): ReactElement {
 export function ActionLogScreen(): ReactElement {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<LogFilter>({});
+  const query = useLog(filter);
   return (
-    <Page title={t('screens.ActionLog')} holdsList needsConnection>
+    <Page title={t('screens.ActionLog')} holdsList needsConnection={query.data !== undefined}>
       <LogFilters filter={filter} onChange={setFilter} />
-      <Entries filter={filter} />
+      <Entries query={query} isFiltered={isFiltering(filter)} />
     </Page>
   );
 }

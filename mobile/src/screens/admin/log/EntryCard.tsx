@@ -6,10 +6,13 @@ import { Card } from '@/components/Card';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { color, space } from '@/constants/theme';
+import { useTextShare } from '../useTextShare';
 import { actorOf, fieldsOf, headlineOf, timeOf } from './entryInWords';
 
 export function EntryCard({ entry }: { entry: LogEntry }): ReactElement {
   const { t } = useTranslation();
+  const nameShare = useTextShare(88);
+  const valueShare = useTextShare(150, 3);
   return (
     <Card role="article" style={styles.card}>
       <Column>
@@ -19,11 +22,11 @@ export function EntryCard({ entry }: { entry: LogEntry }): ReactElement {
         <Words look="caption">{`${actorOf(entry)} · ${timeOf(entry)}`}</Words>
       </Column>
       {fieldsOf(entry).map(({ field, before, value }) => (
-        <Row key={field} style={styles.field}>
-          <Words look="label" tone="quiet" style={styles.name}>
+        <Row key={field} wrap style={styles.field}>
+          <Words look="label" tone="quiet" style={nameShare}>
             {field}
           </Words>
-          <Column grow>
+          <Column style={valueShare}>
             {before === undefined ? (
               <Words>{value}</Words>
             ) : (
@@ -43,9 +46,9 @@ const styles = StyleSheet.create({
   card: { gap: space.sm, marginBottom: space.sm },
   field: {
     alignItems: 'baseline',
+    rowGap: 0,
     paddingTop: space.sm,
     borderTopWidth: 1,
     borderTopColor: color.divider,
   },
-  name: { width: '32%' },
 });

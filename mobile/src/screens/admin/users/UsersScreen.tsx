@@ -51,9 +51,10 @@ function AccountList({ accounts }: { accounts: Account[] }): ReactElement {
 
 export function UsersScreen(): ReactElement {
   const { t } = useTranslation();
+  const query = useAccounts();
   return (
-    <Page title={t('screens.Users')} holdsList needsConnection>
-      <Fetched query={useAccounts()}>{(accounts) => <AccountList accounts={accounts} />}</Fetched>
+    <Page title={t('screens.Users')} holdsList needsConnection={query.data !== undefined}>
+      <Fetched query={query}>{(accounts) => <AccountList accounts={accounts} />}</Fetched>
     </Page>
   );
 }

@@ -13,6 +13,7 @@ import { Toggle } from '@/components/Toggle';
 import { Words } from '@/components/Words';
 import { color, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
+import { useTextShare } from '../useTextShare';
 
 function VisibilitySwitch({ field, role, visible }: FieldVisibility): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ function VisibilitySwitch({ field, role, visible }: FieldVisibility): ReactEleme
   });
   const state = role === 'admin' ? 'always' : visible ? 'visible' : 'hidden';
   return (
-    <Column role="cell" style={styles.cell}>
+    <Column role="cell" grow style={styles.cell}>
       <Toggle
         label={t(`office.canSee.${role}`, { field: t(`common.field.${field}`) })}
         isLabelHidden
@@ -44,29 +45,35 @@ function VisibilitySwitch({ field, role, visible }: FieldVisibility): ReactEleme
 
 function Grid({ visibility }: { visibility: FieldVisibility[] }): ReactElement {
   const { t } = useTranslation();
+  const fieldShare = useTextShare(96);
+  const rolesShare = useTextShare(140);
   return (
     <Card>
       <Column role="table" aria-label={t('screens.Visibility')}>
-        <Row role="row" style={styles.headings}>
-          <Column role="columnheader" grow>
+        <Row role="row" wrap style={styles.headings}>
+          <Column role="columnheader" style={fieldShare}>
             <Words look="caption">{t('office.field')}</Words>
           </Column>
-          {roles.map((role) => (
-            <Column key={role} role="columnheader" style={styles.cell}>
-              <Words look="caption">{t(`office.seenBy.${role}`)}</Words>
-            </Column>
-          ))}
+          <Row style={rolesShare}>
+            {roles.map((role) => (
+              <Column key={role} role="columnheader" grow style={styles.cell}>
+                <Words look="caption">{t(`office.seenBy.${role}`)}</Words>
+              </Column>
+            ))}
+          </Row>
         </Row>
         {hideableFields.map((field) => (
-          <Row key={field} role="row" style={styles.row}>
-            <Column role="rowheader" grow>
+          <Row key={field} role="row" wrap style={styles.row}>
+            <Column role="rowheader" style={fieldShare}>
               <Words look="label">{t(`common.field.${field}`)}</Words>
             </Column>
-            {visibility
-              .filter((cell) => cell.field === field)
-              .map((cell) => (
-                <VisibilitySwitch key={cell.role} {...cell} />
-              ))}
+            <Row style={rolesShare}>
+              {visibility
+                .filter((cell) => cell.field === field)
+                .map((cell) => (
+                  <VisibilitySwitch key={cell.role} {...cell} />
+                ))}
+            </Row>
           </Row>
         ))}
       </Column>
@@ -78,7 +85,7 @@ export function VisibilityScreen(): ReactElement {
   const { t } = useTranslation();
   const query = useQuery({ queryKey: ['admin', 'visibility'], queryFn: fetchVisibility });
   return (
-    <Page title={t('screens.Visibility')} needsConnection>
+    <Page title={t('screens.Visibility')} needsConnection={query.data !== undefined}>
       <Words tone="quiet">{t('office.visibilityIntro')}</Words>
       <Fetched query={query}>{(visibility) => <Grid visibility={visibility} />}</Fetched>
     </Page>
@@ -88,5 +95,5 @@ export function VisibilityScreen(): ReactElement {
 const styles = StyleSheet.create({
   headings: { paddingBottom: space.sm },
   row: { paddingVertical: space.xs, borderTopWidth: 1, borderTopColor: color.divider },
-  cell: { width: '27%', alignItems: 'center' },
+  cell: { alignItems: 'center' },
 });

@@ -74,3 +74,19 @@ test('offline, an editor says that it needs a connection, keeps what was typed, 
   await expect(page.getByText('Saved', { exact: true })).toBeVisible();
   expect(await phoneOf()).toBe('5550100');
 });
+
+test('offline, a page that is read from the server says so once, with one Retry', async ({
+  site,
+  device,
+}) => {
+  const page = await device((await site.church()).admin, { path: '/manage/inbox' });
+  await untilReadyForOffline(page);
+  await page.context().setOffline(true);
+  const retry = page.getByRole('button', { name: 'Retry' });
+  for (const name of ['inbox', 'users', 'log', 'visibility', 'dashboard']) {
+    await page.goto(`/manage/${name}`);
+    await expect(page.getByText('This did not load')).toBeVisible();
+    await expect(page.getByText('Offline', { exact: true }).last()).toBeVisible();
+    await expect(retry, name).toHaveCount(1);
+  }
+});
