@@ -20,7 +20,7 @@ export const en = {
   setupIntro: 'You will be its first admin.',
   churchName: 'Church name',
   timeZone: 'Time zone',
-  timeZoneHint: 'Birthday alerts go out at 08:00 in this zone.',
+  timeZoneHint: 'For example: America/Chicago. Birthday alerts go out at 08:00 in this zone.',
   setupEmailHint: 'You will sign in with this address.',
   createChurch: 'Create church',
   toSignIn: 'Go to sign in',
@@ -49,7 +49,8 @@ export const es: typeof en = {
   setupIntro: 'Serás quien la administre.',
   churchName: 'Nombre de la iglesia',
   timeZone: 'Zona horaria',
-  timeZoneHint: 'Los avisos de cumpleaños salen a las 08:00 de esta zona.',
+  timeZoneHint:
+    'Por ejemplo: America/Mexico_City. Las alertas de cumpleaños salen a las 08:00 de esta zona.',
   setupEmailHint: 'Iniciarás sesión con este correo.',
   createChurch: 'Crear iglesia',
   toSignIn: 'Ir a iniciar sesión',

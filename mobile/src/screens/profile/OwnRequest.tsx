@@ -128,7 +128,11 @@ function SentRequest({ request }: { request: ChangeRequest }): ReactElement {
         );
       })}
       {reason ? <Banner mood="warning" message={t('profile.reason', { reason })} /> : null}
-      <Words look="caption">{formatMoment(decidedAt ?? createdAt)}</Words>
+      <Words look="caption">
+        {t(decidedAt ? 'profile.answeredAt' : 'profile.sentAt', {
+          time: formatMoment(decidedAt ?? createdAt),
+        })}
+      </Words>
     </RequestCard>
   );
 }

@@ -17,6 +17,7 @@ import { Column } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { useIsAdmin, useViewer } from '@/hooks/useCopy';
 import { formatDetail } from '@/i18n/personDetail';
+import { familyTitle } from '../families/familyLabel';
 import { OwnRequest } from './OwnRequest';
 import { RefusedFollows } from './RefusedFollows';
 import { useOwnRecord } from './useOwnRecord';
@@ -27,13 +28,13 @@ function Portrait({ person, family }: { person: Person; family?: Family }): Reac
   return (
     <Card style={styles.portrait}>
       <Avatar person={person} size={96} />
-      <Column>
+      <Column style={styles.names}>
         <Words look="heading" level={2} centered>
           {fullName(person)}
         </Words>
         {family && (
           <Words tone="quiet" centered>
-            {t('profile.family', { name: family.name })}
+            {familyTitle(family, t)}
           </Words>
         )}
       </Column>
@@ -119,5 +120,6 @@ export function ProfileScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   portrait: { alignItems: 'center' },
+  names: { alignSelf: 'stretch' },
   familyPhoto: { maxWidth: 360 },
 });
