@@ -40,7 +40,7 @@ export function Dialog({ title, onClose, holdsList, children }: DialogProps): Re
         >
           <Row>
             <Column grow>
-              <Words look="heading" level={2}>
+              <Words look="heading" level={2} numberOfLines={4}>
                 {title}
               </Words>
             </Column>

@@ -1,8 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/theme';
+import { List } from './List';
 import { Placeholder } from './Placeholder';
 import { SearchBox } from './SearchBox';
 
@@ -43,12 +43,11 @@ export function SearchableList<Row extends { id: string }>({
         onSubmitEditing={() => rows.length === 1 && onOnlyRow?.(rows[0]!)}
         autoFocus={autoFocus}
       />
-      <FlashList
-        // A new list starts at the top. One that shrinks between two layouts throws on the web.
+      <List
+        // A new list starts at the top.
         key={text}
         data={rows}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
         ListEmptyComponent={text ? nothingFound : whenEmpty}
         renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
       />

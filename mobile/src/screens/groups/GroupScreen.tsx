@@ -1,10 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '@/components/Badge';
 import { EditButton } from '@/components/EditButton';
 import { Gone } from '@/components/Gone';
+import { List } from '@/components/List';
 import { Page } from '@/components/Page';
 import { PersonRow } from '@/components/PersonRow';
 import { Placeholder } from '@/components/Placeholder';
@@ -36,7 +36,7 @@ export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactE
   const members = people.filter(({ id }) => !leaderIds.has(id));
   return (
     <Page title={group.name} actions={<EditButton editor="EditGroup" id={groupId} />} holdsList>
-      <FlashList
+      <List
         data={[
           ...underHeading(t('directory.leaders'), leaders),
           ...underHeading(t('directory.members'), members),

@@ -1,6 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { List } from '@/components/List';
 import { Column, Row } from '@/components/Stack';
 import { Words } from '@/components/Words';
 import { color, space } from '@/constants/theme';
@@ -34,11 +34,10 @@ export function StepFrame<Item>({
 }: StepFrameProps<Item>): ReactElement {
   return (
     <>
-      <FlashList
+      <List
         data={items}
         focusable
         keyExtractor={(item) => String(keyOf(item))}
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         ListHeaderComponent={
           <Column gap="md" style={styles.intro}>
