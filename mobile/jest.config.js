@@ -5,7 +5,6 @@ const shipsUncompiled = [
   'standard-navigation',
   'expo',
   '@expo',
-  '@shopify/flash-list',
   '@notifee',
   'any-ascii',
 ];

@@ -9,7 +9,7 @@ import { coveredScreens } from '@/platform/coveredScreens';
  * Keeps a screen that fails from taking the whole app with it. Retry starts the app afresh, which
  * also mends a page whose admin script was replaced by a newer build.
  */
-export class ScreenBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
+class ScreenBoundary extends Component<{ children: ReactNode }, { error: unknown }> {
   override state = { error: null };
 
   static getDerivedStateFromError(error: unknown): { error: unknown } {

@@ -5,8 +5,6 @@ delete Array.prototype.toSorted;
 
 // What a phone provides and Node does not.
 require('react-native-gesture-handler/jestSetup');
-// Jest lays nothing out, and a list whose rows have no height draws them all.
-require('@shopify/flash-list/jestSetup');
 
 // What a phone stores outlives the app's modules, which a cold start loads anew.
 jest.mock(

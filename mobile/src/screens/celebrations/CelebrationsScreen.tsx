@@ -6,12 +6,12 @@ import {
   type CalendarDate,
   type Celebration,
 } from '@church-directory/core';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { Choice } from '@/components/Choice';
+import { List } from '@/components/List';
 import { Page } from '@/components/Page';
 import { Placeholder } from '@/components/Placeholder';
 import { Words } from '@/components/Words';
@@ -113,12 +113,10 @@ export function CelebrationsScreen(): ReactElement {
           onChange={setChosen}
         />
       )}
-      <FlashList
+      <List
         key={filter}
         data={items}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.kind + item.people[0].id)}
-        getItemType={(item) => typeof item}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         renderItem={({ item }) =>
           typeof item === 'string' ? (

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type FlatList } from 'react-native';
 import { Card } from '@/components/Card';
 import { Icon } from '@/components/Icon';
+import { List } from '@/components/List';
 import { ListRow } from '@/components/ListRow';
 import { Row } from '@/components/Stack';
 import { Touchable } from '@/components/Touchable';
@@ -38,7 +38,7 @@ export function RecordTable<Item extends { id: string }>({
   onOpen,
 }: RecordTableProps<Item>): ReactElement {
   const { hasTwoPanes } = useLayout();
-  const list = useRef<FlashListRef<Item>>(null);
+  const list = useRef<FlatList<Item>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
   const [name, ...details] = columns;
 
@@ -81,12 +81,10 @@ export function RecordTable<Item extends { id: string }>({
           ))}
         </Row>
       )}
-      <FlashList
+      <List
         ref={list}
         data={items}
         keyExtractor={({ id }) => id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => (
           <View style={styles.line}>{hasTwoPanes ? tableRow(item) : listRow(item)}</View>
         )}

@@ -1,11 +1,11 @@
 import { fullName, type Inbox } from '@church-directory/core';
-import { FlashList } from '@shopify/flash-list';
 import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { inboxQuery } from '@/api/inbox';
 import { Fetched } from '@/components/Fetched';
+import { List } from '@/components/List';
 import { Page } from '@/components/Page';
 import { Placeholder } from '@/components/Placeholder';
 import { Words } from '@/components/Words';
@@ -77,17 +77,10 @@ export function InboxScreen(): ReactElement {
           items.length === 0 ? (
             <Placeholder icon="inbox" title={t('inbox.empty')} message={t('inbox.emptyNext')} />
           ) : (
-            <FlashList
+            <List
               data={items}
               keyExtractor={({ id }) => id}
-              getItemType={({ kind }) => kind}
-              maintainVisibleContentPosition={{ disabled: true }}
-              renderItem={({ item }) => (
-                // The key keeps a recycled card from inheriting another request's busy button.
-                <View key={item.id} style={styles.item}>
-                  {renderItem(item)}
-                </View>
-              )}
+              renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
             />
           )
         }

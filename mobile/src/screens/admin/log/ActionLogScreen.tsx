@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useInfiniteQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { fetchLog } from '@/api/administration';
 import { Button } from '@/components/Button';
 import { Fetched } from '@/components/Fetched';
+import { List } from '@/components/List';
 import { Page } from '@/components/Page';
 import { Placeholder } from '@/components/Placeholder';
 import { space } from '@/constants/theme';
@@ -38,12 +38,11 @@ function Entries({
   return (
     <Fetched query={query}>
       {({ pages }) => (
-        <FlashList
+        <List
           data={pages.flatMap(({ entries }) => entries)}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <EntryCard entry={item} />}
           focusable
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={
             isFiltered ? (
               <Placeholder icon="search" title={t('actionLog.noMatch')} />

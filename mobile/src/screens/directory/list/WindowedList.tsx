@@ -41,7 +41,7 @@ interface WindowedListProps<Row extends SizedRow> {
 
 /**
  * Draws only the rows in sight. Their heights are known, so a keystroke is one render and one layout,
- * where FlashList measures and renders again.
+ * where a general list measures and renders again.
  */
 export function WindowedList<Row extends SizedRow>({
   ref,
