@@ -73,8 +73,12 @@ export function useResults(): Results {
   );
 
   useEffect(() => {
-    const timer = setTimeout(() => index.warmUp(), AFTER_PAINT_MS);
-    return () => clearTimeout(timer);
+    const timers = [
+      setTimeout(() => index.warmUp(), AFTER_PAINT_MS),
+      // The first call builds an index, which takes more than a frame: better before the typing than during it.
+      setTimeout(() => index.closeMatches('a'), 3 * AFTER_PAINT_MS),
+    ];
+    return () => timers.forEach(clearTimeout);
   }, [index]);
 
   return { index, query, found, sections };
