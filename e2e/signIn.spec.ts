@@ -84,6 +84,8 @@ test('a revoked device wipes its copy at the next contact, in every tab', async 
   const page = await device(member);
   await untilReadyForOffline(page);
   const otherTab = await page.context().newPage();
+  // Without a token of its own, this tab can learn of the revocation only from the first.
+  await otherTab.route('**/auth/refresh', (route) => route.abort());
   await otherTab.goto('/');
   await expect(directory(otherTab)).toBeVisible();
 
