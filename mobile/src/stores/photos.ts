@@ -1,4 +1,4 @@
-import type { LocalCopy } from '@church-directory/core';
+import { photoIdOf, type LocalCopy } from '@church-directory/core';
 import { api } from '@/api/client';
 import { photoFiles } from '@/platform/photoFiles';
 
@@ -6,11 +6,9 @@ export type PhotoSize = 'thumbnail' | 'full';
 
 const loading = new Map<string, Promise<string>>();
 
-const idOf = (photoUrl: string) => photoUrl.slice(photoUrl.lastIndexOf('/') + 1);
-
 /** An address on this device for a photo. It is fetched once; after that it shows offline too. */
 export function loadPhoto(photoUrl: string, size: PhotoSize): Promise<string> {
-  const name = `${idOf(photoUrl)}.${size}.jpg`;
+  const name = `${photoIdOf(photoUrl)}.${size}.jpg`;
   const load = async () =>
     (await photoFiles.read(name)) ??
     photoFiles.write(
@@ -26,6 +24,6 @@ export function loadPhoto(photoUrl: string, size: PhotoSize): Promise<string> {
 export function prunePhotos(copy: LocalCopy | null): Promise<void> {
   const wanted = new Set<string>();
   for (const { photoUrl } of copy ? [...copy.people, ...copy.families] : [])
-    if (photoUrl) wanted.add(idOf(photoUrl));
+    if (photoUrl) wanted.add(photoIdOf(photoUrl));
   return photoFiles.removeUnless((name) => wanted.has(name.slice(0, name.indexOf('.'))));
 }

@@ -1,4 +1,4 @@
-import { fullName, valuesAfter, type PersonChanges } from '@church-directory/core';
+import { fullName, photoIdOf, valuesAfter, type PersonChanges } from '@church-directory/core';
 import type { ChangeRequest, Person } from '../../generated/client';
 import { Refusal } from '../../refusal';
 import type { ChurchWrite, LogDraft } from '../churchWrite';
@@ -7,8 +7,6 @@ import { UNDECIDED } from '../requestViews';
 import { decidedIn, type FindUndecided } from './undecided';
 
 type StoredChanges = PersonChanges & { photoUrl?: string; familyPhotoUrl?: string };
-
-const photoIdOf = (url: string) => url.slice(url.lastIndexOf('/') + 1);
 
 async function applyChanges(
   write: ChurchWrite,

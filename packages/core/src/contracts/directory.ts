@@ -53,6 +53,10 @@ export const personSchema = z.object({
 });
 export type Person = z.infer<typeof personSchema>;
 
+export function photoIdOf(photoUrl: string): string {
+  return photoUrl.slice(photoUrl.lastIndexOf('/') + 1);
+}
+
 export const familySchema = z.object({
   id: z.string(),
   name: z.string(),
