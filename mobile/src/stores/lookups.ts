@@ -1,3 +1,5 @@
+import { groupBy } from '@church-directory/core';
+
 /** Builds a look-up once per list. A sync keeps the identity of the lists it does not change. */
 function oncePerList<Row, Lookup>(
   build: (rows: readonly Row[]) => Lookup,
@@ -28,15 +30,7 @@ const NONE: readonly never[] = [];
 /** The lists it returns keep their identity, so they can be selected straight from the copy. */
 function finderBy<Field extends string>(field: Field) {
   type Keyed = Record<Field, string | null>;
-  const index = oncePerList((rows: readonly Keyed[]) => {
-    const groups = new Map<string | null, Keyed[]>();
-    for (const row of rows) {
-      const group = groups.get(row[field]);
-      if (group) group.push(row);
-      else groups.set(row[field], [row]);
-    }
-    return groups;
-  });
+  const index = oncePerList((rows: readonly Keyed[]) => groupBy(rows, (row) => row[field]));
   return <Row extends Keyed>(rows: readonly Row[], id: string): readonly Row[] =>
     (index(rows).get(id) as Row[] | undefined) ?? NONE;
 }

@@ -2,6 +2,7 @@ export * from './calendar';
 export * from './celebrations';
 export * from './language';
 export * from './localCopy';
+export { groupBy } from './multimap';
 export * from './names';
 export * from './problems';
 export * from './search';

@@ -1,7 +1,6 @@
-import type { Family, Group, GroupMember } from '@church-directory/core';
+import { groupBy, type Family, type Group, type GroupMember } from '@church-directory/core';
 import type { ChurchWrite } from '../churchWrite';
 import type { ViewablePerson } from '../personView';
-import { groupBy } from './groupBy';
 
 export type StoredPerson = ViewablePerson & { updatedAt: string };
 export type StoredFamily = Pick<Family, 'id' | 'name'>;

@@ -1,4 +1,4 @@
-import { personDetailFields, type CalendarDate } from '@church-directory/core';
+import { groupBy, personDetailFields, type CalendarDate } from '@church-directory/core';
 import Papa from 'papaparse';
 import type { Context } from '../../context';
 import type { Member } from '../caller';
@@ -6,7 +6,6 @@ import { writeAsAdmin } from '../churchWrite';
 import { FULL_SIGHT, viewPerson } from '../personView';
 import { readDirectory, type Directory } from './directory';
 import { escapeFormula } from './formulas';
-import { groupBy } from './groupBy';
 import { writeGroupCell, type GroupEntry } from './groupCell';
 import { nameKey } from './nameKey';
 

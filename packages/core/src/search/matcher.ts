@@ -1,5 +1,5 @@
 import { fullName, isWrittenLastFirst } from '../names';
-import { append } from './multimap';
+import { append } from '../multimap';
 import { PrefixIndex } from './prefixIndex';
 import type { Ties } from './ties';
 import type { NamedRow, PersonRow, SearchResult } from './types';

@@ -1,5 +1,5 @@
 import { nameKeys } from './fold';
-import { append } from './multimap';
+import { append } from '../multimap';
 
 /**
  * Finds the numbers filed under the names that a term matches. They lie in one array in the order

@@ -1,4 +1,4 @@
-import { append } from './multimap';
+import { append } from '../multimap';
 import type { MemberRow, NamedRow, PersonRow } from './types';
 
 function ranksById(rows: NamedRow[]): Map<string, number> {

@@ -1,5 +1,5 @@
+import { groupBy } from '@church-directory/core';
 import type { Directory, StoredFamily } from '../directory';
-import { groupBy } from '../groupBy';
 import { familyKey } from './identity';
 import type { Match } from './matcher';
 

@@ -1,7 +1,6 @@
-import { personDetailFields } from '@church-directory/core';
+import { groupBy, personDetailFields } from '@church-directory/core';
 import type { RowProblem } from '../../../i18n/rowProblems';
 import type { Directory, StoredPerson } from '../directory';
-import { groupBy } from '../groupBy';
 import type { Entry } from '../reading/entries';
 import { birthdaysDiffer, emailAndFirstName, identityOf, type Identity } from './identity';
 

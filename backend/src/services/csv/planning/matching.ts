@@ -1,6 +1,6 @@
+import { groupBy } from '@church-directory/core';
 import { Refusal } from '../../../refusal';
 import type { Directory } from '../directory';
-import { groupBy } from '../groupBy';
 import type { EntryList } from '../reading/entries';
 import {
   birthdaysDiffer,

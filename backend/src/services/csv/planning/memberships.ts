@@ -1,6 +1,5 @@
-import type { GroupMember } from '@church-directory/core';
+import { groupBy, type GroupMember } from '@church-directory/core';
 import type { Directory, StoredGroup } from '../directory';
-import { groupBy } from '../groupBy';
 import type { GroupEntry } from '../groupCell';
 import { nameKey } from '../nameKey';
 

@@ -1,6 +1,6 @@
 import type { Named } from '../../names';
 import { ONE_PLAIN_WORD, runOn, spelledWords } from '../fold';
-import { append } from '../multimap';
+import { append } from '../../multimap';
 import { skeletonsOf, soundsOf } from './sounds';
 import { spellingsOf } from './spellings';
 
