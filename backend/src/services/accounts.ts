@@ -14,6 +14,7 @@ import { keepAnAdmin } from './lastAdmin';
 import { findPerson } from './personRecords';
 import { UNDECIDED } from './requestViews';
 import { dropHiddenBirthdays } from './visibility';
+import { signOutDevices } from './sessions';
 
 type LinkedUser = UserRow & { person: PersonRow | null };
 
@@ -45,11 +46,6 @@ function entryAbout(
     label: person ? `${fullName(person)} (${email})` : email,
     about: [...new Set([formerPersonId, person?.id])].filter((personId) => personId != null),
   };
-}
-
-async function endSessions({ tx }: ChurchWrite, userId: string): Promise<void> {
-  await tx.session.deleteMany({ where: { userId } });
-  await tx.deviceToken.deleteMany({ where: { userId } });
 }
 
 function refuseArchived(person: PersonRow | null): void {
@@ -88,7 +84,7 @@ export function changeAccount(
     await keepAnAdmin(write);
 
     // Without its sessions, a lost phone stays signed out when its user is reactivated.
-    if (changed.status === 'suspended') await endSessions(write, userId);
+    if (changed.status === 'suspended') await signOutDevices(write, [userId]);
     if (changed.role === 'member') await dropHiddenBirthdays(write);
     const isRelinked = 'personId' in changed;
     // What they asked for concerned a record that is no longer theirs.
@@ -119,7 +115,7 @@ export function changeAccount(
 export function signOutEverywhere(context: Context, admin: Member, userId: string): Promise<void> {
   return writeAsAdmin(context, admin, async (write) => {
     const user = await findUser(write, userId);
-    await endSessions(write, userId);
+    await signOutDevices(write, [userId]);
     return { result: undefined, log: [{ ...entryAbout(user), action: 'sign_out' }] };
   });
 }

@@ -4,6 +4,7 @@ import { archivedReason } from '../i18n/archivedReason';
 import type { ChurchWrite, LogDraft } from './churchWrite';
 import { keepAnAdmin } from './lastAdmin';
 import { UNDECIDED } from './requestViews';
+import { signOutDevices } from './sessions';
 
 async function setStatus(
   { tx, churchId, now }: ChurchWrite,
@@ -40,9 +41,8 @@ async function suspendUsers(write: ChurchWrite, personIds: string[]): Promise<Lo
     data: { status: 'suspended' },
   });
   await keepAnAdmin(write);
-  const theirs = { where: { userId: { in: users.map(({ id }) => id) } } };
-  await write.tx.session.deleteMany(theirs);
-  await write.tx.deviceToken.deleteMany(theirs);
+  const userIds = users.map(({ id }) => id);
+  await signOutDevices(write, userIds);
   return users.map(({ id, email, personId }) => ({
     action: 'update',
     entity: 'user',

@@ -2,6 +2,7 @@ import type { Language, Tokens } from '@church-directory/core';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../context';
 import { Refusal } from '../refusal';
+import type { ChurchWrite } from './churchWrite';
 import { randomToken } from './secret';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
@@ -74,4 +75,10 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
 
 export async function endSession({ db, secret }: Context, refreshToken: string): Promise<void> {
   await db.session.deleteMany({ where: { tokenHash: secret.hash('session', refreshToken) } });
+}
+
+export async function signOutDevices({ tx }: ChurchWrite, userIds: string[]): Promise<void> {
+  const theirs = { where: { userId: { in: userIds } } };
+  await tx.session.deleteMany(theirs);
+  await tx.deviceToken.deleteMany(theirs);
 }
