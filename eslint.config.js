@@ -16,7 +16,7 @@ const mayNotImport = (files, group, message) => ({
     ],
   },
 });
-const views = ['@/screens/*', '@/components/*', '@/navigation/*', '@/hooks/*'];
+const views = ['@/screens/**', '@/components/**', '@/navigation/**', '@/hooks/**'];
 
 export default defineConfig(
   globalIgnores([
@@ -67,9 +67,9 @@ export default defineConfig(
   ),
   mayNotImport(
     ['mobile/src/{api,platform}/**'],
-    [...views, '@/stores/*'],
+    [...views, '@/stores/**'],
     'Stores and screens call this layer.',
   ),
   mayNotImport(['mobile/src/stores/**'], views, 'Screens call stores.'),
-  mayNotImport(['mobile/src/{components,hooks}/**'], ['@/screens/*'], 'Screens use these.'),
+  mayNotImport(['mobile/src/{components,hooks}/**'], ['@/screens/**'], 'Screens use these.'),
 );

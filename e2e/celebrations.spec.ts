@@ -1,4 +1,4 @@
-import { storeBirthdayNotices } from '../backend/src/services/birthdayNotices';
+import { storeBirthdayNotices } from '../backend/src/services/notices/birthdayNotices';
 import { wallClock } from '../packages/core/src';
 import { alertsOnShow, watchAlerts, withAlerts } from './support/alerts';
 import {

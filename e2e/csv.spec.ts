@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { setupLink } from '../backend/src/services/churches';
+import { setupLink } from '../backend/src/services/church/churches';
 import { startSite } from './support/site';
 import { expect, expectAccessible, test, untilReadyForOffline } from './support/test';
 

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { preparePhoto, storePhoto } from '../backend/src/services/photos';
+import { preparePhoto, storePhoto } from '../backend/src/services/directory/photos';
 import { box, button, heading, rows, smallParish, tally } from './support/parish';
 import {
   bringToFront,

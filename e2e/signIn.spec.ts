@@ -1,4 +1,4 @@
-import { setupLink } from '../backend/src/services/churches';
+import { setupLink } from '../backend/src/services/church/churches';
 import { newEmail, startSite } from './support/site';
 import {
   bringToFront,

@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
-import { defineBackgroundSync } from '@/stores/backgroundSync';
-import { restoreSession } from '@/stores/session';
+import { defineBackgroundSync } from '@/stores/copy/backgroundSync';
+import { restoreSession } from '@/stores/session/session';
 
 defineBackgroundSync();
 void restoreSession();

@@ -11,7 +11,7 @@ import { writeBackup } from '../backend/src/backup/writeBackup';
 import { withContext } from '../backend/src/commands/withContext';
 import { readConfig } from '../backend/src/config';
 import type { Context } from '../backend/src/context';
-import { startSession } from '../backend/src/services/sessions';
+import { startSession } from '../backend/src/services/auth/sessions';
 import { makeCongregation } from '../bench/congregation';
 import { seedChurch } from '../bench/seedChurch';
 import { clientOf, json } from '../bench/server/client';

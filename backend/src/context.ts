@@ -1,7 +1,7 @@
 import type { Config } from './config';
 import type { Database } from './database/connect';
 import { createMailer, type Mailer } from './mailer';
-import { loadSecret, type ServerSecret } from './services/secret';
+import { loadSecret, type ServerSecret } from './services/auth/secret';
 
 export type Clock = () => Date;
 

@@ -7,7 +7,7 @@ import { openDatabase } from './database/connect';
 import { describeForLog } from './errorLog';
 import { startJobs } from './jobs';
 import { OperatorError, reasonOf } from './operatorError';
-import { resetEveryCopy } from './services/churchWrite';
+import { resetEveryCopy } from './services/write/churchWrite';
 
 /** The app gives up on a request after 15 s, so nobody is waiting for one that takes longer. */
 const GRACE_MS = 20_000;

@@ -7,10 +7,10 @@ import { join } from 'node:path';
 import { readConfig } from '../../backend/src/config';
 import { outboxFolder } from '../../backend/src/mailer';
 import { startServer } from '../../backend/src/server';
-import { addChurch } from '../../backend/src/services/churches';
-import { writeChurch } from '../../backend/src/services/churchWrite';
-import { insertPerson } from '../../backend/src/services/personRecords';
-import { startSession } from '../../backend/src/services/sessions';
+import { addChurch } from '../../backend/src/services/church/churches';
+import { writeChurch } from '../../backend/src/services/write/churchWrite';
+import { insertPerson } from '../../backend/src/services/directory/personRecords';
+import { startSession } from '../../backend/src/services/auth/sessions';
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.org`;
 

@@ -2,8 +2,8 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { Confirmations } from '@/components/Confirmations';
-import { Toasts } from '@/components/Toasts';
+import { Confirmations } from '@/components/ui/Confirmations';
+import { Toasts } from '@/components/ui/Toasts';
 import { useKeepFresh } from '@/hooks/useKeepFresh';
 import { useNoticeDelivery } from '@/hooks/useNoticeDelivery';
 import { useQueueSending } from '@/hooks/useQueueSending';
@@ -13,8 +13,8 @@ import { keepAppOffline } from '@/platform/offlineShell';
 import { loadTypeface } from '@/platform/typeface';
 import { FirstSyncScreen } from '@/screens/signIn/FirstSyncScreen';
 import { queryClient } from '@/stores/queryClient';
-import { useSession } from '@/stores/session';
-import { useSync } from '@/stores/sync';
+import { useSession } from '@/stores/session/session';
+import { useSync } from '@/stores/copy/sync';
 
 loadTypeface();
 

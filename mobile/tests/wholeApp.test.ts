@@ -10,7 +10,7 @@ const PIXEL =
 const server = realServer();
 onNewPhones();
 
-const localCopy = () => require('@/stores/sync').useSync.getState().copy;
+const localCopy = () => require('@/stores/copy/sync').useSync.getState().copy;
 const searchBox = (phone) => phone.until(() => phone.screen.getByRole('searchbox'));
 
 async function signedInAs(role, window?) {
@@ -24,7 +24,7 @@ async function signedInAs(role, window?) {
 /** Every address that the app knows, other than those from before the directory. */
 function screenAddresses() {
   const { SignIn, Setup, Join, Tabs, ...others } =
-    require('@/navigation/routes').addresses('Tabs').config.screens;
+    require('@/navigation/addresses').addresses('Tabs').config.screens;
   return Object.entries({ ...Tabs.screens, ...others });
 }
 
@@ -118,7 +118,10 @@ test('a member opens every screen, and sends a PNG that comes back as a photo', 
   await phone.see('Your request was sent.');
 
   const { pendingRequest } = await require('@/api/account').fetchMe();
-  const uri = await require('@/stores/photos').loadPhoto(pendingRequest.changes.photoUrl, 'full');
+  const uri = await require('@/stores/copy/photos').loadPhoto(
+    pendingRequest.changes.photoUrl,
+    'full',
+  );
   const bytes = await new (require('expo-file-system').File)(uri).bytes();
   expect([...bytes.slice(0, 3)]).toEqual([0xff, 0xd8, 0xff]);
 });

@@ -1,6 +1,6 @@
-import type { Queries } from '../database/connect';
+import type { Queries } from '../database/queries';
 import type { Erasure, User } from '../generated/client';
-import { eraseRecords } from '../services/erasure';
+import { eraseRecords } from '../services/directory/erasure';
 
 /** Erases again whoever was erased after the backup was made, and answers how many that was. */
 export async function repeatErasures(tx: Queries, erasures: Erasure[]): Promise<number> {

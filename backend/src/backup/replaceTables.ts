@@ -1,4 +1,4 @@
-import type { Queries } from '../database/connect';
+import type { Queries } from '../database/queries';
 import { sqlStateOf } from '../database/failures';
 import { migrationsOf, VERSION_TABLE } from '../database/migrate';
 import { OperatorError } from '../operatorError';

@@ -1,8 +1,8 @@
 import type { Context } from '../context';
-import type { Queries } from '../database/connect';
-import { lockSchema, WITHOUT_HURRY } from '../database/migrate';
+import type { Queries } from '../database/queries';
+import { lockSchema, NO_TIMEOUT } from '../database/migrate';
 import { OperatorError } from '../operatorError';
-import { resetEveryCopy } from '../services/churchWrite';
+import { resetEveryCopy } from '../services/write/churchWrite';
 import { readBackup } from './readBackup';
 import { reinstateAdmins, repeatErasures } from './repeatErasures';
 import { replaceTables } from './replaceTables';
@@ -55,7 +55,7 @@ export async function restoreBackup(
         people: await tx.person.count(),
         erasuresRepeated,
       };
-    }, WITHOUT_HURRY);
+    }, NO_TIMEOUT);
   } finally {
     await backup.close();
   }

@@ -1,4 +1,4 @@
-import type { Queries } from '../database/connect';
+import type { Queries } from '../database/queries';
 import { Prisma } from '../generated/client';
 
 /** Who is signed in and what signs them in. Left out, a stolen backup opens no running server. */

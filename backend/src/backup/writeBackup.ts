@@ -4,8 +4,8 @@ import { rm } from 'node:fs/promises';
 import { pipeline } from 'node:stream/promises';
 import { createGzip } from 'node:zlib';
 import type { Context } from '../context';
-import type { Queries } from '../database/connect';
-import { migrationsOf, WITHOUT_HURRY } from '../database/migrate';
+import type { Queries } from '../database/queries';
+import { migrationsOf, NO_TIMEOUT } from '../database/migrate';
 import { flushToDisk, moveIntoPlace } from '../flushToDisk';
 import { FORMAT, FORMAT_VERSION, type Header, type TableHeading } from './format';
 import { BACKED_UP_TABLES, BATCH_BYTES, lockTables } from './tables';
@@ -56,7 +56,7 @@ export async function writeBackup({ db, clock }: Context, file: string): Promise
           createGzip({ level: 1, chunkSize: BATCH_BYTES }),
           createWriteStream(unfinished, { flags: 'wx', mode: 0o600 }),
         ),
-      { ...WITHOUT_HURRY, isolationLevel: 'RepeatableRead' },
+      { ...NO_TIMEOUT, isolationLevel: 'RepeatableRead' },
     );
     await flushToDisk(unfinished, 'file');
     await moveIntoPlace(unfinished, file);

@@ -1,7 +1,7 @@
 import { churchDetails, emailField, explainProblems, problemsOf } from '@church-directory/core';
 import type { Config } from '../config';
 import { OperatorError } from '../operatorError';
-import { addChurch } from '../services/churches';
+import { addChurch } from '../services/church/churches';
 import { withContext } from './withContext';
 
 const options = churchDetails.extend({ adminEmail: emailField });

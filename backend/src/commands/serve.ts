@@ -1,7 +1,7 @@
 import type { Config } from '../config';
 import { outboxFolder } from '../mailer';
 import { startServer } from '../server';
-import { setupLink } from '../services/churches';
+import { setupLink } from '../services/church/churches';
 
 const FIRST_PARENT = process.ppid;
 

@@ -1,19 +1,16 @@
 import { PrismaPg } from '@prisma/adapter-pg';
 import pg from 'pg';
 import type { Config } from '../config';
-import { PrismaClient, type Prisma } from '../generated/client';
+import { PrismaClient } from '../generated/client';
 import { explaining, OperatorError } from '../operatorError';
 import { openEmbedded, type Embedded } from './embedded';
 import { EmbeddedConnection } from './embeddedConnection';
-import { migrate, WITHOUT_HURRY } from './migrate';
+import { migrate, NO_TIMEOUT } from './migrate';
 
 export interface Database {
   client: PrismaClient;
   close(): Promise<void>;
 }
-
-/** The client, or a transaction of it. */
-export type Queries = Prisma.TransactionClient;
 
 /** Prisma writes times without a zone, so the session must read them as UTC. */
 const SESSION_SETTINGS = `SET TIME ZONE 'UTC'; SET jit = off`;
@@ -51,7 +48,7 @@ async function connect(
       .finally(() => pool.end())
       .finally(afterClose);
   try {
-    const migrated = checkServer(pool).then(() => client.$transaction(migrate, WITHOUT_HURRY));
+    const migrated = checkServer(pool).then(() => client.$transaction(migrate, NO_TIMEOUT));
     await explaining('The database cannot be opened', migrated);
   } catch (error) {
     await close();

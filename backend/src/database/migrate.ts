@@ -2,12 +2,12 @@ import { sep } from 'node:path';
 import Postgrator from 'postgrator';
 import { OperatorError } from '../operatorError';
 import { MIGRATIONS_FOLDER } from '../paths';
-import type { Queries } from './connect';
+import type { Queries } from './queries';
 
 export const VERSION_TABLE = 'schemaversion';
 
 /** For migrations, backups and restores, which take as long as the church is large. */
-export const WITHOUT_HURRY = { timeout: 86_400_000 };
+export const NO_TIMEOUT = { timeout: 86_400_000 };
 
 export function migrationsOf(tx: Queries): Postgrator {
   return new Postgrator({

@@ -1,6 +1,6 @@
 import type { Context } from '../context';
-import { ATTEMPT_WINDOW_MS } from '../services/attempts';
-import { SESSION_IDLE_MS } from '../services/sessions';
+import { ATTEMPT_WINDOW_MS } from '../services/auth/attempts';
+import { SESSION_IDLE_MS } from '../services/auth/sessions';
 import type { Job } from './job';
 
 const PREVIEW_LIFE_MS = 86_400_000;

@@ -1,8 +1,8 @@
 import { NOTICES_KEPT } from '@church-directory/core';
 import type { Context } from '../context';
-import { deliverQueuedAnnouncements } from '../services/announcements';
-import { storeBirthdayNotices } from '../services/birthdayNotices';
-import { mailDueNotices } from '../services/noticeMail';
+import { deliverQueuedAnnouncements } from '../services/notices/announcements';
+import { storeBirthdayNotices } from '../services/notices/birthdayNotices';
+import { mailDueNotices } from '../services/notices/noticeMail';
 import type { Job } from './job';
 
 /** A birthday's notice is what stops a second one, so it stays until its day has ended in every zone. */

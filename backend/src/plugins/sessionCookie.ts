@@ -1,7 +1,7 @@
 import { COOKIE_SESSION_HEADER, type Tokens } from '@church-directory/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../config';
-import { SESSION_IDLE_MS } from '../services/sessions';
+import { SESSION_IDLE_MS } from '../services/auth/sessions';
 
 const COOKIE = 'session';
 const PATH = '/auth';

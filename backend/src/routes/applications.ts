@@ -1,6 +1,6 @@
 import { applicationSchema, idempotencyHeaders, newApplication } from '@church-directory/core';
 import { callerOf } from '../plugins/access';
-import { applyToJoin } from '../services/applications';
+import { applyToJoin } from '../services/requests/applications';
 import type { Routes } from './routes';
 
 export const applicationRoutes: Routes = (api, context) => {

@@ -1,6 +1,6 @@
 import { changeRequestSchema, idempotencyHeaders, newChangeRequest } from '@church-directory/core';
 import { memberOf } from '../plugins/access';
-import { requestChange } from '../services/changeRequests';
+import { requestChange } from '../services/requests/changeRequests';
 import type { Routes } from './routes';
 
 export const changeRequestRoutes: Routes = (api, context) => {

@@ -1,6 +1,6 @@
 import { deletionRequestSchema } from '@church-directory/core';
 import { callerOf } from '../plugins/access';
-import { requestDeletion } from '../services/deletionRequests';
+import { requestDeletion } from '../services/requests/deletionRequests';
 import type { Routes } from './routes';
 
 export const deletionRequestRoutes: Routes = (api, context) => {

@@ -1,6 +1,6 @@
 import { deviceRegistration } from '@church-directory/core';
 import { memberOf } from '../plugins/access';
-import { registerDevice } from '../services/devices';
+import { registerDevice } from '../services/accounts/devices';
 import type { Routes } from './routes';
 
 export const deviceRoutes: Routes = (api, context) => {

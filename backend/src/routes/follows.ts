@@ -1,6 +1,6 @@
 import { followParams } from '@church-directory/core';
 import { memberOf } from '../plugins/access';
-import { follow, unfollow } from '../services/follows';
+import { follow, unfollow } from '../services/notices/follows';
 import type { Routes } from './routes';
 
 export const followRoutes: Routes = (api, context) => {

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { admitOnly, type Audience } from '../plugins/access';
+import { admitOnly, type AccessLevel } from '../plugins/access';
 import { announcementRoutes } from './admin/announcements';
 import { churchRoutes } from './admin/church';
 import { csvRoutes } from './admin/csv';
@@ -27,11 +27,11 @@ import { syncRoutes } from './sync';
 import type { Routes } from './routes';
 
 /** Who may call what. A route is guarded by where it is listed, not by its own code. */
-const scopes: { audience: Audience | 'anyone'; prefix?: string; routes: Routes[] }[] = [
-  { audience: 'anyone', routes: [statusRoutes, signInRoutes, socialSignInRoutes] },
-  { audience: 'signedIn', routes: [meRoutes, applicationRoutes, deletionRequestRoutes] },
+const scopes: { access: AccessLevel | 'anyone'; prefix?: string; routes: Routes[] }[] = [
+  { access: 'anyone', routes: [statusRoutes, signInRoutes, socialSignInRoutes] },
+  { access: 'signedIn', routes: [meRoutes, applicationRoutes, deletionRequestRoutes] },
   {
-    audience: 'members',
+    access: 'members',
     routes: [
       syncRoutes,
       preferenceRoutes,
@@ -42,7 +42,7 @@ const scopes: { audience: Audience | 'anyone'; prefix?: string; routes: Routes[]
     ],
   },
   {
-    audience: 'admins',
+    access: 'admins',
     prefix: '/admin',
     routes: [
       inboxRoutes,
@@ -61,14 +61,14 @@ const scopes: { audience: Audience | 'anyone'; prefix?: string; routes: Routes[]
 ];
 
 export async function registerRoutes(app: FastifyInstance, context: Context): Promise<void> {
-  for (const { audience, prefix, routes } of scopes) {
+  for (const { access, prefix, routes } of scopes) {
     await app.register(
       (scope, _options, done) => {
         scope.addHook('onRequest', (_request, reply, next) => {
           reply.header('cache-control', 'no-store');
           next();
         });
-        if (audience !== 'anyone') scope.addHook('onRequest', admitOnly(audience, context));
+        if (access !== 'anyone') scope.addHook('onRequest', admitOnly(access, context));
         for (const declare of routes) declare(scope, context);
         done();
       },

@@ -1,6 +1,6 @@
 import { meReply } from '@church-directory/core';
 import { callerOf } from '../plugins/access';
-import { describeCaller } from '../services/me';
+import { describeCaller } from '../services/accounts/me';
 import type { Routes } from './routes';
 
 export const meRoutes: Routes = (api, context) => {

@@ -8,8 +8,8 @@ import {
 } from '@church-directory/core';
 import { memberOf } from '../plugins/access';
 import { readPhotoForm } from '../plugins/photoForm';
-import { requestChange } from '../services/changeRequests';
-import { readPhoto } from '../services/photos';
+import { requestChange } from '../services/requests/changeRequests';
+import { readPhoto } from '../services/directory/photos';
 import type { Routes } from './routes';
 
 export const photoRoutes: Routes = (api, context) => {

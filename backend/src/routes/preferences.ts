@@ -1,6 +1,6 @@
 import { preferenceChanges, preferencesSchema } from '@church-directory/core';
 import { memberOf } from '../plugins/access';
-import { changePreferences } from '../services/preferences';
+import { changePreferences } from '../services/accounts/preferences';
 import type { Routes } from './routes';
 
 export const preferenceRoutes: Routes = (api, context) => {

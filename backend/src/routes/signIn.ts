@@ -9,9 +9,9 @@ import {
 import { z } from 'zod';
 import { languageOf } from '../plugins/language';
 import { dropCookie, handOver, refreshTokenOf } from '../plugins/sessionCookie';
-import { describeSignIn, setUpFirstChurch } from '../services/churches';
-import { endSession, refreshSession } from '../services/sessions';
-import { sendSignInCode, signInWithCode } from '../services/signInCodes';
+import { describeSignIn, setUpFirstChurch } from '../services/church/churches';
+import { endSession, refreshSession } from '../services/auth/sessions';
+import { sendSignInCode, signInWithCode } from '../services/auth/signInCodes';
 import type { Routes } from './routes';
 
 /** Per address and route, with room for a whole congregation on one Wi-Fi. */

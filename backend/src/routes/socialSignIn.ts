@@ -8,8 +8,8 @@ import {
 } from '@church-directory/core';
 import { languageOf } from '../plugins/language';
 import { handOver } from '../plugins/sessionCookie';
-import { describeProvider } from '../services/openIdProvider';
-import { signInWithProvider } from '../services/socialSignIn';
+import { describeProvider } from '../services/auth/openIdProvider';
+import { signInWithProvider } from '../services/auth/socialSignIn';
 import type { Routes } from './routes';
 import { signInLimit } from './signIn';
 

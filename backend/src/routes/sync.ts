@@ -1,7 +1,7 @@
 import { syncQuery, syncReply } from '@church-directory/core';
 import { memberOf } from '../plugins/access';
 import { sendSharedJson } from '../plugins/sharedJson';
-import { syncFor } from '../services/sync';
+import { syncFor } from '../services/directory/sync';
 import type { Routes } from './routes';
 
 export const syncRoutes: Routes = (api, context) => {

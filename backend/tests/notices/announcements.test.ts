@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, beforeEach, expect, test } from 'vitest';
 import { createMailer } from '../../src/mailer';
-import { MAILS_PER_RUN } from '../../src/services/noticeMail';
+import { MAILS_PER_RUN } from '../../src/services/notices/noticeMail';
 import { newEmail, START, startTestServer } from '../support/server';
 import { startSmtp } from '../support/smtp';
 import { addGroup, noticesOf, runJob } from './support';

@@ -3,7 +3,7 @@ import { applySync } from '@church-directory/core';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { readConfig } from '../../src/config';
 import { openDatabase } from '../../src/database/connect';
-import { storeBirthdayNotices } from '../../src/services/birthdayNotices';
+import { storeBirthdayNotices } from '../../src/services/notices/birthdayNotices';
 import { postgresUrl } from '../support/database';
 import { newEmail } from '../support/server';
 import { startSmtp } from '../support/smtp';

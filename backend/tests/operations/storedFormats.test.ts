@@ -8,7 +8,7 @@ import { restoreBackup } from '../../src/backup/restoreBackup';
 import { readConfig } from '../../src/config';
 import { createContext } from '../../src/context';
 import { openDatabase } from '../../src/database/connect';
-import { startSession } from '../../src/services/sessions';
+import { startSession } from '../../src/services/auth/sessions';
 import { postgresUrl } from '../support/database';
 import { apiClient } from '../support/server';
 import { newFolder, newSettings } from './support/program';

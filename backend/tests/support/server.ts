@@ -6,10 +6,10 @@ import { afterAll, beforeEach } from 'vitest';
 import { createApp } from '../../src/app';
 import { readConfig } from '../../src/config';
 import { createContext } from '../../src/context';
-import { addChurch } from '../../src/services/churches';
-import { writeChurch } from '../../src/services/churchWrite';
-import { insertPerson } from '../../src/services/personRecords';
-import { startSession } from '../../src/services/sessions';
+import { addChurch } from '../../src/services/church/churches';
+import { writeChurch } from '../../src/services/write/churchWrite';
+import { insertPerson } from '../../src/services/directory/personRecords';
+import { startSession } from '../../src/services/auth/sessions';
 import { openTestDatabase } from './database';
 
 export const START = '2027-01-06T15:00:00.000Z';

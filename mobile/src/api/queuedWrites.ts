@@ -9,7 +9,7 @@ export interface ChangeRequestWrite extends NewChangeRequest {
   familyPhoto?: PickedPhoto;
 }
 
-/** What a user may do offline. These are stored: see `FORMAT` in stores/queueStorage.ts. */
+/** What a user may do offline. These are stored: see `FORMAT` in stores/queue/queueStorage.ts. */
 export type QueuedWrite =
   | ChangeRequestWrite
   | ({ kind: 'application' } & NewApplication)

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { messageOf } from '@/api/ApiError';
-import { toast } from '@/components/Toasts';
+import { toast } from '@/components/ui/Toasts';
 
 /** For a button's work: a second press meanwhile does nothing, and a failure is shown as a toast. */
 export function useAction<Args extends unknown[]>(

@@ -4,7 +4,7 @@ import {
   type LocalCopy,
   type Viewer,
 } from '@church-directory/core';
-import { useSync } from '@/stores/sync';
+import { useSync } from '@/stores/copy/sync';
 import { useNow } from './useNow';
 
 /** Reads the local copy, which every member's screen has. `select` must return something stable. */

@@ -3,7 +3,7 @@ import { AppState } from 'react-native';
 import { watchNetwork } from '@/platform/network';
 import { useConnection } from '@/stores/connection';
 import { queryClient } from '@/stores/queryClient';
-import { refreshAccount } from '@/stores/session';
+import { refreshAccount } from '@/stores/session/session';
 
 const REFRESH_MS = 60_000;
 

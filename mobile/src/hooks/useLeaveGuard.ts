@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { askFirst } from '@/components/Confirmations';
+import { askFirst } from '@/components/ui/Confirmations';
 import { askBeforeClosing } from '@/platform/appWindow';
 
 /** Asks before typed text is lost. Leaving while the form is being submitted is taken as a save. */

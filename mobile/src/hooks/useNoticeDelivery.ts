@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { runInBackground } from '@/platform/backgroundTask';
-import { useAlertPermission } from '@/stores/alertPermission';
+import { useAlertPermission } from '@/stores/alerts/alertPermission';
 import { useDeviceSettings } from '@/stores/deviceSettings';
-import { clearAlerts, deliverNotices } from '@/stores/noticeDelivery';
-import { useQueue } from '@/stores/queue';
-import { keepServerLanguage } from '@/stores/serverLanguage';
-import { useSession } from '@/stores/session';
-import { useSync } from '@/stores/sync';
+import { clearAlerts, deliverNotices } from '@/stores/alerts/noticeDelivery';
+import { useQueue } from '@/stores/queue/queue';
+import { keepServerLanguage } from '@/stores/session/serverLanguage';
+import { useSession } from '@/stores/session/session';
+import { useSync } from '@/stores/copy/sync';
 
 function deliver(): void {
   void deliverNotices();

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useIsOnline } from '@/stores/connection';
-import { loadPhoto, type PhotoSize } from '@/stores/photos';
+import { loadPhoto, type PhotoSize } from '@/stores/copy/photos';
 
 /** An image source for a `photoUrl`, once there is one. Offline, a thumbnail stands in for the full photo. */
 export function usePhoto(photoUrl: string | null | undefined, size: PhotoSize): string | undefined {

@@ -1,19 +1,19 @@
 import { t } from 'i18next';
 import { useEffect } from 'react';
-import { toast } from '@/components/Toasts';
+import { toast } from '@/components/ui/Toasts';
 import { useConnection } from '@/stores/connection';
 import { queryClient } from '@/stores/queryClient';
-import { sendQueue, useQueue } from '@/stores/queue';
-import { meQuery, refreshAccount, useSession } from '@/stores/session';
-import { useSync } from '@/stores/sync';
+import { sendQueue, useQueue } from '@/stores/queue/queue';
+import { meQuery, refreshAccount, useSession } from '@/stores/session/session';
+import { useSync } from '@/stores/copy/sync';
 
 /** Reacts when a write that was waiting is refused or gone, whichever tab sent it. */
 function watchOutcomes(): () => void {
-  return useQueue.subscribe(({ entries, inHand }, before) => {
+  return useQueue.subscribe(({ entries, inFlight }, before) => {
     if (!entries) return;
     const byKey = new Map(entries.map((entry) => [entry.idempotencyKey, entry]));
     const outcomes = (before.entries ?? [])
-      .filter(({ idempotencyKey, refusal }) => !refusal && !inHand.includes(idempotencyKey))
+      .filter(({ idempotencyKey, refusal }) => !refusal && !inFlight.includes(idempotencyKey))
       .map(({ idempotencyKey }) => byKey.get(idempotencyKey));
     const reason = outcomes.find((entry) => entry?.refusal)?.refusal?.message;
     if (reason) toast(t('queue.notSentBecause', { reason }), 'danger');

@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import type { QueuedWrite } from '@/api/queuedWrites';
-import { followedIds } from '@/stores/follows';
-import { useQueue } from '@/stores/queue';
-import type { QueueEntry } from '@/stores/queueStorage';
+import { followedIds } from '@/stores/queue/follows';
+import { useQueue } from '@/stores/queue/queue';
+import type { QueueEntry } from '@/stores/queue/queueStorage';
 import { useCopy } from './useCopy';
 
 export type Queued<Kind> = QueueEntry<Extract<QueuedWrite, { kind: Kind }>>;
 
 /** The writes of one kind that wait or were refused, other than one that a form is submitting. */
 export function useQueued<Kind extends QueuedWrite['kind']>(kind: Kind): Queued<Kind>[] {
-  const { entries, inHand } = useQueue();
+  const { entries, inFlight } = useQueue();
   return (entries ?? []).filter(
     (entry): entry is Queued<Kind> =>
-      entry.write.kind === kind && !inHand.includes(entry.idempotencyKey),
+      entry.write.kind === kind && !inFlight.includes(entry.idempotencyKey),
   );
 }
 

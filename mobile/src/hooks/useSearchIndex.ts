@@ -4,7 +4,7 @@ import {
   type LocalCopy,
   type Person,
 } from '@church-directory/core';
-import { whenSignedOut } from '@/stores/signOutTasks';
+import { whenSignedOut } from '@/stores/session/signOutTasks';
 import { useCopy } from './useCopy';
 
 type Status = Person['status'];

@@ -24,7 +24,7 @@ export function currentLanguage(): Language {
   return chooseLanguage([i18next.language]);
 }
 
-export function speak(language: Language): void {
+export function setLanguage(language: Language): void {
   if (language !== i18next.language) void i18next.changeLanguage(language);
   setDocumentLanguage(language);
 }

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Text, View } from 'react-native';
-import { Icon, type IconName } from '@/components/Icon';
-import { Touchable } from '@/components/Touchable';
-import { Words } from '@/components/Words';
+import { StyleSheet, Text as NativeText, View } from 'react-native';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { color, radius, space } from '@/constants/theme';
 import { fontFamily } from '@/platform/typeface';
 
@@ -29,7 +29,7 @@ export function MenuItem({
   const tone = isCurrent ? 'teal' : 'quiet';
   const isTab = place === 'tabBar';
   return (
-    <Touchable
+    <Pressable
       role="tab"
       aria-selected={isCurrent}
       aria-label={count > 0 ? t('common.waiting', { label, count }) : label}
@@ -41,26 +41,26 @@ export function MenuItem({
       </View>
       {isTab ? (
         // Five labels share a phone's width, so they alone do not grow with the text size.
-        <Text
+        <NativeText
           allowFontScaling={false}
           numberOfLines={1}
           style={[styles.tabLabel, { color: color[tone] }]}
         >
           {label}
-        </Text>
+        </NativeText>
       ) : (
-        <Words look="label" tone={isCurrent ? 'deepTeal' : 'prose'} style={styles.lineLabel}>
+        <Text look="label" tone={isCurrent ? 'deepTeal' : 'prose'} style={styles.lineLabel}>
           {label}
-        </Words>
+        </Text>
       )}
       {count > 0 && (
         <View style={[styles.count, isTab && styles.tabCount]}>
-          <Text allowFontScaling={false} style={styles.countText}>
+          <NativeText allowFontScaling={false} style={styles.countText}>
             {count > 99 ? '99+' : count}
-          </Text>
+          </NativeText>
         </View>
       )}
-    </Touchable>
+    </Pressable>
   );
 }
 

@@ -7,19 +7,10 @@ import { color } from '@/constants/theme';
 import { useIsAdmin } from '@/hooks/useCopy';
 import { useLayout } from '@/hooks/useLayout';
 import { coveredScreens } from '@/platform/coveredScreens';
-import { FamiliesScreen } from '@/screens/families/FamiliesScreen';
-import { FamilyScreen } from '@/screens/families/FamilyScreen';
-import { GroupScreen } from '@/screens/groups/GroupScreen';
-import { JoinScreen } from '@/screens/joining/JoinScreen';
-import { NoticesScreen } from '@/screens/notices/NoticesScreen';
-import { PersonScreen } from '@/screens/person/PersonScreen';
-import { RequestChangeScreen } from '@/screens/profile/RequestChangeScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { SetupScreen } from '@/screens/signIn/SetupScreen';
-import { SignInScreen } from '@/screens/signIn/SignInScreen';
-import { adminScreens } from './adminScreens';
-import { addresses, type AdminRoutes, type Routes } from './routes';
+import { addresses } from './addresses';
+import type { Routes } from './routes';
 import { withinBoundary } from './ScreenBoundary';
+import { isTab, screens, screensOpenTo } from './screens';
 import { SideBar } from './SideBar';
 import { Tabs } from './Tabs';
 
@@ -56,33 +47,14 @@ export function Navigator({ standing }: { standing: Standing }): ReactElement {
           </View>
         )}
       >
-        {standing === 'stranger' && (
-          <>
-            <Stack.Screen name="SignIn" getComponent={() => SignInScreen} />
-            <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
-          </>
-        )}
-        {standing === 'applicant' && <Stack.Screen name="Join" getComponent={() => JoinScreen} />}
-        {standing === 'member' && (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            <Stack.Screen name="Person" getComponent={() => PersonScreen} />
-            <Stack.Screen name="Families" getComponent={() => FamiliesScreen} />
-            <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
-            <Stack.Screen name="Group" getComponent={() => GroupScreen} />
-            <Stack.Screen name="RequestChange" getComponent={() => RequestChangeScreen} />
-            <Stack.Screen name="Notices" getComponent={() => NoticesScreen} />
-          </>
-        )}
-        {standing !== 'stranger' && (
-          <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
-        )}
-        {isAdmin &&
-          Object.entries(adminScreens).map(([name, screen]) => (
+        {standing === 'member' && <Stack.Screen name="Tabs" component={Tabs} />}
+        {screensOpenTo(isAdmin ? 'admin' : standing)
+          .filter((name) => !isTab(name))
+          .map((name) => (
             <Stack.Screen
               key={name}
-              name={name as keyof AdminRoutes}
-              component={screen as ComponentType}
+              name={name as keyof Routes}
+              getComponent={screens[name].component as () => ComponentType}
             />
           ))}
       </Stack.Navigator>

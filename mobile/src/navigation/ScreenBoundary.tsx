@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { reloadAppAsync } from 'expo';
 import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
-import { LoadFailure, Loading } from '@/components/Placeholder';
-import { Column } from '@/components/Stack';
+import { LoadFailure, Loading } from '@/components/ui/Placeholder';
+import { Column } from '@/components/ui/Stack';
 import { coveredScreens } from '@/platform/coveredScreens';
 
 /**

@@ -9,36 +9,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { IconName } from '@/components/Icon';
-import { Logo } from '@/components/Logo';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Logo } from '@/components/ui/Logo';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { color, SIDE_BAR_WIDTH, space } from '@/constants/theme';
 import { useIsAdmin, useViewer } from '@/hooks/useCopy';
 import { useInboxCount } from '@/hooks/useInboxCount';
-import { adminScreens } from './adminScreens';
-import { tabIcons } from './menu';
 import { MenuItem } from './MenuItem';
-import type { Routes, TabRoutes } from './routes';
-
-type Place = keyof TabRoutes | keyof Routes;
-
-const places: { route: Place; icon: IconName }[] = [
-  { route: 'Directory', icon: tabIcons.Directory },
-  { route: 'Families', icon: 'home' },
-  { route: 'Groups', icon: tabIcons.Groups },
-  { route: 'Celebrations', icon: tabIcons.Celebrations },
-  { route: 'Notices', icon: 'bell' },
-  { route: 'Profile', icon: tabIcons.Profile },
-  { route: 'Settings', icon: 'settings' },
-  { route: 'Admin', icon: tabIcons.Admin },
-];
-
-const placeOfDetail: Record<string, Place> = {
-  Group: 'Groups',
-  Family: 'Families',
-  RequestChange: 'Profile',
-};
+import type { ScreenName } from './routes';
+import { isTab, menuOf, screens } from './screens';
 
 /** Takes the tabs' place on wide screens, and stays while a detail is open. */
 export function SideBar({
@@ -54,16 +33,17 @@ export function SideBar({
   const waiting = useInboxCount();
   const { top } = useSafeAreaInsets();
 
+  const places = menuOf('sideBar', isAdmin ? 'admin' : 'member');
   const opened = state.routes.map((route) =>
     route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Directory') : route.name,
-  );
+  ) as ScreenName[];
   const current = opened
-    .map((name) => (name in adminScreens ? 'Admin' : (placeOfDetail[name] ?? name)))
+    .map((name) => screens[name].under ?? name)
     .reverse()
-    .find((name) => places.some(({ route }) => route === name));
+    .find((name) => places.some((place) => place.name === name));
 
-  function open(route: Place) {
-    if (route in tabIcons)
+  function open(route: ScreenName) {
+    if (isTab(route))
       navigation.dispatch(CommonActions.navigate('Tabs', { screen: route }, { pop: true }));
     else navigation.dispatch(CommonActions.navigate(route, undefined, { pop: true }));
   }
@@ -78,23 +58,21 @@ export function SideBar({
         <Row gap="md" style={styles.church}>
           <Logo size={40} />
           <Column grow>
-            <Words look="title">{church.name}</Words>
+            <Text look="title">{church.name}</Text>
           </Column>
         </Row>
         <Column role="tablist" gap="xs">
-          {places
-            .filter(({ route }) => isAdmin || route !== 'Admin')
-            .map(({ route, icon }) => (
-              <MenuItem
-                key={route}
-                place="sideBar"
-                label={t(`screens.${route}`)}
-                icon={icon}
-                isCurrent={route === current}
-                count={route === 'Admin' ? waiting : 0}
-                onPress={() => open(route)}
-              />
-            ))}
+          {places.map(({ name: route, icon }) => (
+            <MenuItem
+              key={route}
+              place="sideBar"
+              label={t(`screens.${route}`)}
+              icon={icon}
+              isCurrent={route === current}
+              count={route === 'Admin' ? waiting : 0}
+              onPress={() => open(route)}
+            />
+          ))}
         </Column>
       </ScrollView>
     </View>

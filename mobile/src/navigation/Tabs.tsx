@@ -1,26 +1,24 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import type { ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { color } from '@/constants/theme';
 import { useIsAdmin } from '@/hooks/useCopy';
 import { useInboxCount } from '@/hooks/useInboxCount';
 import { useLayout } from '@/hooks/useLayout';
-import { CelebrationsScreen } from '@/screens/celebrations/CelebrationsScreen';
-import { DirectoryScreen } from '@/screens/directory/DirectoryScreen';
-import { GroupsScreen } from '@/screens/groups/GroupsScreen';
-import { ProfileScreen } from '@/screens/profile/ProfileScreen';
-import { AdminHome } from './adminScreens';
-import { tabIcons } from './menu';
 import { MenuItem } from './MenuItem';
 import type { TabRoutes } from './routes';
 import { withinBoundary } from './ScreenBoundary';
+import { menuOf, screens } from './screens';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
+
+const useTabs = () => menuOf('tabBar', useIsAdmin() ? 'admin' : 'member');
 
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const waiting = useInboxCount();
+  const tabs = useTabs();
   return (
     <View
       role="navigation"
@@ -28,20 +26,17 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >
       <View role="tablist" style={styles.tabs}>
-        {state.routes.map((route, index) => {
-          const name = route.name as keyof TabRoutes;
-          return (
-            <MenuItem
-              key={name}
-              place="tabBar"
-              label={t(`screens.${name}`)}
-              icon={tabIcons[name]}
-              isCurrent={index === state.index}
-              count={name === 'Admin' ? waiting : 0}
-              onPress={() => navigation.navigate(name)}
-            />
-          );
-        })}
+        {tabs.map(({ name, icon }) => (
+          <MenuItem
+            key={name}
+            place="tabBar"
+            label={t(`screens.${name}`)}
+            icon={icon}
+            isCurrent={name === state.routes[state.index]?.name}
+            count={name === 'Admin' ? waiting : 0}
+            onPress={() => navigation.navigate(name as keyof TabRoutes)}
+          />
+        ))}
       </View>
     </View>
   );
@@ -49,18 +44,20 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 
 export function Tabs(): ReactElement {
   const { hasSideBar } = useLayout();
-  const isAdmin = useIsAdmin();
+  const tabs = useTabs();
   return (
     <Tab.Navigator
       tabBar={(props) => (hasSideBar ? null : <TabBar {...props} />)}
       screenOptions={{ headerShown: false }}
       screenLayout={withinBoundary}
     >
-      <Tab.Screen name="Directory" component={DirectoryScreen} />
-      <Tab.Screen name="Celebrations" getComponent={() => CelebrationsScreen} />
-      <Tab.Screen name="Groups" getComponent={() => GroupsScreen} />
-      <Tab.Screen name="Profile" getComponent={() => ProfileScreen} />
-      {isAdmin && <Tab.Screen name="Admin" component={AdminHome} />}
+      {tabs.map(({ name }) => (
+        <Tab.Screen
+          key={name}
+          name={name as keyof TabRoutes}
+          getComponent={screens[name].component as () => ComponentType}
+        />
+      ))}
     </Tab.Navigator>
   );
 }

@@ -1,7 +1,8 @@
 import type { SocialReturn } from '@church-directory/core';
-import type { LinkingOptions, NavigatorScreenParams } from '@react-navigation/native';
+import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { personPaneAddresses } from './personPane';
+
+// The parameters that each screen takes. All else about a screen is in screens.tsx.
 
 export type TabRoutes = {
   /** With the person who is shown beside the list on a wide screen. */
@@ -44,6 +45,8 @@ export type Routes = AdminRoutes & {
   Settings: undefined;
 };
 
+export type ScreenName = Exclude<keyof Routes, 'Tabs'> | keyof TabRoutes;
+
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
 declare global {
@@ -52,50 +55,4 @@ declare global {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- likewise
     interface RootParamList extends Routes {}
   }
-}
-
-/** Web addresses, clear of the API's. A screen opened by its address has `home` behind it. */
-export function addresses(home: keyof Routes): LinkingOptions<Routes> {
-  return {
-    prefixes: ['churchdirectory://'],
-    ...personPaneAddresses,
-    config: {
-      initialRouteName: home,
-      screens: {
-        SignIn: 'sign-in',
-        Setup: 'setup',
-        Join: 'join',
-        Tabs: {
-          screens: {
-            Directory: '',
-            Celebrations: 'celebrations',
-            Groups: 'groups',
-            Profile: 'profile',
-            Admin: 'manage',
-          },
-        },
-        Person: 'people/:id',
-        Families: 'families',
-        Family: 'families/:id',
-        Group: 'groups/:id',
-        RequestChange: 'profile/change',
-        Notices: 'notices',
-        Settings: 'settings',
-        Inbox: 'manage/inbox',
-        ManagePeople: 'manage/people',
-        EditPerson: 'manage/people/:id',
-        ManageFamilies: 'manage/families',
-        EditFamily: 'manage/families/:id',
-        ManageGroups: 'manage/groups',
-        EditGroup: 'manage/groups/:id',
-        Users: 'manage/users',
-        Visibility: 'manage/visibility',
-        Church: 'manage/church',
-        Csv: 'manage/csv',
-        Announce: 'manage/announce',
-        Dashboard: 'manage/dashboard',
-        ActionLog: 'manage/log',
-      },
-    },
-  };
 }

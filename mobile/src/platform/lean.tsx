@@ -11,13 +11,13 @@ import {
 
 /** The parts of whatever each keystroke draws by the dozen. They take only what the web's twin can do cheaply. */
 
-export interface BoxProps {
+export interface LeanViewProps {
   style?: StyleProp<ViewStyle>;
   'aria-hidden'?: boolean;
   children: ReactNode;
 }
 
-export interface LineProps {
+export interface LeanTextProps {
   style: StyleProp<TextStyle>;
   numberOfLines?: number;
   role?: 'heading' | 'status';
@@ -27,7 +27,7 @@ export interface LineProps {
   children: ReactNode;
 }
 
-export interface TapProps extends Omit<BoxProps, 'aria-hidden'> {
+export interface LeanPressableProps extends Omit<LeanViewProps, 'aria-hidden'> {
   id?: string;
   'aria-label'?: string;
   'aria-current'?: true;
@@ -36,13 +36,13 @@ export interface TapProps extends Omit<BoxProps, 'aria-hidden'> {
   onPress: () => void;
 }
 
-export const Box: (props: BoxProps) => ReactNode = (props) => <View {...props} />;
-export const Line: (props: LineProps) => ReactNode = (props) => <Text {...props} />;
-/** A part of a `Line`. */
-export const Span: (props: Pick<LineProps, 'style' | 'children'>) => ReactNode = Line;
+export const LeanView: (props: LeanViewProps) => ReactNode = (props) => <View {...props} />;
+export const LeanText: (props: LeanTextProps) => ReactNode = (props) => <Text {...props} />;
+/** A part of a `LeanText`. */
+export const LeanSpan: (props: Pick<LeanTextProps, 'style' | 'children'>) => ReactNode = LeanText;
 
 /** A row that scrolls sideways. */
-export function Strip({ style, children }: BoxProps): ReactElement {
+export function LeanScrollRow({ style, children }: LeanViewProps): ReactElement {
   return (
     <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={style}>
       {children}
@@ -50,7 +50,7 @@ export function Strip({ style, children }: BoxProps): ReactElement {
   );
 }
 
-export function Tap({ style, tabIndex, ...props }: TapProps): ReactElement {
+export function LeanPressable({ style, tabIndex, ...props }: LeanPressableProps): ReactElement {
   return (
     <Pressable
       role="button"

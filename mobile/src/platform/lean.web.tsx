@@ -1,6 +1,6 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
-import type { BoxProps, LineProps, TapProps } from './lean';
+import type { LeanViewProps, LeanTextProps, LeanPressableProps } from './lean';
 
 /**
  * react-native-web's View and Text each sift some 150 props and run half a dozen hooks, which was
@@ -13,31 +13,31 @@ function styled(...styles: unknown[]): { className: string; style?: CSSPropertie
   return { className, style: style ?? undefined };
 }
 
-export function Box({ style, ...props }: BoxProps): ReactElement {
+export function LeanView({ style, ...props }: LeanViewProps): ReactElement {
   return <div {...styled(base.box, style)} {...props} />;
 }
 
-export function Line({
+export function LeanText({
   style,
   numberOfLines,
   allowFontScaling,
   ...props
-}: LineProps): ReactElement {
+}: LeanTextProps): ReactElement {
   const limit =
     numberOfLines &&
     (numberOfLines === 1 ? base.oneLine : [base.someLines, { WebkitLineClamp: numberOfLines }]);
   return <div dir="auto" {...styled(limit, style)} {...props} />;
 }
 
-export function Span({ style, children }: LineProps): ReactElement {
+export function LeanSpan({ style, children }: LeanTextProps): ReactElement {
   return <span {...styled(style)}>{children}</span>;
 }
 
-export function Strip({ style, children }: BoxProps): ReactElement {
+export function LeanScrollRow({ style, children }: LeanViewProps): ReactElement {
   return <div {...styled(base.box, base.strip, style)}>{children}</div>;
 }
 
-export function Tap({ style, onPress, ...props }: TapProps): ReactElement {
+export function LeanPressable({ style, onPress, ...props }: LeanPressableProps): ReactElement {
   const [isPressed, setPressed] = useState(false);
   const release = () => setPressed(false);
   return (

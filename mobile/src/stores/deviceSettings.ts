@@ -2,7 +2,7 @@ import { chooseLanguage, type Language } from '@church-directory/core';
 import { getLocales } from 'expo-localization';
 import { create } from 'zustand';
 import { setServerAddress } from '@/api/transport';
-import { speak } from '@/i18n';
+import { setLanguage } from '@/i18n';
 import { ownServerAddress } from '@/platform/credentials';
 import { storage } from '@/platform/storage';
 import { readJson } from './readJson';
@@ -28,7 +28,7 @@ function apply(changes: Partial<DeviceSettings>): void {
   useDeviceSettings.setState(changes);
   const { serverAddress, language } = useDeviceSettings.getState();
   setServerAddress(serverAddress);
-  speak(language ?? chooseLanguage(getLocales().map(({ languageTag }) => languageTag)));
+  setLanguage(language ?? chooseLanguage(getLocales().map(({ languageTag }) => languageTag)));
 }
 
 /** Rejects if the device cannot be read, having applied the defaults. */

@@ -25,14 +25,9 @@ export function launch(window = { width: 390, height: 844 }) {
     default: nativeNetworking,
   }));
   // Jest cannot run `import()`.
-  jest.doMock('@/navigation/adminScreens', () => {
-    const screens = require('@/screens/admin');
-    const names = Object.keys(jest.requireActual('@/navigation/adminScreens').adminScreens);
-    return {
-      AdminHome: screens.AdminHomeScreen,
-      adminScreens: Object.fromEntries(names.map((name) => [name, screens[`${name}Screen`]])),
-    };
-  });
+  jest.doMock('@/navigation/adminScreen', () => ({
+    adminScreen: (name) => () => require('@/screens/admin')[name],
+  }));
   global.XMLHttpRequest = require('react-native/Libraries/Network/XMLHttpRequest').default;
   const testing = require('@testing-library/react-native/pure');
   const { Dimensions, Linking } = require('react-native');
@@ -44,7 +39,7 @@ export function launch(window = { width: 390, height: 844 }) {
   queryClient.setMutationDefaults([], { gcTime: Infinity });
   running = { testing, queryClient };
 
-  void require('@/stores/session').restoreSession();
+  void require('@/stores/session/session').restoreSession();
   const screen = testing.render(require('react').createElement(App));
   const until = (check) => testing.waitFor(check, patiently);
   const phone = {

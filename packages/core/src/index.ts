@@ -6,7 +6,7 @@ export { groupBy } from './multimap';
 export * from './names';
 export * from './problems';
 export * from './search';
-export * from './contracts/administration';
+export * from './contracts/admin';
 export * from './contracts/announcements';
 export * from './contracts/applications';
 export * from './contracts/changeRequests';

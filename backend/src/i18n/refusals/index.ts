@@ -1,4 +1,4 @@
-import { administrationRefusals } from './administration';
+import { adminRefusals } from './admin';
 import { csvRefusals } from './csv';
 import { editorsRefusals } from './editors';
 import { generalRefusals } from './general';
@@ -14,6 +14,6 @@ export const refusals = {
   ...requestsRefusals,
   ...noticesRefusals,
   ...editorsRefusals,
-  ...administrationRefusals,
+  ...adminRefusals,
   ...csvRefusals,
 };

@@ -7,7 +7,7 @@ import {
   reachReply,
 } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
-import { announce, listAnnouncements, previewReach } from '../../services/announcements';
+import { announce, listAnnouncements, previewReach } from '../../services/notices/announcements';
 import type { Routes } from '../routes';
 
 export const announcementRoutes: Routes = (api, context) => {

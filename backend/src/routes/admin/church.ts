@@ -1,6 +1,6 @@
 import { churchChange, churchSchema } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
-import { changeChurch, renewJoinCode } from '../../services/churchDetails';
+import { changeChurch, renewJoinCode } from '../../services/church/churchDetails';
 import type { Routes } from '../routes';
 
 export const churchRoutes: Routes = (api, context) => {

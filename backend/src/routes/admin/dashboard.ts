@@ -1,6 +1,6 @@
 import { dashboardReply } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
-import { readDashboard } from '../../services/dashboard';
+import { readDashboard } from '../../services/church/dashboard';
 import type { Routes } from '../routes';
 
 export const dashboardRoutes: Routes = (api, context) => {

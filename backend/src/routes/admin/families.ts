@@ -15,8 +15,8 @@ import {
   removeFamily,
   renameFamily,
   setFamilyMember,
-} from '../../services/familyEditor';
-import { setFamilyPhoto } from '../../services/photoEditor';
+} from '../../services/directory/familyEditor';
+import { setFamilyPhoto } from '../../services/directory/photoEditor';
 import type { Routes } from '../routes';
 
 export const familyRoutes: Routes = (api, context) => {

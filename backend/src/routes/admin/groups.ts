@@ -15,7 +15,7 @@ import {
   endMembership,
   removeGroup,
   setMembership,
-} from '../../services/groupEditor';
+} from '../../services/directory/groupEditor';
 import type { Routes } from '../routes';
 
 export const groupRoutes: Routes = (api, context) => {

@@ -1,7 +1,7 @@
 import { approval, decisionReply, idParams, inboxReply, rejection } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
-import { approveRequest, rejectRequest } from '../../services/decisions';
-import { readInbox } from '../../services/inbox';
+import { approveRequest, rejectRequest } from '../../services/requests/decisions';
+import { readInbox } from '../../services/requests/inbox';
 import type { Routes } from '../routes';
 
 export const inboxRoutes: Routes = (api, context) => {

@@ -1,6 +1,6 @@
 import { logQuery, logReply } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
-import { readLog } from '../../services/actionLog';
+import { readLog } from '../../services/church/actionLog';
 import type { Routes } from '../routes';
 
 export const logRoutes: Routes = (api, context) => {

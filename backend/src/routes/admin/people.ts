@@ -15,16 +15,16 @@ import {
 } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
 import { readPhotoForm } from '../../plugins/photoForm';
-import { addMilestone, removeMilestone } from '../../services/milestones';
+import { addMilestone, removeMilestone } from '../../services/directory/milestones';
 import {
   archivePerson,
   createPerson,
   editPerson,
   erasePerson,
   restorePerson,
-} from '../../services/peopleEditor';
-import { setRelation } from '../../services/relations';
-import { setPersonPhoto } from '../../services/photoEditor';
+} from '../../services/directory/peopleEditor';
+import { setRelation } from '../../services/directory/relations';
+import { setPersonPhoto } from '../../services/directory/photoEditor';
 import type { Routes } from '../routes';
 
 export const peopleRoutes: Routes = (api, context) => {

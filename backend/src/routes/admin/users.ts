@@ -1,7 +1,7 @@
 import { accountChange, accountSchema, accountsReply, idParams } from '@church-directory/core';
 import { z } from 'zod';
 import { memberOf } from '../../plugins/access';
-import { changeAccount, listAccounts, signOutEverywhere } from '../../services/accounts';
+import { changeAccount, listAccounts, signOutEverywhere } from '../../services/accounts/accounts';
 import type { Routes } from '../routes';
 
 export const userRoutes: Routes = (api, context) => {

@@ -1,6 +1,6 @@
 import { fieldVisibilitySchema, visibilityReply } from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
-import { listVisibility, setVisibility } from '../../services/visibility';
+import { listVisibility, setVisibility } from '../../services/church/visibility';
 import type { Routes } from '../routes';
 
 export const visibilityRoutes: Routes = (api, context) => {

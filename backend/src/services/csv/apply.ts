@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { archivePeople, restorePeople } from '../archiving';
-import type { ChurchWrite, LogDraft } from '../churchWrite';
+import { archivePeople, restorePeople } from '../directory/archiving';
+import type { ChurchWrite, LogDraft } from '../write/churchWrite';
 import type { Effect, Update } from './planning/plan';
 
 // Each statement takes all its rows as one JSON value: row by row, 5,000 people take ten times as long.

@@ -6,8 +6,8 @@ import {
 } from '@church-directory/core';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
-import type { Member } from '../caller';
-import { writeAsAdmin, type ChurchWrite, type LogDraft } from '../churchWrite';
+import type { Member } from '../auth/caller';
+import { writeAsAdmin, type ChurchWrite, type LogDraft } from '../write/churchWrite';
 import { applyEffects } from './apply';
 import { readDirectory } from './directory';
 import { fingerprintOf, planImport, type Effect, type Step, type Update } from './planning/plan';

@@ -1,6 +1,6 @@
 import { groupBy, type Family, type Group, type GroupMember } from '@church-directory/core';
-import type { ChurchWrite } from '../churchWrite';
-import type { ViewablePerson } from '../personView';
+import type { ChurchWrite } from '../write/churchWrite';
+import type { ViewablePerson } from '../directory/personView';
 
 export type StoredPerson = ViewablePerson & { updatedAt: string };
 export type StoredFamily = Pick<Family, 'id' | 'name'>;

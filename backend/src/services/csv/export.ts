@@ -1,9 +1,9 @@
 import { groupBy, personDetailFields, type CalendarDate } from '@church-directory/core';
 import Papa from 'papaparse';
 import type { Context } from '../../context';
-import type { Member } from '../caller';
-import { writeAsAdmin } from '../churchWrite';
-import { FULL_SIGHT, viewPerson } from '../personView';
+import type { Member } from '../auth/caller';
+import { writeAsAdmin } from '../write/churchWrite';
+import { SEES_EVERYTHING, viewPerson } from '../directory/personView';
 import { readDirectory, type Directory } from './directory';
 import { escapeFormula } from './formulas';
 import { writeGroupCell, type GroupEntry } from './groupCell';
@@ -47,7 +47,7 @@ function writeCsv(directory: Directory): string {
         return group ? { ...group, isLeader: member.isLeader } : [];
       });
       const values = {
-        ...viewPerson(person, FULL_SIGHT),
+        ...viewPerson(person, SEES_EVERYTHING),
         family: directory.families.get(person.familyId ?? '')?.name,
         groups: writeGroupCell(memberships),
         updatedAt: new Date(person.updatedAt).toISOString(),

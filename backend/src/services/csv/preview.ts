@@ -9,8 +9,8 @@ import {
 import type { Context } from '../../context';
 import { explainRowProblem } from '../../i18n/rowProblems';
 import { Refusal } from '../../refusal';
-import type { Member } from '../caller';
-import { writeAsAdmin, type ChurchWrite } from '../churchWrite';
+import type { Member } from '../auth/caller';
+import { writeAsAdmin, type ChurchWrite } from '../write/churchWrite';
 import { readDirectory } from './directory';
 import { fingerprintOf, listGroups, planImport, type Step } from './planning/plan';
 import { decodeText } from './reading/decode';

@@ -2,8 +2,8 @@ import { useId, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { isDayWrittenFirst } from '@/i18n/dates';
-import { Column, Row } from '../Stack';
-import { Words } from '../Words';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { Field, Input, type FieldWords, type InputProps } from './Field';
 
 type Boxes = Record<'year' | 'month' | 'day', string>;
@@ -56,9 +56,9 @@ export function DateField({
       <Row style={styles.boxes}>
         {order.map((box) => (
           <Column key={box} style={box === 'year' ? styles.wide : styles.narrow}>
-            <Words look="caption" aria-hidden>
+            <Text look="caption" aria-hidden>
               {t(`common.${box}`)}
-            </Words>
+            </Text>
             <Input
               ref={box === order[0] ? ref : undefined}
               aria-label={`${label}: ${t(`common.${box}`)}`}

@@ -2,8 +2,8 @@ import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { color, radius, space, typography } from '@/constants/theme';
 import { useSpokenError } from '@/platform/spokenError';
-import { Column } from '../Stack';
-import { Words } from '../Words';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 
 export interface FieldWords {
   label: string;
@@ -22,10 +22,10 @@ export function Field({
   useSpokenError(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
-      <Words look="label">{label}</Words>
+      <Text look="label">{label}</Text>
       {children}
       {error ? (
-        <Words
+        <Text
           key="error"
           id={noteId}
           role="alert"
@@ -34,11 +34,11 @@ export function Field({
           tone="danger"
         >
           {error}
-        </Words>
+        </Text>
       ) : hint ? (
-        <Words id={noteId} look="caption">
+        <Text id={noteId} look="caption">
           {hint}
-        </Words>
+        </Text>
       ) : null}
     </Column>
   );

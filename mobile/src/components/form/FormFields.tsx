@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ApiError, messageOf } from '@/api/ApiError';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { useSpokenError } from '@/platform/spokenError';
-import { Banner } from '../Banner';
-import { Button } from '../Button';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { DateField } from './DateField';
 import { TextField, type FieldWords, type InputProps } from './Field';
 

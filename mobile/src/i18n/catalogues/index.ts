@@ -9,7 +9,7 @@ import * as editors from './editors';
 import * as inbox from './inbox';
 import * as joining from './joining';
 import * as notices from './notices';
-import * as office from './office';
+import * as admin from './admin';
 import * as profile from './profile';
 import * as queue from './queue';
 import * as screens from './screens';
@@ -27,7 +27,7 @@ const areas = {
   inbox,
   joining,
   notices,
-  office,
+  admin,
   profile,
   queue,
   screens,

@@ -1,22 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { Page } from '@/components/Page';
+import { Card } from '@/components/ui/Card';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Page } from '@/components/ui/Page';
 import { useInboxCount } from '@/hooks/useInboxCount';
-import { adminPages } from '@/navigation/menu';
+import type { Catalogue } from '@/i18n/catalogues';
+import type { ScreenName } from '@/navigation/routes';
 import { JoinCode } from './church/JoinCode';
 
-export function AdminHomeScreen(): ReactElement {
+type AdminPage = keyof Catalogue['admin']['about'];
+
+export function AdminHomeScreen({
+  pages,
+}: {
+  pages: { name: ScreenName; icon: IconName }[];
+}): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const count = useInboxCount();
   return (
     <Page title={t('screens.Admin')} isTab needsConnection>
       <Card>
-        {adminPages.map(({ route, icon }) => (
+        {(pages as { name: AdminPage; icon: IconName }[]).map(({ name: route, icon }) => (
           <ListRow
             key={route}
             title={
@@ -24,7 +31,7 @@ export function AdminHomeScreen(): ReactElement {
                 ? t('common.waiting', { label: t('screens.Inbox'), count })
                 : t(`screens.${route}`)
             }
-            detail={t(`office.about.${route}`)}
+            detail={t(`admin.about.${route}`)}
             start={<Icon name={icon} size={22} />}
             onPress={() => navigation.navigate(route)}
           />

@@ -4,11 +4,11 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
-import { Column, Row } from '@/components/Stack';
-import { Touchable } from '@/components/Touchable';
-import { Words } from '@/components/Words';
+import { Avatar } from '@/components/directory/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Stack';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { color, faintShadow, radius, space } from '@/constants/theme';
 import { formatDate } from '@/i18n/dates';
 
@@ -43,15 +43,15 @@ export function CelebrationRow({
   const { kind, date, people } = celebration;
   return (
     <View style={styles.slot}>
-      <Touchable
+      <Pressable
         style={[styles.card, date === today && styles.today]}
         onPress={() => navigation.navigate('Person', { id: people[0].id })}
       >
         <Avatar person={people[0]} />
         <Column grow gap="xs">
           <Column>
-            <Words look="title">{namesOf(celebration, t)}</Words>
-            <Words>{dayOf(celebration, today, t)}</Words>
+            <Text look="title">{namesOf(celebration, t)}</Text>
+            <Text>{dayOf(celebration, today, t)}</Text>
           </Column>
           <Row wrap gap="xs">
             <Badge
@@ -62,7 +62,7 @@ export function CelebrationRow({
             {isFollowed && <Badge icon="bell" label={t('celebrations.following')} />}
           </Row>
         </Column>
-      </Touchable>
+      </Pressable>
     </View>
   );
 }

@@ -9,12 +9,12 @@ import {
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { Choice } from '@/components/Choice';
-import { List } from '@/components/List';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { Words } from '@/components/Words';
+import { Button } from '@/components/ui/Button';
+import { Choice } from '@/components/form/Choice';
+import { List } from '@/components/ui/List';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useCopy, useToday, useViewer } from '@/hooks/useCopy';
 import { useFollowedIds } from '@/hooks/useQueued';
@@ -47,9 +47,9 @@ function WeekHeading({ week, today }: { week: CalendarDate; today: CalendarDate 
   };
   const date = formatDate(week, { day: 'numeric', month: 'long' });
   return (
-    <Words look="title" level={2} style={styles.heading}>
+    <Text look="title" level={2} style={styles.heading}>
       {names[week] ?? t('celebrations.weekOf', { date })}
-    </Words>
+    </Text>
   );
 }
 

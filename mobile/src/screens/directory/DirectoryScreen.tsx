@@ -3,13 +3,13 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { Button } from '@/components/Button';
-import { Page } from '@/components/Page';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
 import { space } from '@/constants/theme';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useLayout } from '@/hooks/useLayout';
 import type { TabRoutes } from '@/navigation/routes';
-import { useSearch } from '@/stores/search';
+import { useSearch } from '@/stores/copy/search';
 import { PersonPane } from '../person/PersonPane';
 import { SearchPane } from './SearchPane';
 

@@ -1,12 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip } from '@/components/Chip';
-import type { IconName } from '@/components/Icon';
-import { FamilyPicker } from '@/components/pickers/FamilyPicker';
-import { GroupPicker } from '@/components/pickers/GroupPicker';
+import { Chip } from '@/components/ui/Chip';
+import type { IconName } from '@/components/ui/Icon';
+import { FamilyPicker } from '@/components/directory/pickers/FamilyPicker';
+import { GroupPicker } from '@/components/directory/pickers/GroupPicker';
 import { useCopy } from '@/hooks/useCopy';
-import { findById } from '@/stores/lookups';
-import { changeSearch, type Query } from '@/stores/search';
+import { findById } from '@/stores/copy/lookups';
+import { changeSearch, type Query } from '@/stores/copy/search';
 
 export type Filter = 'groupId' | 'familyId';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Placeholder } from '@/components/Placeholder';
+import { Button } from '@/components/ui/Button';
+import { Placeholder } from '@/components/ui/Placeholder';
 import { useCopy, useIsAdmin } from '@/hooks/useCopy';
 
 /** Points a new church's admin to the next step, while the directory holds no one but them. */

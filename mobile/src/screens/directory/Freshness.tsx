@@ -1,15 +1,15 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
 import { formatMoment } from '@/i18n/dates';
 import { useIsOnline } from '@/stores/connection';
-import { syncNow, useSync } from '@/stores/sync';
+import { syncNow, useSync } from '@/stores/copy/sync';
 
 const STALE_AFTER_MS = 7 * 86_400_000;
 
@@ -35,13 +35,13 @@ export const LastSync = memo(function LastSync(): ReactElement | null {
   const isToday = new Date(syncedAt).toDateString() === new Date(now).toDateString();
   return (
     <Row style={styles.line}>
-      <Words look="caption" style={styles.time}>
+      <Text look="caption" style={styles.time}>
         {isToday
           ? t('directory.syncedToday', {
               time: formatMoment(syncedAt, { hour: 'numeric', minute: '2-digit' }),
             })
           : t('directory.synced', { time: formatMoment(syncedAt) })}
-      </Words>
+      </Text>
       {(error !== null || !isOnline) && (
         <Button
           kind="plain"

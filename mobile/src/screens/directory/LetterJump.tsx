@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip } from '@/components/Chip';
-import { Dialog } from '@/components/Dialog';
-import { Row } from '@/components/Stack';
-import { Touchable } from '@/components/Touchable';
-import { Words } from '@/components/Words';
+import { Chip } from '@/components/ui/Chip';
+import { Dialog } from '@/components/ui/Dialog';
+import { Row } from '@/components/ui/Stack';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { color, radius, space } from '@/constants/theme';
 import type { Section } from './sections';
 
@@ -22,16 +22,16 @@ function Letters({ sections, onJump }: LetterJumpProps): ReactElement {
   // Other scripts can bring a hundred headings. They all follow Z.
   const firstOther = present.find((letter) => letter > 'Z');
   const key = (letter: string, label: string) => (
-    <Touchable
+    <Pressable
       key={letter}
       disabled={!present.includes(letter)}
       onPress={() => onJump(letter)}
       style={[styles.key, present.includes(letter) && styles.present]}
     >
-      <Words look="title" tone={present.includes(letter) ? 'deepTeal' : 'quiet'}>
+      <Text look="title" tone={present.includes(letter) ? 'deepTeal' : 'quiet'}>
         {label}
-      </Words>
-    </Touchable>
+      </Text>
+    </Pressable>
   );
   return (
     <Row wrap>

@@ -1,10 +1,10 @@
 import type { DirectoryIndex } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Words } from '@/components/Words';
-import { changeSearch, type Query } from '@/stores/search';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
+import { changeSearch, type Query } from '@/stores/copy/search';
 import { useFilterName } from './FilterChip';
 import { countOf } from './sections';
 
@@ -40,11 +40,11 @@ export function NoResult({ index, query }: { index: DirectoryIndex; query: Query
 
   return (
     <Card>
-      <Words look="title">
+      <Text look="title">
         {!within
           ? t('directory.noOneFor', { text })
           : t(text ? 'directory.noOneForWithin' : 'directory.noOneWithin', { text, within })}
-      </Words>
+      </Text>
       {offers.map(({ name, dropped, count }, at) => (
         <Button
           key={at}

@@ -1,18 +1,18 @@
 import { fullName, highlight, type Named } from '@church-directory/core';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
+import { Avatar } from '@/components/directory/Avatar';
 import { color, radius, space, typography } from '@/constants/theme';
-import { Box, Line, Span, Tap } from '@/platform/lean';
+import { LeanView, LeanText, LeanSpan, LeanPressable } from '@/platform/lean';
 import { ROW_PADDING } from './list/useRowMetrics';
 import type { Detail, HeadingRow, PersonRow } from './rows';
 
 function marked(name: string | Named, text: string): ReactNode[] {
   return highlight(name, text).map((segment, at) =>
     segment.matched ? (
-      <Span key={at} style={styles.match}>
+      <LeanSpan key={at} style={styles.match}>
         {segment.text}
-      </Span>
+      </LeanSpan>
     ) : (
       segment.text
     ),
@@ -23,9 +23,9 @@ function detailLine(detail: Detail | undefined, text: string): ReactNode {
   if (!detail) return null;
   const { before, name, after, lines, isReason } = detail;
   return (
-    <Line numberOfLines={lines} style={styles.detail}>
+    <LeanText numberOfLines={lines} style={styles.detail}>
       {isReason ? [before, ...marked(name, text), after] : before + name + after}
-    </Line>
+    </LeanText>
   );
 }
 
@@ -52,7 +52,7 @@ export const ResultRow = memo(function ResultRow({
 }: ResultRowProps): ReactElement {
   const { person } = row;
   return (
-    <Tap
+    <LeanPressable
       id={id}
       aria-current={isOpen || undefined}
       tabIndex={isTabStop ? 0 : -1}
@@ -67,24 +67,24 @@ export const ResultRow = memo(function ResultRow({
       ]}
     >
       <Avatar person={person} />
-      <Box style={styles.lines}>
-        <Line numberOfLines={row.nameLines} style={text ? styles.searchedName : styles.name}>
+      <LeanView style={styles.lines}>
+        <LeanText numberOfLines={row.nameLines} style={text ? styles.searchedName : styles.name}>
           {text ? marked(person, text) : fullName(person)}
-        </Line>
+        </LeanText>
         {detailLine(row.family, text)}
         {detailLine(row.groups, text)}
-      </Box>
-    </Tap>
+      </LeanView>
+    </LeanPressable>
   );
 });
 
 export function ResultHeading({ row }: { row: HeadingRow }): ReactElement {
   return (
-    <Box style={[styles.heading, { height: row.height }]}>
-      <Line role="heading" aria-level={2} style={styles.title}>
+    <LeanView style={[styles.heading, { height: row.height }]}>
+      <LeanText role="heading" aria-level={2} style={styles.title}>
         {row.title}
-      </Line>
-    </Box>
+      </LeanText>
+    </LeanView>
   );
 }
 

@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { color, space, typography } from '@/constants/theme';
-import { Box, Line } from '@/platform/lean';
+import { LeanView, LeanText } from '@/platform/lean';
 import { FilterChip } from './FilterChip';
 import { FirstPeople } from './FirstPeople';
 import { CopyWarnings } from './Freshness';
@@ -40,18 +40,18 @@ export function ResultsHeader({
   }, [tally, isNarrowed]);
 
   return (
-    <Box style={[styles.header, query.text !== '' && styles.aboveRows]}>
+    <LeanView style={[styles.header, query.text !== '' && styles.aboveRows]}>
       {!needsRoom && <CopyWarnings />}
-      <Box style={styles.chips}>
+      <LeanView style={styles.chips}>
         {(!needsRoom || query.groupId) && <FilterChip filter="groupId" id={query.groupId} />}
         {(!needsRoom || query.familyId) && <FilterChip filter="familyId" id={query.familyId} />}
-        <Line role="status" style={styles.tally}>
+        <LeanText role="status" style={styles.tally}>
           {tally}
-        </Line>
-      </Box>
+        </LeanText>
+      </LeanView>
       <Suggestions families={found.families} groups={found.groups} query={query} />
       {isNarrowed ? count === 0 && <NoResult index={index} query={query} /> : <FirstPeople />}
-    </Box>
+    </LeanView>
   );
 }
 

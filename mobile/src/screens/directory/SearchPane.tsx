@@ -2,12 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
-import { SearchBox } from '@/components/SearchBox';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { space } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
-import { Box } from '@/platform/lean';
+import { LeanView } from '@/platform/lean';
 import { watchSearchKeys } from '@/platform/searchKeys';
-import { changeSearch, useSearch } from '@/stores/search';
+import { changeSearch, useSearch } from '@/stores/copy/search';
 import { familyWording } from '../families/familyLabel';
 import { LastSync } from './Freshness';
 import { LetterJump } from './LetterJump';
@@ -94,8 +94,8 @@ export function SearchPane({
   return (
     <View id={id} style={styles.pane}>
       {ruler}
-      <Box style={styles.top}>
-        <Box style={styles.box}>
+      <LeanView style={styles.top}>
+        <LeanView style={styles.box}>
           <SearchBox
             ref={box}
             label={t('directory.search')}
@@ -106,9 +106,9 @@ export function SearchPane({
             blurOnSubmit={false}
             aria-activedescendant={cursor.position === undefined ? undefined : id + cursor.position}
           />
-        </Box>
+        </LeanView>
         {!text && sections.length > 1 && <LetterJump sections={sections} onJump={jumpTo} />}
-      </Box>
+      </LeanView>
       <WindowedList
         ref={list}
         layout={layout}

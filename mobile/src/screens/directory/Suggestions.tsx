@@ -2,12 +2,12 @@ import type { Family, Group } from '@church-directory/core';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Icon } from '@/components/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { color, radius, space, TOUCH_TARGET, typography } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
-import { Box, Line, Strip, Tap } from '@/platform/lean';
-import { firstNamesOfFamily } from '@/stores/rosters';
-import { changeSearch, type Query } from '@/stores/search';
+import { LeanView, LeanText, LeanScrollRow, LeanPressable } from '@/platform/lean';
+import { firstNamesOfFamily } from '@/stores/copy/rosters';
+import { changeSearch, type Query } from '@/stores/copy/search';
 import { filterIcons, type Filter } from './FilterChip';
 
 /** The rest are a letter or two away, and in the chips' pickers. */
@@ -40,22 +40,22 @@ const Suggestion = memo(function Suggestion({
   purpose,
 }: Offer & { purpose: string }): ReactElement {
   return (
-    <Tap
+    <LeanPressable
       aria-label={`${purpose} ${name}, ${detail}`}
       // The text named this group or family, so the chip now says all that it did.
       onPress={() => changeSearch({ text: '', [filter]: id })}
       style={styles.suggestion}
     >
       <Icon name={filterIcons[filter]} size={18} />
-      <Box style={styles.lines}>
-        <Line numberOfLines={1} style={styles.name}>
+      <LeanView style={styles.lines}>
+        <LeanText numberOfLines={1} style={styles.name}>
           {name}
-        </Line>
-        <Line numberOfLines={1} style={styles.detail}>
+        </LeanText>
+        <LeanText numberOfLines={1} style={styles.detail}>
           {detail}
-        </Line>
-      </Box>
-    </Tap>
+        </LeanText>
+      </LeanView>
+    </LeanPressable>
   );
 });
 
@@ -91,11 +91,11 @@ export function Suggestions({
   if (offers.length === 0) return null;
   const purpose = t('directory.showOnly');
   return (
-    <Strip style={styles.strip}>
+    <LeanScrollRow style={styles.strip}>
       {offers.map((offer, at) => (
         <Suggestion key={at} purpose={purpose} {...offer} />
       ))}
-    </Strip>
+    </LeanScrollRow>
   );
 }
 

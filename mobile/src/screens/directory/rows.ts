@@ -1,5 +1,5 @@
 import { fullName, type DirectoryIndex, type Family, type Person } from '@church-directory/core';
-import { findById } from '@/stores/lookups';
+import { findById } from '@/stores/copy/lookups';
 import { familyLabel, type Label, type LabelWording } from '../families/familyLabel';
 import { RowLayout, type SizedRow } from './list/RowLayout';
 import type { RowMetrics } from './list/useRowMetrics';

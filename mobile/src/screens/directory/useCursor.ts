@@ -1,5 +1,5 @@
 import { useState, type RefObject } from 'react';
-import type { Query } from '@/stores/search';
+import type { Query } from '@/stores/copy/search';
 import type { RowLayout } from './list/RowLayout';
 import type { WindowedListHandle } from './list/WindowedList';
 import { isPerson, type Row } from './rows';

@@ -4,10 +4,10 @@ import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
-import { findById } from '@/stores/lookups';
-import { restoreRecents, useRecentIds } from '@/stores/recents';
-import { findActivePerson } from '@/stores/rosters';
-import { useSearch, type Query } from '@/stores/search';
+import { findById } from '@/stores/copy/lookups';
+import { restoreRecents, useRecentIds } from '@/stores/copy/recents';
+import { findActivePerson } from '@/stores/copy/rosters';
+import { useSearch, type Query } from '@/stores/copy/search';
 import { browsingSections, matchSections, type Section } from './sections';
 
 /** Long enough for the matches to be painted first, and for a quick typist's next letter. */

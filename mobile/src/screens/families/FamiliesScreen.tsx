@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FamilyRow } from '@/components/FamilyRow';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { RowCard } from '@/components/RowCard';
-import { SearchableList } from '@/components/SearchableList';
+import { FamilyRow } from '@/components/directory/FamilyRow';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { RowCard } from '@/components/ui/RowCard';
+import { SearchableList } from '@/components/directory/SearchableList';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import type { ScreenProps } from '@/navigation/routes';
-import { peopleOfFamily } from '@/stores/rosters';
+import { peopleOfFamily } from '@/stores/copy/rosters';
 
 export function FamiliesScreen({ navigation }: ScreenProps<'Families'>): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,6 @@
 import { foldName, type LocalCopy, type Person, type RelationKind } from '@church-directory/core';
-import { rowsOfPerson } from '@/stores/lookups';
-import { findActivePerson, peopleOfFamily } from '@/stores/rosters';
+import { rowsOfPerson } from '@/stores/copy/lookups';
+import { findActivePerson, peopleOfFamily } from '@/stores/copy/rosters';
 
 type Kin = Pick<LocalCopy, 'people' | 'relations'>;
 

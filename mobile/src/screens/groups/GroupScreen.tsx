@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge } from '@/components/Badge';
-import { EditButton } from '@/components/EditButton';
-import { Gone } from '@/components/Gone';
-import { List } from '@/components/List';
-import { Page } from '@/components/Page';
-import { PersonRow } from '@/components/PersonRow';
-import { Placeholder } from '@/components/Placeholder';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Badge } from '@/components/ui/Badge';
+import { EditButton } from '@/components/directory/EditButton';
+import { Gone } from '@/components/ui/Gone';
+import { List } from '@/components/ui/List';
+import { Page } from '@/components/ui/Page';
+import { PersonRow } from '@/components/directory/PersonRow';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import type { ScreenProps } from '@/navigation/routes';
-import { findById, rowsOfGroup } from '@/stores/lookups';
+import { findById, rowsOfGroup } from '@/stores/copy/lookups';
 import { HeadedRow, underHeading } from './HeadedRow';
 
 export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactElement {
@@ -46,9 +46,9 @@ export function GroupScreen({ route, navigation }: ScreenProps<'Group'>): ReactE
           <Column gap="sm" style={styles.spaced}>
             <Row wrap>
               <Badge label={t(`common.groupType.${group.type}`)} />
-              <Words look="caption">{t('directory.people', { count: people.length })}</Words>
+              <Text look="caption">{t('directory.people', { count: people.length })}</Text>
             </Row>
-            {group.description ? <Words selectable>{group.description}</Words> : null}
+            {group.description ? <Text selectable>{group.description}</Text> : null}
           </Column>
         }
         ListEmptyComponent={

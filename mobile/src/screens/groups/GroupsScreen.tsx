@@ -2,10 +2,10 @@ import { groupTypes } from '@church-directory/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { GroupRow } from '@/components/GroupRow';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { SearchableList } from '@/components/SearchableList';
+import { GroupRow } from '@/components/directory/GroupRow';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { SearchableList } from '@/components/directory/SearchableList';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { HeadedRow, underHeading } from './HeadedRow';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { RowCard } from '@/components/RowCard';
-import { Words } from '@/components/Words';
+import { RowCard } from '@/components/ui/RowCard';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 
 /** The first row of a part of a list carries that part's heading. */
@@ -21,9 +21,9 @@ export function HeadedRow({
   return (
     <>
       {heading !== undefined && (
-        <Words look="title" tone="deepTeal" level={2} style={styles.heading}>
+        <Text look="title" tone="deepTeal" level={2} style={styles.heading}>
           {heading}
-        </Words>
+        </Text>
       )}
       <RowCard>{children}</RowCard>
     </>

@@ -1,12 +1,12 @@
 import { newApplication, type Application } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/ui/Banner';
 import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
-import { Words } from '@/components/Words';
+import { Text } from '@/components/ui/Text';
 import type { Queued } from '@/hooks/useQueued';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { submitWrite } from '@/stores/queue';
+import { submitWrite } from '@/stores/queue/queue';
 
 interface JoinFormProps {
   /** One that was made offline and then refused. */
@@ -36,7 +36,7 @@ export function JoinForm({ refused, earlier }: JoinFormProps): ReactElement {
           message={t('queue.notSentBecause', { reason: refused.refusal.message })}
         />
       ) : (
-        <Words>{t('joining.intro')}</Words>
+        <Text>{t('joining.intro')}</Text>
       )}
       <FormText
         form={form}

@@ -1,16 +1,16 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Doorway } from '@/components/Doorway';
-import { Loading } from '@/components/Placeholder';
-import { Column } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { WelcomePage } from '@/components/ui/WelcomePage';
+import { Loading } from '@/components/ui/Placeholder';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useMe';
 import { useQueued } from '@/hooks/useQueued';
-import { useQueue } from '@/stores/queue';
-import { useSession } from '@/stores/session';
+import { useQueue } from '@/stores/queue/queue';
+import { useSession } from '@/stores/session/session';
 import { JoinForm } from './JoinForm';
 import { Rejected, Unsent, Waiting } from './Waiting';
 
@@ -45,13 +45,13 @@ export function JoinScreen(): ReactElement {
   const { title = t('screens.Join'), content } = currentStep();
 
   return (
-    <Doorway title={title}>
+    <WelcomePage title={title}>
       {error && !me && !queued && <Banner mood="warning" message={t('joining.statusUnknown')} />}
       {content}
       <Column>
-        <Words look="caption" centered>
+        <Text look="caption" centered>
           {t('joining.signedInAs', { email })}
-        </Words>
+        </Text>
         <Button
           kind="plain"
           icon="settings"
@@ -59,6 +59,6 @@ export function JoinScreen(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       </Column>
-    </Doorway>
+    </WelcomePage>
   );
 }

@@ -2,17 +2,17 @@ import type { Application, NewApplication } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '@/api/ApiError';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { DiscardWrite } from '@/components/DiscardWrite';
-import { Fact } from '@/components/Fact';
-import { toast } from '@/components/Toasts';
-import { Words } from '@/components/Words';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { DiscardWrite } from '@/components/directory/DiscardWrite';
+import { Fact } from '@/components/ui/Fact';
+import { toast } from '@/components/ui/Toasts';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
 import type { Queued } from '@/hooks/useQueued';
 import { formatMoment } from '@/i18n/dates';
-import { sendQueue } from '@/stores/queue';
+import { sendQueue } from '@/stores/queue/queue';
 
 function Applied({ name, phone, message }: Omit<NewApplication, 'joinCode'>): ReactElement {
   const { t } = useTranslation();
@@ -34,7 +34,7 @@ export function Waiting({ application }: { application: Application }): ReactEle
   });
   return (
     <>
-      <Words>{t('joining.waitingIntro')}</Words>
+      <Text>{t('joining.waitingIntro')}</Text>
       <Applied {...application} />
       <Fact label={t('joining.sentAt')} value={formatMoment(application.createdAt)} />
       {error && <Banner mood="warning" message={messageOf(error)} />}
@@ -71,7 +71,7 @@ export function Rejected({
   const { t } = useTranslation();
   return (
     <>
-      <Words>{t('joining.rejectedIntro')}</Words>
+      <Text>{t('joining.rejectedIntro')}</Text>
       <Banner mood="warning" message={application.reason ?? ''} />
       <Button label={t('joining.applyAgain')} onPress={onApplyAgain} />
     </>

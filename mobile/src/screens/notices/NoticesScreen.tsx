@@ -2,17 +2,17 @@ import { dayOfBirthdayNotice, fullName, type Notice } from '@church-directory/co
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AlertsNote } from '@/components/AlertsNote';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { IconDisc } from '@/components/IconDisc';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { AlertsNote } from '@/components/directory/AlertsNote';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useCopy } from '@/hooks/useCopy';
 import { formatDate, formatMoment } from '@/i18n/dates';
-import { findById } from '@/stores/lookups';
+import { findById } from '@/stores/copy/lookups';
 
 function NoticeCard({ notice }: { notice: Notice }): ReactElement {
   const { t } = useTranslation();
@@ -24,18 +24,18 @@ function NoticeCard({ notice }: { notice: Notice }): ReactElement {
       <Row gap="md">
         <IconDisc icon={isBirthday ? 'gift' : 'volume-2'} />
         <Column grow>
-          <Words look="title" level={2}>
+          <Text look="title" level={2}>
             {notice.title}
-          </Words>
-          <Words look="caption">
+          </Text>
+          <Text look="caption">
             {isBirthday
               ? formatDate(dayOfBirthdayNotice(notice.id))
               : formatMoment(notice.createdAt)}
-          </Words>
+          </Text>
         </Column>
       </Row>
       {/* A birthday's text says "today", which is soon untrue. */}
-      {!isBirthday && <Words selectable>{notice.body}</Words>}
+      {!isBirthday && <Text selectable>{notice.body}</Text>}
       {person && (
         <Row>
           <Button

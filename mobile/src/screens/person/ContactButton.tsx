@@ -2,8 +2,8 @@ import { openURL } from 'expo-linking';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { toast } from '@/components/Toasts';
+import { Button } from '@/components/ui/Button';
+import { toast } from '@/components/ui/Toasts';
 import { hasAppFor } from '@/platform/contactApps';
 import { contactLinks } from './contactLinks';
 

@@ -2,11 +2,11 @@ import { ageOn, type Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Card } from '@/components/Card';
-import { FollowToggle } from '@/components/FollowToggle';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Avatar } from '@/components/directory/Avatar';
+import { Card } from '@/components/ui/Card';
+import { FollowToggle } from '@/components/directory/FollowToggle';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useIsAdmin, useToday } from '@/hooks/useCopy';
 import { formatDate } from '@/i18n/dates';
 import { ContactButton } from './ContactButton';
@@ -25,18 +25,18 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
         <Avatar person={person} size={person.photoUrl ? 144 : 88} />
         {phone ? (
           <Column style={styles.phone}>
-            <Words look="caption" centered>
+            <Text look="caption" centered>
               {t('common.field.phone')}
-            </Words>
-            <Words look="pageTitle" tone="ink" centered selectable>
+            </Text>
+            <Text look="pageTitle" tone="ink" centered selectable>
               {phone}
-            </Words>
+            </Text>
           </Column>
         ) : (
           !email && (
-            <Words tone="quiet" centered>
+            <Text tone="quiet" centered>
               {t('directory.noContact')}
-            </Words>
+            </Text>
           )
         )}
         <Row wrap style={styles.buttons}>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { Fact } from '@/components/Fact';
-import { Icon, type IconName } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
+import { Fact } from '@/components/ui/Fact';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
 
 export function IconFact({
   icon,

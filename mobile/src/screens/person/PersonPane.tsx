@@ -2,14 +2,14 @@ import { fullName } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { EditButton } from '@/components/EditButton';
-import { Gone } from '@/components/Gone';
-import { Placeholder } from '@/components/Placeholder';
-import { Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { EditButton } from '@/components/directory/EditButton';
+import { Gone } from '@/components/ui/Gone';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
-import { findActivePerson } from '@/stores/rosters';
+import { findActivePerson } from '@/stores/copy/rosters';
 import { PersonDetails } from './PersonDetails';
 
 /** The Person screen as it stands beside the Directory's list. */
@@ -34,9 +34,9 @@ export function PersonPane({
       {person ? (
         <>
           <Row style={styles.head}>
-            <Words look="heading" level={2} accessibilityLiveRegion="polite" style={styles.name}>
+            <Text look="heading" level={2} accessibilityLiveRegion="polite" style={styles.name}>
               {fullName(person)}
-            </Words>
+            </Text>
             <EditButton editor="EditPerson" id={person.id} />
           </Row>
           <PersonDetails person={person} onOpenPerson={onOpenPerson} />

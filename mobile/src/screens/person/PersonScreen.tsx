@@ -1,12 +1,12 @@
 import { fullName } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EditButton } from '@/components/EditButton';
-import { Gone } from '@/components/Gone';
-import { Page } from '@/components/Page';
+import { EditButton } from '@/components/directory/EditButton';
+import { Gone } from '@/components/ui/Gone';
+import { Page } from '@/components/ui/Page';
 import { useCopy } from '@/hooks/useCopy';
 import type { ScreenProps } from '@/navigation/routes';
-import { findActivePerson } from '@/stores/rosters';
+import { findActivePerson } from '@/stores/copy/rosters';
 import { PersonDetails } from './PersonDetails';
 
 export function PersonScreen({ route, navigation }: ScreenProps<'Person'>): ReactElement {

@@ -3,21 +3,21 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge } from '@/components/Badge';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { DiscardWrite } from '@/components/DiscardWrite';
-import { Fact } from '@/components/Fact';
-import type { Mood } from '@/components/moods';
-import { Photo } from '@/components/Photo';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { DiscardWrite } from '@/components/directory/DiscardWrite';
+import { Fact } from '@/components/ui/Fact';
+import type { Mood } from '@/components/ui/moods';
+import { Photo } from '@/components/directory/Photo';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useQueued, type Queued } from '@/hooks/useQueued';
 import { formatMoment } from '@/i18n/dates';
 import { formatDetail } from '@/i18n/personDetail';
-import { sendQueue } from '@/stores/queue';
+import { sendQueue } from '@/stores/queue/queue';
 import { photoKinds } from './draft';
 
 function RequestCard({
@@ -37,9 +37,9 @@ function RequestCard({
   return (
     <Card role="group" aria-label={title}>
       <Row wrap>
-        <Words look="title" level={2}>
+        <Text look="title" level={2}>
           {title}
-        </Words>
+        </Text>
         <Badge label={status} mood={mood} />
       </Row>
       {personDetailFields
@@ -60,7 +60,7 @@ function RequestCard({
 function NewPhoto(props: { label: string; photoUrl?: string; localUri?: string }): ReactElement {
   return (
     <Column gap="xs" style={styles.photo}>
-      <Words look="caption">{props.label}</Words>
+      <Text look="caption">{props.label}</Text>
       <Photo {...props} />
     </Column>
   );
@@ -128,11 +128,11 @@ function SentRequest({ request }: { request: ChangeRequest }): ReactElement {
         );
       })}
       {reason ? <Banner mood="warning" message={t('profile.reason', { reason })} /> : null}
-      <Words look="caption">
+      <Text look="caption">
         {t(decidedAt ? 'profile.answeredAt' : 'profile.sentAt', {
           time: formatMoment(decidedAt ?? createdAt),
         })}
-      </Words>
+      </Text>
     </RequestCard>
   );
 }

@@ -3,11 +3,11 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { messageOf } from '@/api/ApiError';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Photo } from '@/components/Photo';
-import { Column } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Photo } from '@/components/directory/Photo';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { pickPhoto } from '@/platform/pickPhoto';
@@ -32,7 +32,7 @@ export function PhotoChooser({ form, kind, currentUrl }: PhotoChooserProps): Rea
   const label = t(`profile.${kind}`);
   return (
     <Column gap="sm" style={styles.chooser}>
-      <Words look="label">{label}</Words>
+      <Text look="label">{label}</Text>
       {field.value || currentUrl ? (
         <Photo label={label} photoUrl={currentUrl} localUri={field.value || undefined} />
       ) : null}

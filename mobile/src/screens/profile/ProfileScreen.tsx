@@ -3,18 +3,18 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Fact } from '@/components/Fact';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { Page } from '@/components/Page';
-import { Photo } from '@/components/Photo';
-import { Placeholder } from '@/components/Placeholder';
-import { Column } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Avatar } from '@/components/directory/Avatar';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Fact } from '@/components/ui/Fact';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { Page } from '@/components/ui/Page';
+import { Photo } from '@/components/directory/Photo';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useIsAdmin, useViewer } from '@/hooks/useCopy';
 import { formatDetail } from '@/i18n/personDetail';
 import { familyTitle } from '../families/familyLabel';
@@ -29,13 +29,13 @@ function Portrait({ person, family }: { person: Person; family?: Family }): Reac
     <Card style={styles.portrait}>
       <Avatar person={person} size={96} />
       <Column style={styles.names}>
-        <Words look="heading" level={2} centered>
+        <Text look="heading" level={2} centered>
           {fullName(person)}
-        </Words>
+        </Text>
         {family && (
-          <Words tone="quiet" centered>
+          <Text tone="quiet" centered>
             {familyTitle(family, t)}
-          </Words>
+          </Text>
         )}
       </Column>
       <Button
@@ -66,7 +66,7 @@ function Details({ person, family }: { person: Person; family?: Family }): React
       })}
       {family?.photoUrl ? (
         <Column gap="xs" style={styles.familyPhoto}>
-          <Words look="caption">{t('profile.familyPhoto')}</Words>
+          <Text look="caption">{t('profile.familyPhoto')}</Text>
           <Photo label={t('profile.familyPhoto')} photoUrl={family.photoUrl} />
         </Column>
       ) : null}

@@ -1,13 +1,13 @@
 import { fullName } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { useQueued } from '@/hooks/useQueued';
-import { findById } from '@/stores/lookups';
-import { discardWrite } from '@/stores/queue';
+import { findById } from '@/stores/copy/lookups';
+import { discardWrite } from '@/stores/queue/queue';
 
 /** They are told of here, since the toggle that made one may be gone along with its person. */
 export function RefusedFollows(): ReactElement {

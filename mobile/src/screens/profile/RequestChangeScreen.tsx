@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
-import { Loading, Placeholder } from '@/components/Placeholder';
+import { Page } from '@/components/ui/Page';
+import { Loading, Placeholder } from '@/components/ui/Placeholder';
 import { useQueued } from '@/hooks/useQueued';
-import { useQueue } from '@/stores/queue';
+import { useQueue } from '@/stores/queue/queue';
 import { RequestForm, type FormStart } from './RequestForm';
 import { useOwnRecord } from './useOwnRecord';
 

@@ -12,17 +12,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ApiError } from '@/api/ApiError';
 import type { ChangeRequestWrite } from '@/api/queuedWrites';
-import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
 import { FormSubmit } from '@/components/form/FormFields';
 import { PersonFields, personFormValues } from '@/components/form/PersonFields';
-import { Row } from '@/components/Stack';
-import { toast } from '@/components/Toasts';
-import { Words } from '@/components/Words';
+import { Row } from '@/components/ui/Stack';
+import { toast } from '@/components/ui/Toasts';
+import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useCopy';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { forgetUnstored, submitWrite } from '@/stores/queue';
+import { forgetUnstored, submitWrite } from '@/stores/queue/queue';
 import { draftSchema, knownFields, requestFor } from './draft';
 import { PhotoChooser } from './PhotoChooser';
 
@@ -58,16 +58,16 @@ export function RequestForm({ person, family, refused }: FormStart): ReactElemen
 
   return (
     <>
-      <Words>{t('profile.intro')}</Words>
+      <Text>{t('profile.intro')}</Text>
       <Card title={t('profile.photos')}>
         <Row wrap gap="lg" style={styles.choosers}>
           <PhotoChooser form={form} kind="photo" currentUrl={person.photoUrl} />
           {family && <PhotoChooser form={form} kind="familyPhoto" currentUrl={family.photoUrl} />}
         </Row>
-        <Words look="caption">
+        <Text look="caption">
           {t('profile.photoHint', { megabytes: MAX_PHOTO_MEGABYTES })}
           {family ? '' : ` ${t('profile.noFamily')}`}
-        </Words>
+        </Text>
       </Card>
       <Card title={t('profile.details')}>
         {fields.length < personDetailFields.length && (

@@ -2,7 +2,7 @@ import type { Family, Me, Person } from '@church-directory/core';
 import { useCopy } from '@/hooks/useCopy';
 import { useMe } from '@/hooks/useMe';
 import { useIsOnline } from '@/stores/connection';
-import { findById } from '@/stores/lookups';
+import { findById } from '@/stores/copy/lookups';
 
 interface OwnRecord {
   /** From the server, with hidden fields; or else from the local copy, without them. */

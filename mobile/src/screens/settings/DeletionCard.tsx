@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { requestDeletion } from '@/api/deletionRequests';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { askFirst } from '@/components/Confirmations';
-import { Row } from '@/components/Stack';
-import { toast } from '@/components/Toasts';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { askFirst } from '@/components/ui/Confirmations';
+import { Row } from '@/components/ui/Stack';
+import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
 import { formatMoment } from '@/i18n/dates';
-import { signOut } from '@/stores/session';
+import { signOut } from '@/stores/session/session';
 
 export function DeletionCard({ isMember }: { isMember: boolean }): ReactElement {
   const { t } = useTranslation();

@@ -2,12 +2,12 @@ import type { Preferences } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changePreferences } from '@/api/notifications';
-import { AlertsNote } from '@/components/AlertsNote';
-import { Banner } from '@/components/Banner';
-import { Card } from '@/components/Card';
-import { Toggle } from '@/components/Toggle';
+import { AlertsNote } from '@/components/directory/AlertsNote';
+import { Banner } from '@/components/ui/Banner';
+import { Card } from '@/components/ui/Card';
+import { Toggle } from '@/components/ui/Toggle';
 import { useAction } from '@/hooks/useAction';
-import { askForAlerts } from '@/stores/alertPermission';
+import { askForAlerts } from '@/stores/alerts/alertPermission';
 import { useIsOnline } from '@/stores/connection';
 
 const switches = ['birthdayAlerts', 'announcementAlerts', 'announcementEmails'] as const;

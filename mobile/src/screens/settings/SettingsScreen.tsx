@@ -1,19 +1,19 @@
 import { languages, type Language } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Choice } from '@/components/Choice';
-import { askFirst } from '@/components/Confirmations';
-import { Page } from '@/components/Page';
-import { Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/form/Choice';
+import { askFirst } from '@/components/ui/Confirmations';
+import { Page } from '@/components/ui/Page';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useUnsentCount } from '@/hooks/useQueued';
 import { currentLanguage } from '@/i18n';
 import { changeDeviceSettings } from '@/stores/deviceSettings';
-import { signOut, useSession } from '@/stores/session';
-import { useSync } from '@/stores/sync';
+import { signOut, useSession } from '@/stores/session/session';
+import { useSync } from '@/stores/copy/sync';
 import { DeletionCard } from './DeletionCard';
 import { PreferencesCard } from './PreferencesCard';
 
@@ -50,7 +50,7 @@ function AccountCard({ email }: { email: string }): ReactElement {
   });
   return (
     <Card title={t('settings.account')}>
-      <Words>{t('settings.signedInAs', { email })}</Words>
+      <Text>{t('settings.signedInAs', { email })}</Text>
       <Row>
         <Button kind="secondary" icon="log-out" label={t('common.signOut')} onPress={leave.run} />
       </Row>

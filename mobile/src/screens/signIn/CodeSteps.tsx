@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ApiError } from '@/api/ApiError';
 import { requestCode, verifyCode } from '@/api/signIn';
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
-import { toast } from '@/components/Toasts';
-import { Words } from '@/components/Words';
+import { toast } from '@/components/ui/Toasts';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
-import { signIn } from '@/stores/session';
+import { signIn } from '@/stores/session/session';
 
 export function EmailStep({ onSent }: { onSent: (email: string) => void }): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function EmailStep({ onSent }: { onSent: (email: string) => void }): Reac
   });
   return (
     <>
-      <Words>{t('signIn.emailIntro')}</Words>
+      <Text>{t('signIn.emailIntro')}</Text>
       <FormText
         form={form}
         name="email"
@@ -59,7 +59,7 @@ export function CodeStep({
   });
   return (
     <>
-      <Words>{t('signIn.codeIntro', { email })}</Words>
+      <Text>{t('signIn.codeIntro', { email })}</Text>
       <FormText
         form={form}
         name="code"

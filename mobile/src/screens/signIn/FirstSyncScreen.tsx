@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Doorway } from '@/components/Doorway';
-import { LoadFailure, Loading } from '@/components/Placeholder';
-import { signOut } from '@/stores/session';
-import { syncNow, useSync } from '@/stores/sync';
+import { Button } from '@/components/ui/Button';
+import { WelcomePage } from '@/components/ui/WelcomePage';
+import { LoadFailure, Loading } from '@/components/ui/Placeholder';
+import { signOut } from '@/stores/session/session';
+import { syncNow, useSync } from '@/stores/copy/sync';
 
 /** Shown to a member until the device has its first copy. */
 export function FirstSyncScreen(): ReactElement {
   const { t } = useTranslation();
   const { error, isSyncing } = useSync();
   return (
-    <Doorway title={t('common.appName')}>
+    <WelcomePage title={t('common.appName')}>
       {error ? (
         <>
           <LoadFailure error={error} isRetrying={isSyncing} onRetry={() => void syncNow()} />
@@ -20,6 +20,6 @@ export function FirstSyncScreen(): ReactElement {
       ) : (
         <Loading label={t('signIn.firstSync')} />
       )}
-    </Doorway>
+    </WelcomePage>
   );
 }

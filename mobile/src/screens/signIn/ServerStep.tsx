@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { fetchSignInOptions } from '@/api/signIn';
 import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
-import { Words } from '@/components/Words';
+import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { saveTokens } from '@/platform/credentials';
 import { changeDeviceSettings } from '@/stores/deviceSettings';
@@ -41,7 +41,7 @@ export function ServerStep(): ReactElement {
   });
   return (
     <>
-      <Words>{t('signIn.serverIntro')}</Words>
+      <Text>{t('signIn.serverIntro')}</Text>
       <FormText
         form={form}
         name="address"

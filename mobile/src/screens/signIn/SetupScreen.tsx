@@ -3,13 +3,13 @@ import { getCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setUpChurch } from '@/api/signIn';
-import { Button } from '@/components/Button';
-import { Doorway } from '@/components/Doorway';
+import { Button } from '@/components/ui/Button';
+import { WelcomePage } from '@/components/ui/WelcomePage';
 import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
-import { Words } from '@/components/Words';
+import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/routes';
-import { signIn } from '@/stores/session';
+import { signIn } from '@/stores/session/session';
 
 const schema = setupRequest.omit({ token: true });
 
@@ -28,8 +28,8 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactE
       signIn(await setUpChurch({ ...details, token: route.params?.token ?? '' })),
   });
   return (
-    <Doorway title={t('screens.Setup')}>
-      <Words>{t('signIn.setupIntro')}</Words>
+    <WelcomePage title={t('screens.Setup')}>
+      <Text>{t('signIn.setupIntro')}</Text>
       <FormText
         form={form}
         name="churchName"
@@ -74,6 +74,6 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactE
           onPress={() => navigation.popTo('SignIn')}
         />
       ) : null}
-    </Doorway>
+    </WelcomePage>
   );
 }

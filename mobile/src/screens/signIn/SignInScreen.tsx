@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchSignInOptions } from '@/api/signIn';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Doorway } from '@/components/Doorway';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { WelcomePage } from '@/components/ui/WelcomePage';
 import { ownServerAddress } from '@/platform/credentials';
 import { changeDeviceSettings, useDeviceSettings } from '@/stores/deviceSettings';
 import { CodeStep, EmailStep } from './CodeSteps';
@@ -47,8 +47,8 @@ export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const serverAddress = useDeviceSettings((settings) => settings.serverAddress);
   return (
-    <Doorway title={t('common.appName')}>
+    <WelcomePage title={t('common.appName')}>
       {serverAddress ? <SignInSteps serverAddress={serverAddress} /> : <ServerStep />}
-    </Doorway>
+    </WelcomePage>
   );
 }

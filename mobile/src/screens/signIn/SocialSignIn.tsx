@@ -3,11 +3,11 @@ import { useMutation } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '@/api/ApiError';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import { useAction } from '@/hooks/useAction';
 import type { ScreenProps } from '@/navigation/routes';
-import { beginSocialSignIn, finishSocialSignIn } from '@/stores/socialSignIn';
+import { beginSocialSignIn, finishSocialSignIn } from '@/stores/session/socialSignIn';
 
 type Props = ScreenProps<'SignIn'>;
 

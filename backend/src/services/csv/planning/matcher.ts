@@ -1,7 +1,7 @@
 import { groupBy, personDetailFields } from '@church-directory/core';
 import type { RowProblem } from '../../../i18n/rowProblems';
 import type { Directory, StoredPerson } from '../directory';
-import type { Entry } from '../reading/entries';
+import type { Entry } from '../reading/entry';
 import { birthdaysDiffer, emailAndFirstName, identityOf, type Identity } from './identity';
 
 /** Whom a row is about. */

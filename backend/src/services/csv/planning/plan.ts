@@ -8,7 +8,8 @@ import {
 } from '@church-directory/core';
 import type { RowProblem } from '../../../i18n/rowProblems';
 import type { Directory, StoredPerson } from '../directory';
-import type { Entry, EntryList } from '../reading/entries';
+import type { EntryList } from '../reading/entries';
+import type { Entry } from '../reading/entry';
 import { placeInFamilies, type PlannedFamily } from './households';
 import { identityOf } from './identity';
 import type { Match } from './matcher';

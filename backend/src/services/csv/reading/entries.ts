@@ -5,29 +5,14 @@ import {
   type ColumnMapping,
   type DateOrder,
   type DateQuestion,
-  type Person,
-  type PersonDetails,
 } from '@church-directory/core';
-import type { RowProblem } from '../../../i18n/rowProblems';
 import { Refusal } from '../../../refusal';
-import { separatesWithoutCommas, type GroupEntry } from '../groupCell';
+import { separatesWithoutCommas } from '../groupCell';
 import { nameKey } from '../nameKey';
 import { Columns } from './columns';
 import { meaningsOf, possibleOrders, readingsOf, type Readings } from './dates';
-import { readEntry, type FileStyle } from './entry';
+import { readEntry, type Entry, type FileStyle } from './entry';
 import type { Table } from './table';
-
-/** What one row says, in the directory's own terms. Blank and faulty cells are absent. */
-export interface Entry {
-  line: number;
-  details: { [Field in keyof PersonDetails]?: string };
-  id?: string;
-  familyId?: string;
-  family?: string;
-  groups?: GroupEntry[];
-  status?: Person['status'];
-  problems?: RowProblem[];
-}
 
 export interface EntryList {
   entries: Entry[];

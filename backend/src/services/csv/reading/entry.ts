@@ -8,18 +8,30 @@ import {
   problemsOf,
   type CalendarDate,
   type DateOrder,
+  type Person,
   type PersonDetails,
 } from '@church-directory/core';
 import type { z } from 'zod';
 import type { RowProblem, RowProblemCode } from '../../../i18n/rowProblems';
-import { readGroupCell } from '../groupCell';
+import { readGroupCell, type GroupEntry } from '../groupCell';
 import { firstEmail, firstPhone, isGarbled, isRoundedNumber, readStatus } from './cells';
 import type { Cell, Columns } from './columns';
 import { isSerialDate, meaningsOf, type Readings } from './dates';
-import type { Entry } from './entries';
 import { nameStyleOf, splitFullName } from './fullNames';
 import { headerKey } from './headers';
 import type { TableRow } from './table';
+
+/** What one row says, in the directory's own terms. Blank and faulty cells are absent. */
+export interface Entry {
+  line: number;
+  details: { [Field in keyof PersonDetails]?: string };
+  id?: string;
+  familyId?: string;
+  family?: string;
+  groups?: GroupEntry[];
+  status?: Person['status'];
+  problems?: RowProblem[];
+}
 
 /** What has been learnt from the file as a whole. */
 export interface FileStyle {

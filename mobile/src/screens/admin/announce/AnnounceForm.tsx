@@ -3,13 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { announce, fetchReach } from '@/api/announcements';
-import { Card } from '@/components/Card';
-import { Choice } from '@/components/Choice';
-import { askFirst } from '@/components/Confirmations';
+import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/form/Choice';
+import { askFirst } from '@/components/ui/Confirmations';
 import { FormSubmit, FormText } from '@/components/form/FormFields';
-import { GroupPicker } from '@/components/pickers/GroupPicker';
-import { toast } from '@/components/Toasts';
-import { Words } from '@/components/Words';
+import { GroupPicker } from '@/components/directory/pickers/GroupPicker';
+import { toast } from '@/components/ui/Toasts';
+import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { useSendOnce } from '../useSendOnce';
@@ -90,10 +90,10 @@ export function AnnounceForm({ mailIsSetUp }: { mailIsSetUp?: boolean }): ReactE
         multiline
         numberOfLines={5}
       />
-      <Words tone="quiet">
+      <Text tone="quiet">
         {t('announce.closedApp')}{' '}
         {mailIsSetUp !== undefined && t(mailIsSetUp ? 'announce.byMail' : 'announce.noMail')}
-      </Words>
+      </Text>
       <FormSubmit form={form} label={t('announce.send')} />
     </Card>
   );

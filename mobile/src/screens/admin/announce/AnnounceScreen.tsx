@@ -3,13 +3,13 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchAnnouncements } from '@/api/announcements';
-import { AlertsNote } from '@/components/AlertsNote';
-import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { Fetched } from '@/components/Fetched';
-import { Page } from '@/components/Page';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { AlertsNote } from '@/components/directory/AlertsNote';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Fetched } from '@/components/ui/Fetched';
+import { Page } from '@/components/ui/Page';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { formatMoment } from '@/i18n/dates';
 import { AnnounceForm } from './AnnounceForm';
 import { describeOutcome, statusMoods } from './outcome';
@@ -21,17 +21,17 @@ function PastAnnouncement({ announcement }: { announcement: Announcement }): Rea
     <Card role="article" aria-label={title}>
       <Row>
         <Column grow>
-          <Words look="title" level={3}>
+          <Text look="title" level={3}>
             {title}
-          </Words>
-          <Words look="caption">
+          </Text>
+          <Text look="caption">
             {groupName ?? t('announce.everyone')} · {formatMoment(sentAt)}
-          </Words>
+          </Text>
         </Column>
         <Badge mood={statusMoods[deliveryStatus]} label={t(`announce.status.${deliveryStatus}`)} />
       </Row>
-      <Words selectable>{body}</Words>
-      <Words look="caption">{describeOutcome(announcement, t)}</Words>
+      <Text selectable>{body}</Text>
+      <Text look="caption">{describeOutcome(announcement, t)}</Text>
     </Card>
   );
 }
@@ -43,13 +43,13 @@ export function AnnounceScreen(): ReactElement {
     <Page title={t('screens.Announce')} needsConnection>
       <AnnounceForm mailIsSetUp={past.data?.mailIsSetUp} />
       <AlertsNote />
-      <Words look="title" level={2}>
+      <Text look="title" level={2}>
         {t('announce.past')}
-      </Words>
+      </Text>
       <Fetched query={past}>
         {({ announcements }) =>
           announcements.length === 0 ? (
-            <Words tone="quiet">{t('announce.nonePast')}</Words>
+            <Text tone="quiet">{t('announce.nonePast')}</Text>
           ) : (
             announcements.map((announcement) => (
               <PastAnnouncement key={announcement.id} announcement={announcement} />

@@ -1,6 +1,6 @@
 import type { Announcement, Reach } from '@church-directory/core';
 import type { TFunction } from 'i18next';
-import type { Mood } from '@/components/moods';
+import type { Mood } from '@/components/ui/moods';
 
 export const statusMoods: Record<Announcement['deliveryStatus'], Mood> = {
   queued: 'info',

@@ -1,14 +1,14 @@
 import { churchDetails, differences } from '@church-directory/core';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changeChurch, renewJoinCode } from '@/api/administration';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { askFirst } from '@/components/Confirmations';
+import { changeChurch, renewJoinCode } from '@/api/admin';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { askFirst } from '@/components/ui/Confirmations';
 import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
-import { Page } from '@/components/Page';
-import { Row } from '@/components/Stack';
-import { toast } from '@/components/Toasts';
+import { Page } from '@/components/ui/Page';
+import { Row } from '@/components/ui/Stack';
+import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
 import { useViewer } from '@/hooks/useCopy';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
@@ -52,13 +52,13 @@ export function ChurchScreen(): ReactElement {
   const { t } = useTranslation();
   const renewal = useAction(async () => {
     const agreed = await askFirst({
-      title: t('office.renewTitle'),
-      message: t('office.renewMessage'),
-      action: t('office.renewCode'),
+      title: t('admin.renewTitle'),
+      message: t('admin.renewMessage'),
+      action: t('admin.renewCode'),
     });
     if (!agreed) return;
     await renewJoinCode();
-    toast(t('office.renewed'));
+    toast(t('admin.renewed'));
   });
   return (
     <Page title={t('screens.Church')} needsConnection>
@@ -68,7 +68,7 @@ export function ChurchScreen(): ReactElement {
           <Button
             kind="secondary"
             icon="refresh-cw"
-            label={t('office.renewCode')}
+            label={t('admin.renewCode')}
             isBusy={renewal.isBusy}
             onPress={renewal.run}
           />

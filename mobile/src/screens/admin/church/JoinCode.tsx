@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
-import { Fetched } from '@/components/Fetched';
-import { Words } from '@/components/Words';
+import { Card } from '@/components/ui/Card';
+import { Fetched } from '@/components/ui/Fetched';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useMe } from '@/hooks/useMe';
 
@@ -11,14 +11,14 @@ import { useMe } from '@/hooks/useMe';
 export function JoinCode({ children }: { children?: ReactNode }): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card title={t('office.joinCode')}>
+    <Card title={t('admin.joinCode')}>
       <Fetched query={useMe()}>
         {({ church }) => (
           <>
-            <Words look="pageTitle" selectable style={styles.code}>
+            <Text look="pageTitle" selectable style={styles.code}>
               {church?.joinCode}
-            </Words>
-            <Words tone="quiet">{t('office.joinCodeHint')}</Words>
+            </Text>
+            <Text tone="quiet">{t('admin.joinCodeHint')}</Text>
             {children}
           </>
         )}

@@ -1,13 +1,13 @@
 import { columnKinds, isDateKind, type ColumnKind } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Chip } from '@/components/Chip';
-import { Choice } from '@/components/Choice';
-import { Dialog } from '@/components/Dialog';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { Choice } from '@/components/form/Choice';
+import { Dialog } from '@/components/ui/Dialog';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { kindLabel } from './labels';
 import { FileQuestions, unansweredQuestion } from './FileQuestions';
 import { StepFrame } from './StepFrame';
@@ -33,10 +33,10 @@ function ColumnCard({
     <Card>
       <Row>
         <Column grow>
-          <Words look="label">{header}</Words>
-          <Words look="caption" numberOfLines={2}>
+          <Text look="label">{header}</Text>
+          <Text look="caption" numberOfLines={2}>
             {samples.join(' · ')}
-          </Words>
+          </Text>
         </Column>
         <Chip
           label={kindLabel(kind)}
@@ -85,7 +85,7 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
       title={t('csv.columnsTitle')}
       intro={
         <>
-          <Words>{t('csv.columnsIntro', { name: draft.file.name })}</Words>
+          <Text>{t('csv.columnsIntro', { name: draft.file.name })}</Text>
           <FileQuestions flow={flow} draft={draft} />
         </>
       }

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Page } from '@/components/Page';
+import { Page } from '@/components/ui/Page';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { csvFiles } from '@/platform/csvFiles';
 import { ColumnsStep } from './ColumnsStep';

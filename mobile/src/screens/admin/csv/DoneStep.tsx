@@ -2,9 +2,9 @@ import type { ImportCounts } from '@church-directory/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Words } from '@/components/Words';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 import { outcomeOf, RowCard } from './RowCard';
 import { StepFrame } from './StepFrame';
 import type { Draft, ImportFlow } from './useImport';
@@ -29,7 +29,7 @@ export function DoneStep({
       intro={
         <>
           <Banner mood="success" message={t('csv.done', counts)} />
-          {skipped.length > 0 && <Words>{t('csv.skippedNote')}</Words>}
+          {skipped.length > 0 && <Text>{t('csv.skippedNote')}</Text>}
         </>
       }
       items={skipped}

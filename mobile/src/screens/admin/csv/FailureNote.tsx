@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '@/api/ApiError';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
 import type { ImportFlow } from './useImport';
 
 export function FailureNote({ failure }: Pick<ImportFlow, 'failure'>): ReactElement | null {

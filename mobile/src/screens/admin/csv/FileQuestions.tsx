@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '@/components/Card';
-import { Choice } from '@/components/Choice';
-import { Words } from '@/components/Words';
+import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/form/Choice';
+import { Text } from '@/components/ui/Text';
 import { formatDate } from '@/i18n/dates';
 import type { Draft, ImportFlow } from './useImport';
 
@@ -33,7 +33,7 @@ export function FileQuestions({ flow, draft }: { flow: ImportFlow; draft: Draft 
             value={draft.options.encoding}
             onChange={(encoding) => flow.reread({ encoding })}
           />
-          <Words look="caption">{t('csv.encodingHint')}</Words>
+          <Text look="caption">{t('csv.encodingHint')}</Text>
         </Card>
       )}
       {dateQuestion && (
@@ -47,7 +47,7 @@ export function FileQuestions({ flow, draft }: { flow: ImportFlow; draft: Draft 
             value={draft.options.dateOrder}
             onChange={(dateOrder) => flow.reread({ dateOrder })}
           />
-          <Words look="caption">{t('csv.dateHint')}</Words>
+          <Text look="caption">{t('csv.dateHint')}</Text>
         </Card>
       )}
     </>

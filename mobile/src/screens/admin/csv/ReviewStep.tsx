@@ -1,10 +1,10 @@
 import { importActions, type ImportAction, type ImportRow } from '@church-directory/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Choice } from '@/components/Choice';
-import { Words } from '@/components/Words';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Choice } from '@/components/form/Choice';
+import { Text } from '@/components/ui/Text';
 import { offersChoice, outcomeOf, RowCard } from './RowCard';
 import { StepFrame } from './StepFrame';
 import type { Draft, ImportFlow } from './useImport';
@@ -48,12 +48,12 @@ export function ReviewStep({ flow, draft }: { flow: ImportFlow; draft: Draft }):
             <Banner mood="warning" message={t('csv.problemsNote', { count: problems })} />
           )}
           {newGroups.length > 0 && (
-            <Words numberOfLines={4}>
+            <Text numberOfLines={4}>
               {t('csv.newGroups', {
                 count: newGroups.length,
                 names: newGroups.slice(0, 50).join(' · '),
               })}
-            </Words>
+            </Text>
           )}
           <Choice
             isLabelHidden

@@ -7,12 +7,12 @@ import {
 } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { Choice } from '@/components/Choice';
-import type { Mood } from '@/components/moods';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/form/Choice';
+import type { Mood } from '@/components/ui/moods';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { kindLabel, valueLabel } from './labels';
 
 type Decision = ImportChoices[string];
@@ -40,8 +40,8 @@ function Problems({ errors }: Pick<ImportRow, 'errors'>): ReactElement[] {
   const { t } = useTranslation();
   return errors.map(({ column, value, message }, index) => (
     <Column key={index}>
-      {value ? <Words look="label">{t('csv.cell', { column, value })}</Words> : null}
-      <Words tone="danger">{message}</Words>
+      {value ? <Text look="label">{t('csv.cell', { column, value })}</Text> : null}
+      <Text tone="danger">{message}</Text>
     </Column>
   ));
 }
@@ -61,9 +61,9 @@ function Values({ row, isUpdate }: { row: ImportRow; isUpdate: boolean }): React
       }),
   );
   return isUpdate ? (
-    <Words>{lines.join('\n')}</Words>
+    <Text>{lines.join('\n')}</Text>
   ) : (
-    <Words look="caption">{lines.join('  ·  ')}</Words>
+    <Text look="caption">{lines.join('  ·  ')}</Text>
   );
 }
 
@@ -83,8 +83,8 @@ export function RowCard({ row, decision, onDecide }: RowCardProps): ReactElement
     <Card>
       <Row>
         <Column grow>
-          <Words look="title">{name ?? existing?.name ?? t('csv.noName')}</Words>
-          <Words look="caption">{t('csv.line', { line })}</Words>
+          <Text look="title">{name ?? existing?.name ?? t('csv.noName')}</Text>
+          <Text look="caption">{t('csv.line', { line })}</Text>
         </Column>
         <Badge mood={MOODS[outcome]} label={t(`csv.action.${outcome}`)} />
       </Row>

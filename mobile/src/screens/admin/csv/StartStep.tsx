@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { fetchExport } from '@/api/csv';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useToday } from '@/hooks/useCopy';
 import { csvFiles } from '@/platform/csvFiles';
@@ -21,8 +21,8 @@ export function StartStep({ flow }: { flow: ImportFlow }): ReactElement {
   return (
     <>
       <Card title={t('csv.importTitle')}>
-        <Words>{t('csv.importIntro')}</Words>
-        <Words tone="quiet">{t('csv.importHint')}</Words>
+        <Text>{t('csv.importIntro')}</Text>
+        <Text tone="quiet">{t('csv.importHint')}</Text>
         <FailureNote failure={flow.failure} />
         <Row>
           <Button
@@ -34,7 +34,7 @@ export function StartStep({ flow }: { flow: ImportFlow }): ReactElement {
         </Row>
       </Card>
       <Card title={t('csv.exportTitle')}>
-        <Words>{t('csv.exportIntro')}</Words>
+        <Text>{t('csv.exportIntro')}</Text>
         <Row>
           <Button
             kind="secondary"

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { List } from '@/components/List';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { List } from '@/components/ui/List';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { color, space } from '@/constants/theme';
 import { FailureNote } from './FailureNote';
 import type { ImportFlow } from './useImport';
@@ -42,9 +42,9 @@ export function StepFrame<Item>({
         ListHeaderComponent={
           <Column gap="md" style={styles.intro}>
             {title ? (
-              <Words look="title" level={2}>
+              <Text look="title" level={2}>
                 {title}
-              </Words>
+              </Text>
             ) : null}
             {intro}
           </Column>
@@ -53,9 +53,9 @@ export function StepFrame<Item>({
       <Column gap="sm" style={styles.foot}>
         <FailureNote failure={flow.failure} />
         {note ? (
-          <Words role="status" look="label">
+          <Text role="status" look="label">
             {note}
-          </Words>
+          </Text>
         ) : null}
         <Row wrap>{children}</Row>
       </Column>

@@ -4,14 +4,14 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { fetchDashboard } from '@/api/administration';
-import { Card } from '@/components/Card';
-import { Fetched } from '@/components/Fetched';
-import { Icon } from '@/components/Icon';
-import { Page } from '@/components/Page';
-import { Row } from '@/components/Stack';
-import { Touchable } from '@/components/Touchable';
-import { Words } from '@/components/Words';
+import { fetchDashboard } from '@/api/admin';
+import { Card } from '@/components/ui/Card';
+import { Fetched } from '@/components/ui/Fetched';
+import { Icon } from '@/components/ui/Icon';
+import { Page } from '@/components/ui/Page';
+import { Row } from '@/components/ui/Stack';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useTextShare } from '../useTextShare';
 import { GrowthChart } from './GrowthChart';
@@ -32,21 +32,21 @@ function Figures({ dashboard }: { dashboard: Dashboard }): ReactElement {
     <>
       <Row wrap gap="md" style={styles.tiles}>
         {tiles.map(({ figure, icon, route }) => (
-          <Touchable key={figure} onPress={() => navigation.navigate(route)} style={share}>
+          <Pressable key={figure} onPress={() => navigation.navigate(route)} style={share}>
             <Card style={styles.tile}>
               <Icon name={icon} size={22} />
-              <Words look="pageTitle" tone="ink">
+              <Text look="pageTitle" tone="ink">
                 {dashboard[figure]}
-              </Words>
-              <Words look="caption">{t(`office.${figure}`)}</Words>
+              </Text>
+              <Text look="caption">{t(`admin.${figure}`)}</Text>
             </Card>
-          </Touchable>
+          </Pressable>
         ))}
       </Row>
-      <Card title={t('office.growth')}>
-        <Words>{t('office.growthTotal', { count: joined })}</Words>
+      <Card title={t('admin.growth')}>
+        <Text>{t('admin.growthTotal', { count: joined })}</Text>
         <GrowthChart newMembers={newMembers} />
-        <Words look="caption">{t('office.growthHint')}</Words>
+        <Text look="caption">{t('admin.growthHint')}</Text>
       </Card>
     </>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/Button';
-import { Page } from '@/components/Page';
-import { Loading, Placeholder } from '@/components/Placeholder';
-import { Column, Row } from '@/components/Stack';
+import { Button } from '@/components/ui/Button';
+import { Page } from '@/components/ui/Page';
+import { Loading, Placeholder } from '@/components/ui/Placeholder';
+import { Column, Row } from '@/components/ui/Stack';
 import { useLayout } from '@/hooks/useLayout';
-import { useSync } from '@/stores/sync';
+import { useSync } from '@/stores/copy/sync';
 
 /** The id with which an editor creates. */
 export const NEW = 'new';

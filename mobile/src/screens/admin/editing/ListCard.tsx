@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 
 const ROWS_AT_A_TIME = 50;
 
@@ -28,7 +28,7 @@ export function ListCard<Item>({
   return (
     <Card title={title}>
       <Row wrap>{children}</Row>
-      {items.length === 0 && <Words tone="quiet">{whenEmpty}</Words>}
+      {items.length === 0 && <Text tone="quiet">{whenEmpty}</Text>}
       {items.slice(0, shown).map(renderItem)}
       {items.length > shown && (
         <Button

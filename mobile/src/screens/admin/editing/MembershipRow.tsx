@@ -3,13 +3,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { endMembership, setMembership } from '@/api/editors';
-import { Chip } from '@/components/Chip';
-import { Row } from '@/components/Stack';
-import { Touchable } from '@/components/Touchable';
-import { Words } from '@/components/Words';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Stack';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
-import { rowsOfPerson } from '@/stores/lookups';
+import { rowsOfPerson } from '@/stores/copy/lookups';
 import { useTextShare } from '../useTextShare';
 import { RemoveButton } from './RemoveButton';
 
@@ -31,9 +31,9 @@ export function MembershipRow({ person, group, title, onOpen }: MembershipRowPro
   const share = useTextShare(130);
   return (
     <Row wrap style={styles.row}>
-      <Touchable onPress={onOpen} style={[share, styles.name]}>
-        <Words look="title">{title}</Words>
-      </Touchable>
+      <Pressable onPress={onOpen} style={[share, styles.name]}>
+        <Text look="title">{title}</Text>
+      </Pressable>
       <Row>
         <Chip
           role="checkbox"

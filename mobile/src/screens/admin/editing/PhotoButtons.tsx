@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removePhoto, setPhoto, type PhotoOwner } from '@/api/editors';
-import { Button } from '@/components/Button';
-import { Row } from '@/components/Stack';
-import { toast } from '@/components/Toasts';
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Stack';
+import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
 import { pickPhoto } from '@/platform/pickPhoto';
 import { RemoveButton } from './RemoveButton';

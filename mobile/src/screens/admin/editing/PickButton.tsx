@@ -1,7 +1,7 @@
 import { useState, type ComponentType, type ReactElement } from 'react';
-import { Button } from '@/components/Button';
-import type { IconName } from '@/components/Icon';
-import type { PickerProps } from '@/components/pickers/Picker';
+import { Button } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
+import type { PickerProps } from '@/components/directory/pickers/Picker';
 import { useAction } from '@/hooks/useAction';
 
 interface PickButtonProps<Row> {

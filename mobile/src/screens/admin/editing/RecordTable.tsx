@@ -1,12 +1,12 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { List } from '@/components/List';
-import { ListRow } from '@/components/ListRow';
-import { Row } from '@/components/Stack';
-import { Touchable } from '@/components/Touchable';
-import { Words } from '@/components/Words';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { List } from '@/components/ui/List';
+import { ListRow } from '@/components/ui/ListRow';
+import { Row } from '@/components/ui/Stack';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { color, space, TOUCH_TARGET } from '@/constants/theme';
 import { useLayout } from '@/hooks/useLayout';
 
@@ -43,20 +43,20 @@ export function RecordTable<Item extends { id: string }>({
   const [name, ...details] = columns;
 
   const tableRow = (item: Item) => (
-    <Touchable onPress={() => onOpen(item)} style={styles.cells}>
+    <Pressable onPress={() => onOpen(item)} style={styles.cells}>
       {pictureOf(item)}
       {columns.map((column) => (
-        <Words
+        <Text
           key={column.heading}
           look={column === name ? 'title' : 'body'}
           numberOfLines={2}
           style={{ flex: column.flex }}
         >
           {column.textOf(item)}
-        </Words>
+        </Text>
       ))}
       <Icon name="chevron-right" size={CHEVRON} tone="outline" />
-    </Touchable>
+    </Pressable>
   );
   const listRow = (item: Item) => (
     <ListRow
@@ -75,9 +75,9 @@ export function RecordTable<Item extends { id: string }>({
       {hasTwoPanes && (
         <Row gap="md" aria-hidden style={[styles.line, styles.headings]}>
           {columns.map(({ heading, flex }) => (
-            <Words key={heading} look="caption" style={{ flex }}>
+            <Text key={heading} look="caption" style={{ flex }}>
               {heading}
-            </Words>
+            </Text>
           ))}
         </Row>
       )}

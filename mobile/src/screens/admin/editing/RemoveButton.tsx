@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton } from '@/components/Button';
-import { askFirst } from '@/components/Confirmations';
-import { toast } from '@/components/Toasts';
+import { Button, IconButton } from '@/components/ui/Button';
+import { askFirst } from '@/components/ui/Confirmations';
+import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
 
 interface RemoveButtonProps {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner } from '@/components/Banner';
+import { Banner } from '@/components/ui/Banner';
 import { FormSubmit } from '@/components/form/FormFields';
 import type { RecordForm } from './useRecordForm';
 

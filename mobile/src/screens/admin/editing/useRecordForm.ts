@@ -4,10 +4,10 @@ import type { Path, PathValue } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { ApiError } from '@/api/ApiError';
-import { toast } from '@/components/Toasts';
+import { toast } from '@/components/ui/Toasts';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
-import { syncNow, useSync } from '@/stores/sync';
+import { syncNow, useSync } from '@/stores/copy/sync';
 import { useSendOnce } from '../useSendOnce';
 
 interface Options<Row, Values, Parsed> {

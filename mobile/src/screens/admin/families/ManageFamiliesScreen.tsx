@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { IconDisc } from '@/components/IconDisc';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { SearchBox } from '@/components/SearchBox';
+import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import type { ScreenProps } from '@/navigation/routes';
-import { firstNamesOfFamily } from '@/stores/rosters';
+import { firstNamesOfFamily } from '@/stores/copy/rosters';
 import { NEW } from '../editing/EditorPage';
 import { RecordTable } from '../editing/RecordTable';
 

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { createGroup, editGroup } from '@/api/editors';
-import { Card } from '@/components/Card';
-import { Choice } from '@/components/Choice';
+import { Card } from '@/components/ui/Card';
+import { Choice } from '@/components/form/Choice';
 import { FormText } from '@/components/form/FormFields';
-import { toast } from '@/components/Toasts';
-import { findById } from '@/stores/lookups';
+import { toast } from '@/components/ui/Toasts';
+import { findById } from '@/stores/copy/lookups';
 import { SaveRecord } from '../editing/SaveRecord';
 import { useRecordForm } from '../editing/useRecordForm';
 

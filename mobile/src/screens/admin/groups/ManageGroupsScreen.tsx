@@ -1,16 +1,16 @@
 import { fullName, type Group } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { IconDisc } from '@/components/IconDisc';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { SearchBox } from '@/components/SearchBox';
+import { Button } from '@/components/ui/Button';
+import { IconDisc } from '@/components/ui/IconDisc';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import type { ScreenProps } from '@/navigation/routes';
-import { rowsOfGroup } from '@/stores/lookups';
-import { findActivePerson, sizeOfGroup } from '@/stores/rosters';
+import { rowsOfGroup } from '@/stores/copy/lookups';
+import { findActivePerson, sizeOfGroup } from '@/stores/copy/rosters';
 import { NEW } from '../editing/EditorPage';
 import { RecordTable } from '../editing/RecordTable';
 

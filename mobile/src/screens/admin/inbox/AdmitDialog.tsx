@@ -4,17 +4,17 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { messageOf } from '@/api/ApiError';
-import { Avatar } from '@/components/Avatar';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { Fetched } from '@/components/Fetched';
+import { Avatar } from '@/components/directory/Avatar';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Fetched } from '@/components/ui/Fetched';
 import { FormSubmit } from '@/components/form/FormFields';
 import { PersonFields } from '@/components/form/PersonFields';
-import { ListRow } from '@/components/ListRow';
-import { PersonPicker } from '@/components/pickers/PersonPicker';
-import { Column } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { ListRow } from '@/components/ui/ListRow';
+import { PersonPicker } from '@/components/directory/pickers/PersonPicker';
+import { Column } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { color, radius, space } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
@@ -92,15 +92,15 @@ export function AdmitDialog({
       <Fetched query={accounts}>
         {() => (
           <Column gap="sm">
-            <Words look="title" level={3}>
+            <Text look="title" level={3}>
               {t('inbox.known')}
-            </Words>
+            </Text>
             {namesake && (
               <Banner mood="warning" message={t('inbox.namesake', { name: fullName(namesake) })} />
             )}
-            <Words tone="quiet">
+            <Text tone="quiet">
               {t(candidates.length > 0 ? 'inbox.linkHint' : 'inbox.noMatch')}
-            </Words>
+            </Text>
             {candidates.map((candidate) => (
               <Candidate
                 key={candidate.person.id}
@@ -120,9 +120,9 @@ export function AdmitDialog({
         )}
       </Fetched>
       <Column gap="md">
-        <Words look="title" level={3}>
+        <Text look="title" level={3}>
           {t('inbox.newPerson')}
-        </Words>
+        </Text>
         <PersonFields form={form} only={['firstName', 'lastName']} />
         <FormSubmit form={form} label={t('inbox.create')} />
       </Column>

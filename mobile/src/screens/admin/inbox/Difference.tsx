@@ -2,9 +2,9 @@ import { personDetailFields, valuesAfter } from '@church-directory/core';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Photo } from '@/components/Photo';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Photo } from '@/components/directory/Photo';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { color, radius, space } from '@/constants/theme';
 import { formatDetail } from '@/i18n/personDetail';
 import type { Pending } from './decide';
@@ -21,11 +21,11 @@ function SideBySide({
   const { t } = useTranslation();
   return (
     <Column gap="xs" role="group" aria-label={label}>
-      <Words look="label">{label}</Words>
+      <Text look="label">{label}</Text>
       <Row style={styles.sides}>
         {(['now', 'requested'] as const).map((side) => (
           <Column key={side} grow gap="xs" style={[styles.side, styles[side]]}>
-            <Words look="caption">{t(`inbox.${side}`)}</Words>
+            <Text look="caption">{t(`inbox.${side}`)}</Text>
             {renderSide(side)}
           </Column>
         ))}
@@ -43,7 +43,7 @@ export function Difference({ request }: { request: Pending<'changeRequests'> }):
     { label: t('profile.photo'), now: person.photoUrl, requested: changes.photoUrl },
     { label: t('profile.familyPhoto'), now: family?.photoUrl, requested: changes.familyPhotoUrl },
   ];
-  const empty = <Words tone="quiet">{t('inbox.none')}</Words>;
+  const empty = <Text tone="quiet">{t('inbox.none')}</Text>;
   return (
     <>
       {personDetailFields
@@ -54,7 +54,7 @@ export function Difference({ request }: { request: Pending<'changeRequests'> }):
             label={t(`common.field.${field}`)}
             renderSide={(side) => {
               const text = formatDetail(field, values[side][field]);
-              return text ? <Words selectable>{text}</Words> : empty;
+              return text ? <Text selectable>{text}</Text> : empty;
             }}
           />
         ))}

@@ -4,11 +4,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { inboxQuery } from '@/api/inbox';
-import { Fetched } from '@/components/Fetched';
-import { List } from '@/components/List';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { Words } from '@/components/Words';
+import { Fetched } from '@/components/ui/Fetched';
+import { List } from '@/components/ui/List';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { AdmitDialog } from './AdmitDialog';
 import { ApplicationCard, ChangeRequestCard, DeletionCard } from './cards';
@@ -51,9 +51,9 @@ export function InboxScreen(): ReactElement {
     switch (item.kind) {
       case 'heading':
         return (
-          <Words look="label" tone="quiet" level={2} style={styles.heading}>
+          <Text look="label" tone="quiet" level={2} style={styles.heading}>
             {t(`inbox.${item.id}`, { total: item.count })}
-          </Words>
+          </Text>
         );
       case 'applications':
         return (

@@ -1,7 +1,7 @@
 import { rejection } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog } from '@/components/Dialog';
+import { Dialog } from '@/components/ui/Dialog';
 import { FormSubmit, FormText } from '@/components/form/FormFields';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { reject } from './decide';

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge } from '@/components/Badge';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { askFirst } from '@/components/Confirmations';
-import { Fact } from '@/components/Fact';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Badge } from '@/components/ui/Badge';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { askFirst } from '@/components/ui/Confirmations';
+import { Fact } from '@/components/ui/Fact';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { formatMoment } from '@/i18n/dates';
 import { approve, type Pending } from './decide';
@@ -36,10 +36,10 @@ function PendingCard({
     <Card role="group" aria-label={name}>
       <Row>
         <Column grow>
-          <Words look="title" level={3}>
+          <Text look="title" level={3}>
             {name}
-          </Words>
-          <Words look="caption">{formatMoment(request.createdAt)}</Words>
+          </Text>
+          <Text look="caption">{formatMoment(request.createdAt)}</Text>
         </Column>
         {badge}
       </Row>
@@ -118,7 +118,7 @@ export function DeletionCard(props: CardProps<Pending<'deletionRequests'>>): Rea
         />
       }
     >
-      <Words>{t('inbox.asksDeletion')}</Words>
+      <Text>{t('inbox.asksDeletion')}</Text>
       <Fact label={t('common.field.email')} value={request.email} />
     </PendingCard>
   );

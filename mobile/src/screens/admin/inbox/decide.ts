@@ -2,7 +2,7 @@ import type { Approval, Inbox } from '@church-directory/core';
 import { t } from 'i18next';
 import { ApiError } from '@/api/ApiError';
 import { approveRequest, inboxQuery, rejectRequest } from '@/api/inbox';
-import { toast } from '@/components/Toasts';
+import { toast } from '@/components/ui/Toasts';
 import { queryClient } from '@/stores/queryClient';
 
 export type Pending<Kind extends keyof Inbox> = Inbox[Kind][number];

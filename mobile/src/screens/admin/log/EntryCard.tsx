@@ -2,9 +2,9 @@ import type { LogEntry } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { color, space } from '@/constants/theme';
 import { useTextShare } from '../useTextShare';
 import { actorOf, fieldsOf, headlineOf, timeOf } from './entryInWords';
@@ -16,23 +16,23 @@ export function EntryCard({ entry }: { entry: LogEntry }): ReactElement {
   return (
     <Card role="article" style={styles.card}>
       <Column>
-        <Words look="title" level={2}>
+        <Text look="title" level={2}>
           {headlineOf(entry)}
-        </Words>
-        <Words look="caption">{`${actorOf(entry)} · ${timeOf(entry)}`}</Words>
+        </Text>
+        <Text look="caption">{`${actorOf(entry)} · ${timeOf(entry)}`}</Text>
       </Column>
       {fieldsOf(entry).map(({ field, before, value }) => (
         <Row key={field} wrap style={styles.field}>
-          <Words look="label" tone="quiet" style={nameShare}>
+          <Text look="label" tone="quiet" style={nameShare}>
             {field}
-          </Words>
+          </Text>
           <Column style={valueShare}>
             {before === undefined ? (
-              <Words>{value}</Words>
+              <Text>{value}</Text>
             ) : (
               <>
-                <Words tone="quiet">{`${t('actionLog.before')}: ${before}`}</Words>
-                <Words>{`${t('actionLog.after')}: ${value}`}</Words>
+                <Text tone="quiet">{`${t('actionLog.before')}: ${before}`}</Text>
+                <Text>{`${t('actionLog.after')}: ${value}`}</Text>
               </>
             )}
           </Column>

@@ -8,16 +8,16 @@ import {
 import { t } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '@/components/Button';
-import { Chip } from '@/components/Chip';
-import { Choice } from '@/components/Choice';
-import { Dialog } from '@/components/Dialog';
-import { Fetched } from '@/components/Fetched';
+import { Button } from '@/components/ui/Button';
+import { Chip } from '@/components/ui/Chip';
+import { Choice } from '@/components/form/Choice';
+import { Dialog } from '@/components/ui/Dialog';
+import { Fetched } from '@/components/ui/Fetched';
 import { FormDate, FormSubmit } from '@/components/form/FormFields';
-import { ListRow } from '@/components/ListRow';
-import { Picker, type PickerProps } from '@/components/pickers/Picker';
-import { Row } from '@/components/Stack';
-import { Words } from '@/components/Words';
+import { ListRow } from '@/components/ui/ListRow';
+import { Picker, type PickerProps } from '@/components/directory/pickers/Picker';
+import { Row } from '@/components/ui/Stack';
+import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatDate } from '@/i18n/dates';
 import { useAccounts, useAccountSearch, type NamedAccount } from '../users/useAccounts';
@@ -46,7 +46,7 @@ function ActorPicker({
   return (
     <Picker
       {...props}
-      label={t('office.searchUsers')}
+      label={t('admin.searchUsers')}
       find={find}
       renderRow={({ name, email, person, role }, onPress) => (
         <ListRow
@@ -101,7 +101,7 @@ function WhenDialog({ filter, onPick, onClose }: DialogProps): ReactElement {
   });
   return (
     <Dialog title={t('actionLog.when')} onClose={onClose}>
-      <Words tone="quiet">{t('actionLog.daysHint')}</Words>
+      <Text tone="quiet">{t('actionLog.daysHint')}</Text>
       <FormDate form={form} name="from" label={t('actionLog.from')} />
       <FormDate form={form} name="to" label={t('actionLog.to')} />
       <FormSubmit form={form} label={t('actionLog.apply')} />

@@ -24,7 +24,7 @@ const valueNames: Record<string, string> = {
   type: 'common.groupType',
   kind: 'common.relation',
   role: 'common.role',
-  status: 'office.status',
+  status: 'admin.status',
 };
 /** The database keeps no order among an entry's fields. */
 const fieldOrder: string[] = [...personDetailFields, ...Object.keys(en.field)];
@@ -39,7 +39,7 @@ function fieldName(field: string): string {
 }
 
 function flagInWords(field: string, isOn: boolean): string {
-  if (field === 'visible') return t(isOn ? 'office.visible' : 'office.hidden');
+  if (field === 'visible') return t(isOn ? 'admin.visible' : 'admin.hidden');
   if (field === 'isLeader') return t(isOn ? 'actionLog.leader' : 'common.role.member');
   return t(isOn ? 'actionLog.newPhoto' : 'actionLog.photoRemoved');
 }

@@ -1,12 +1,12 @@
 import { fullName, type Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changeAccount } from '@/api/administration';
+import { changeAccount } from '@/api/admin';
 import { restorePerson } from '@/api/editors';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { askFirst } from '@/components/Confirmations';
-import { toast } from '@/components/Toasts';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { askFirst } from '@/components/ui/Confirmations';
+import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
 
 export function ArchivedNote({ person }: { person: Person }): ReactElement | null {

@@ -2,13 +2,13 @@ import { futureDateProblems, personDetails, type Person } from '@church-director
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { createPerson, editPerson } from '@/api/editors';
-import { Card } from '@/components/Card';
+import { Card } from '@/components/ui/Card';
 import { PersonFields, personFormValues } from '@/components/form/PersonFields';
-import { toast } from '@/components/Toasts';
-import { Words } from '@/components/Words';
+import { toast } from '@/components/ui/Toasts';
+import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useCopy';
 import { formatDetail } from '@/i18n/personDetail';
-import { findById } from '@/stores/lookups';
+import { findById } from '@/stores/copy/lookups';
 import { SaveRecord } from '../editing/SaveRecord';
 import { useRecordForm } from '../editing/useRecordForm';
 
@@ -35,7 +35,7 @@ export function DetailsCard({
   });
   return (
     <Card title={t('editors.details')}>
-      {!person && <Words tone="quiet">{t('editors.person.newHint')}</Words>}
+      {!person && <Text tone="quiet">{t('editors.person.newHint')}</Text>}
       <PersonFields form={form} />
       <SaveRecord
         form={form}

@@ -1,12 +1,12 @@
 import { fullName } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/Avatar';
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Stack';
+import { Avatar } from '@/components/directory/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Stack';
 import { useCopy } from '@/hooks/useCopy';
 import type { ScreenProps } from '@/navigation/routes';
-import { findById } from '@/stores/lookups';
+import { findById } from '@/stores/copy/lookups';
 import { EditorPage, MissingRecord, NEW } from '../editing/EditorPage';
 import { PhotoButtons } from '../editing/PhotoButtons';
 import { ArchivedNote } from './ArchivedNote';

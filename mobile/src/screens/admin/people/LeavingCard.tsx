@@ -2,18 +2,18 @@ import { fullName, type Person } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { archivePerson, erasePerson } from '@/api/editors';
-import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Dialog } from '@/components/Dialog';
-import { Row } from '@/components/Stack';
-import { toast } from '@/components/Toasts';
-import { Toggle } from '@/components/Toggle';
-import { Words } from '@/components/Words';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Dialog } from '@/components/ui/Dialog';
+import { Row } from '@/components/ui/Stack';
+import { toast } from '@/components/ui/Toasts';
+import { Toggle } from '@/components/ui/Toggle';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useCopy, useViewer } from '@/hooks/useCopy';
-import { rowsOfPerson } from '@/stores/lookups';
-import { findActivePerson } from '@/stores/rosters';
+import { rowsOfPerson } from '@/stores/copy/lookups';
+import { findActivePerson } from '@/stores/copy/rosters';
 import { RemoveButton } from '../editing/RemoveButton';
 
 interface ArchiveDialogProps {
@@ -34,7 +34,7 @@ function ArchiveDialog({ person, warning, onArchive, onClose }: ArchiveDialogPro
   );
   return (
     <Dialog title={t('editors.archive.question', { name: fullName(person) })} onClose={onClose}>
-      <Words>{t('editors.archive.consequence')}</Words>
+      <Text>{t('editors.archive.consequence')}</Text>
       {warning ? <Banner mood="warning" message={warning} /> : null}
       {spouse && (
         <Toggle
@@ -74,7 +74,7 @@ export function LeavingCard({
   });
   return (
     <Card title={t('editors.archive.title')}>
-      <Words tone="quiet">{t('editors.archive.explanation')}</Words>
+      <Text tone="quiet">{t('editors.archive.explanation')}</Text>
       <Row wrap>
         {person.status === 'active' && (
           <Button

@@ -1,16 +1,16 @@
 import { fullName, type Person } from '@church-directory/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar } from '@/components/Avatar';
-import { Button } from '@/components/Button';
-import { Choice } from '@/components/Choice';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { SearchBox } from '@/components/SearchBox';
+import { Avatar } from '@/components/directory/Avatar';
+import { Button } from '@/components/ui/Button';
+import { Choice } from '@/components/form/Choice';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { SearchBox } from '@/components/ui/SearchBox';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import type { ScreenProps } from '@/navigation/routes';
-import { findById } from '@/stores/lookups';
+import { findById } from '@/stores/copy/lookups';
 import { NEW } from '../editing/EditorPage';
 import { RecordTable } from '../editing/RecordTable';
 

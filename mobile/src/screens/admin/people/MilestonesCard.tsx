@@ -2,14 +2,14 @@ import { milestoneDetails, milestoneProblems, type Person } from '@church-direct
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { addMilestone, removeMilestone } from '@/api/editors';
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
 import { FormDate, FormSubmit, FormText } from '@/components/form/FormFields';
-import { ListRow } from '@/components/ListRow';
+import { ListRow } from '@/components/ui/ListRow';
 import { useCopy, useToday } from '@/hooks/useCopy';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatDate } from '@/i18n/dates';
-import { rowsOfPerson } from '@/stores/lookups';
+import { rowsOfPerson } from '@/stores/copy/lookups';
 import { ListCard } from '../editing/ListCard';
 import { RemoveButton } from '../editing/RemoveButton';
 import { useSendOnce } from '../useSendOnce';

@@ -2,16 +2,16 @@ import { fullName, relationKinds, type Person, type RelationKind } from '@church
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { removeRelation, setRelation } from '@/api/editors';
-import { Avatar } from '@/components/Avatar';
-import { IconButton } from '@/components/Button';
-import { Choice } from '@/components/Choice';
-import { Dialog } from '@/components/Dialog';
-import { ListRow } from '@/components/ListRow';
-import { PersonPicker } from '@/components/pickers/PersonPicker';
-import { Words } from '@/components/Words';
+import { Avatar } from '@/components/directory/Avatar';
+import { IconButton } from '@/components/ui/Button';
+import { Choice } from '@/components/form/Choice';
+import { Dialog } from '@/components/ui/Dialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { PersonPicker } from '@/components/directory/pickers/PersonPicker';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
-import { findById, rowsOfPerson } from '@/stores/lookups';
+import { findById, rowsOfPerson } from '@/stores/copy/lookups';
 import { ListCard } from '../editing/ListCard';
 import { PickButton } from '../editing/PickButton';
 import { RemoveButton } from '../editing/RemoveButton';
@@ -93,7 +93,7 @@ export function RelativesCard({
             value={relations.find(({ relatedPersonId }) => relatedPersonId === chosen.id)?.kind}
             onChange={(kind) => relate.run(chosen.id, kind)}
           />
-          <Words tone="quiet">{t('editors.relatives.bothWays')}</Words>
+          <Text tone="quiet">{t('editors.relatives.bothWays')}</Text>
         </Dialog>
       )}
     </ListCard>

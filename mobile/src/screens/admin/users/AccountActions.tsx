@@ -1,12 +1,12 @@
 import { fullName, type AccountChange, type Person } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { changeAccount, signOutEverywhere } from '@/api/administration';
-import { Button } from '@/components/Button';
-import { askFirst } from '@/components/Confirmations';
-import { PersonPicker } from '@/components/pickers/PersonPicker';
-import { Row } from '@/components/Stack';
-import { toast } from '@/components/Toasts';
+import { changeAccount, signOutEverywhere } from '@/api/admin';
+import { Button } from '@/components/ui/Button';
+import { askFirst } from '@/components/ui/Confirmations';
+import { PersonPicker } from '@/components/directory/pickers/PersonPicker';
+import { Row } from '@/components/ui/Stack';
+import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
 import { useViewer } from '@/hooks/useCopy';
 import { linkedPeople, useAccounts, type NamedAccount } from './useAccounts';
@@ -33,16 +33,16 @@ function useDeed(deed: Deed, account: NamedAccount) {
   const isOwn = useViewer().userId === account.id;
   return useAction(async (person?: Person) => {
     const names = { name: account.name, email: account.email, person: person && fullName(person) };
-    const message = t(`office.account.${deed}.message`, names);
+    const message = t(`admin.account.${deed}.message`, names);
     const agreed = await askFirst({
-      title: t(`office.account.${deed}.title`, names),
-      message: isOwn ? `${t('office.ownAccount')} ${message}` : message,
-      action: t(`office.account.${deed}.action`),
+      title: t(`admin.account.${deed}.title`, names),
+      message: isOwn ? `${t('admin.ownAccount')} ${message}` : message,
+      action: t(`admin.account.${deed}.action`),
       isHarmless: deeds[deed].isHarmless,
     });
     if (!agreed) return;
     await deeds[deed].send(account.id, person);
-    toast(t(`office.account.${deed}.done`, names));
+    toast(t(`admin.account.${deed}.done`, names));
   });
 }
 
@@ -52,7 +52,7 @@ function DeedButton({ deed, account }: { deed: Deed; account: NamedAccount }): R
   return (
     <Button
       kind={deed === 'suspend' ? 'danger' : 'secondary'}
-      label={t(`office.account.${deed}.action`)}
+      label={t(`admin.account.${deed}.action`)}
       isBusy={isBusy}
       onPress={run}
     />
@@ -70,7 +70,7 @@ export function AccountActions({ account }: { account: NamedAccount }): ReactEle
       <DeedButton deed={role === 'admin' ? 'demote' : 'promote'} account={account} />
       <Button
         kind="secondary"
-        label={t(personId ? 'office.changeLink' : 'office.account.link.action')}
+        label={t(personId ? 'admin.changeLink' : 'admin.account.link.action')}
         isBusy={link.isBusy}
         onPress={() => setPicking(true)}
       />
@@ -79,7 +79,7 @@ export function AccountActions({ account }: { account: NamedAccount }): ReactEle
       <DeedButton deed={status === 'active' ? 'suspend' : 'reactivate'} account={account} />
       {isPicking && (
         <PersonPicker
-          title={t('office.pickPerson', { email })}
+          title={t('admin.pickPerson', { email })}
           exclude={linkedPeople(accounts)}
           onClose={() => setPicking(false)}
           onPick={(person) => {

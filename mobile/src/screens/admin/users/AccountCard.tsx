@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Avatar } from '@/components/Avatar';
-import { Badge } from '@/components/Badge';
-import { Card } from '@/components/Card';
-import { Icon } from '@/components/Icon';
-import { Column, Row } from '@/components/Stack';
-import { Touchable } from '@/components/Touchable';
-import { Words } from '@/components/Words';
+import { Avatar } from '@/components/directory/Avatar';
+import { Badge } from '@/components/ui/Badge';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Row } from '@/components/ui/Stack';
+import { Pressable } from '@/components/ui/Pressable';
+import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useViewer } from '@/hooks/useCopy';
 import { AccountActions } from './AccountActions';
@@ -26,25 +26,25 @@ export function AccountCard({ account, isOpen, onPress }: AccountCardProps): Rea
   const isOwn = useViewer().userId === id;
   return (
     <Card style={styles.card}>
-      <Touchable aria-expanded={isOpen} onPress={onPress}>
+      <Pressable aria-expanded={isOpen} onPress={onPress}>
         <Row gap="md">
           <Avatar person={person ?? { id, firstName: email, lastName: '' }} />
           <Column grow>
             <Row wrap style={styles.name}>
-              <Words look="title" style={styles.title}>
+              <Text look="title" style={styles.title}>
                 {name}
-              </Words>
-              {isOwn && <Badge mood="success" label={t('office.you')} />}
+              </Text>
+              {isOwn && <Badge mood="success" label={t('admin.you')} />}
               {role === 'admin' && <Badge icon="shield" label={t('common.role.admin')} />}
               {status === 'suspended' && (
-                <Badge mood="danger" label={t('office.status.suspended')} />
+                <Badge mood="danger" label={t('admin.status.suspended')} />
               )}
             </Row>
-            <Words look="caption">{person ? email : t('office.notLinked')}</Words>
+            <Text look="caption">{person ? email : t('admin.notLinked')}</Text>
           </Column>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="outline" />
         </Row>
-      </Touchable>
+      </Pressable>
       {isOpen && <AccountActions key={id} account={account} />}
     </Card>
   );

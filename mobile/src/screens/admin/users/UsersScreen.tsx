@@ -1,11 +1,11 @@
 import type { Account } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Choice } from '@/components/Choice';
-import { Fetched } from '@/components/Fetched';
-import { Page } from '@/components/Page';
-import { Placeholder } from '@/components/Placeholder';
-import { SearchableList } from '@/components/SearchableList';
+import { Choice } from '@/components/form/Choice';
+import { Fetched } from '@/components/ui/Fetched';
+import { Page } from '@/components/ui/Page';
+import { Placeholder } from '@/components/ui/Placeholder';
+import { SearchableList } from '@/components/directory/SearchableList';
 import { AccountCard } from './AccountCard';
 import { useAccounts, useAccountSearch } from './useAccounts';
 
@@ -24,19 +24,19 @@ function AccountList({ accounts }: { accounts: Account[] }): ReactElement {
   return (
     <>
       <Choice
-        label={t('office.show')}
+        label={t('admin.show')}
         isLabelHidden
         options={(Object.keys(filters) as Filter[]).map((value) => ({
           value,
-          label: t(`office.shown.${value}`),
+          label: t(`admin.shown.${value}`),
         }))}
         value={filter}
         onChange={setFilter}
       />
       <SearchableList
-        label={t('office.searchUsers')}
+        label={t('admin.searchUsers')}
         find={(text) => search(text).filter(filters[filter])}
-        whenEmpty={<Placeholder icon="users" title={t('office.noUsers')} />}
+        whenEmpty={<Placeholder icon="users" title={t('admin.noUsers')} />}
         renderRow={(account) => (
           <AccountCard
             account={account}

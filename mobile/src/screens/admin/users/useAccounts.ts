@@ -1,10 +1,10 @@
 import { fullName, type Account, type Person } from '@church-directory/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { fetchAccounts } from '@/api/administration';
+import { fetchAccounts } from '@/api/admin';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
-import { findById } from '@/stores/lookups';
+import { findById } from '@/stores/copy/lookups';
 
 export interface NamedAccount extends Account {
   person: Person | undefined;

@@ -3,14 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { fetchVisibility, setVisibility } from '@/api/administration';
-import { Card } from '@/components/Card';
-import { askFirst } from '@/components/Confirmations';
-import { Fetched } from '@/components/Fetched';
-import { Page } from '@/components/Page';
-import { Column, Row } from '@/components/Stack';
-import { Toggle } from '@/components/Toggle';
-import { Words } from '@/components/Words';
+import { fetchVisibility, setVisibility } from '@/api/admin';
+import { Card } from '@/components/ui/Card';
+import { askFirst } from '@/components/ui/Confirmations';
+import { Fetched } from '@/components/ui/Fetched';
+import { Page } from '@/components/ui/Page';
+import { Column, Row } from '@/components/ui/Stack';
+import { Toggle } from '@/components/ui/Toggle';
+import { Text } from '@/components/ui/Text';
 import { color, space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
 import { useTextShare } from '../useTextShare';
@@ -22,9 +22,9 @@ function VisibilitySwitch({ field, role, visible }: FieldVisibility): ReactEleme
       isOn ||
       field !== 'birthday' ||
       (await askFirst({
-        title: t('office.hideBirthdaysTitle'),
-        message: t('office.hideBirthdaysMessage'),
-        action: t('office.hideBirthdays'),
+        title: t('admin.hideBirthdaysTitle'),
+        message: t('admin.hideBirthdaysMessage'),
+        action: t('admin.hideBirthdays'),
       }));
     if (agreed) await setVisibility({ field, role, visible: isOn });
   });
@@ -32,13 +32,13 @@ function VisibilitySwitch({ field, role, visible }: FieldVisibility): ReactEleme
   return (
     <Column role="cell" grow style={styles.cell}>
       <Toggle
-        label={t(`office.canSee.${role}`, { field: t(`common.field.${field}`) })}
+        label={t(`admin.canSee.${role}`, { field: t(`common.field.${field}`) })}
         isLabelHidden
         isOn={visible}
         disabled={role === 'admin'}
         onChange={change.run}
       />
-      <Words look="caption">{change.isBusy ? t('office.saving') : t(`office.${state}`)}</Words>
+      <Text look="caption">{change.isBusy ? t('admin.saving') : t(`admin.${state}`)}</Text>
     </Column>
   );
 }
@@ -52,12 +52,12 @@ function Grid({ visibility }: { visibility: FieldVisibility[] }): ReactElement {
       <Column role="table" aria-label={t('screens.Visibility')}>
         <Row role="row" wrap style={styles.headings}>
           <Column role="columnheader" style={fieldShare}>
-            <Words look="caption">{t('office.field')}</Words>
+            <Text look="caption">{t('admin.field')}</Text>
           </Column>
           <Row style={rolesShare}>
             {roles.map((role) => (
               <Column key={role} role="columnheader" grow style={styles.cell}>
-                <Words look="caption">{t(`office.seenBy.${role}`)}</Words>
+                <Text look="caption">{t(`admin.seenBy.${role}`)}</Text>
               </Column>
             ))}
           </Row>
@@ -65,7 +65,7 @@ function Grid({ visibility }: { visibility: FieldVisibility[] }): ReactElement {
         {hideableFields.map((field) => (
           <Row key={field} role="row" wrap style={styles.row}>
             <Column role="rowheader" style={fieldShare}>
-              <Words look="label">{t(`common.field.${field}`)}</Words>
+              <Text look="label">{t(`common.field.${field}`)}</Text>
             </Column>
             <Row style={rolesShare}>
               {visibility
@@ -86,7 +86,7 @@ export function VisibilityScreen(): ReactElement {
   const query = useQuery({ queryKey: ['admin', 'visibility'], queryFn: fetchVisibility });
   return (
     <Page title={t('screens.Visibility')} needsConnection={query.data !== undefined}>
-      <Words tone="quiet">{t('office.visibilityIntro')}</Words>
+      <Text tone="quiet">{t('admin.visibilityIntro')}</Text>
       <Fetched query={query}>{(visibility) => <Grid visibility={visibility} />}</Fetched>
     </Page>
   );

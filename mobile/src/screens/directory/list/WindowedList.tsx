@@ -17,7 +17,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { space } from '@/constants/theme';
-import { Box } from '@/platform/lean';
+import { LeanView } from '@/platform/lean';
 import type { RowLayout, SizedRow } from './RowLayout';
 
 export interface WindowedListHandle {
@@ -114,9 +114,9 @@ export function WindowedList<Row extends SizedRow>({
       contentContainerStyle={styles.content}
     >
       <View onLayout={keepPlaceUnderHeader}>{header}</View>
-      <Box style={{ height: layout.height, paddingTop: layout.topOf(drawn[0] ?? 0) }}>
+      <LeanView style={{ height: layout.height, paddingTop: layout.topOf(drawn[0] ?? 0) }}>
         {drawn.map((position) => renderRow(layout.at(position)!, position))}
-      </Box>
+      </LeanView>
     </ScrollView>
   );
 }

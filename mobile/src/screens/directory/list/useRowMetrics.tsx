@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Dimensions, StyleSheet } from 'react-native';
-import { Words } from '@/components/Words';
+import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/constants/theme';
 import { lineCount } from './lineCount';
 
@@ -56,7 +56,7 @@ export function useRowMetrics(): { metrics: RowMetrics; ruler: ReactElement } {
   const metrics = useMemo(() => metricsFor(width, scale), [width, scale]);
   const ruler = useMemo(
     () => (
-      <Words
+      <Text
         look="title"
         aria-hidden
         style={styles.ruler}
@@ -66,7 +66,7 @@ export function useRowMetrics(): { metrics: RowMetrics; ruler: ReactElement } {
         }}
       >
         {'\u00a0'}
-      </Words>
+      </Text>
     ),
     [],
   );

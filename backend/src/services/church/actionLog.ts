@@ -1,0 +1,89 @@
+import {
+  addDays,
+  fullName,
+  utcOffsetMinutes,
+  wallClock,
+  type CalendarDate,
+  type LogEntry,
+  type LogPage,
+  type LogQuery,
+} from '@church-directory/core';
+import type { Context } from '../../context';
+import { Prisma } from '../../generated/client';
+import { found } from '../../refusal';
+import type { Member } from '../auth/caller';
+
+const PAGE_SIZE = 50;
+const MINUTE = 60_000;
+const DAY = 86_400_000;
+
+/** Where clocks change at midnight, a day may start at 01:00, or have two midnights. */
+function startOfDay(timeZone: string, date: CalendarDate): Date {
+  const midnight = Date.parse(date);
+  const byNearbyOffsets = [-DAY, DAY].map(
+    (shift) => midnight - utcOffsetMinutes(timeZone, new Date(midnight + shift)) * MINUTE,
+  );
+  const earlier = new Date(Math.min(...byNearbyOffsets));
+  return wallClock(timeZone, earlier).date === date
+    ? earlier
+    : new Date(Math.max(...byNearbyOffsets));
+}
+
+function churchTimeOf(timeZone: string, at: Date): string {
+  const shifted = new Date(at.getTime() + utcOffsetMinutes(timeZone, at) * MINUTE);
+  return shifted.toISOString().slice(0, 16);
+}
+
+/** Each combination is one range of an index, so a page costs the same however long the log is. */
+function conditionsOf(admin: Member, { userId, entity, from, to, cursor }: LogQuery): Prisma.Sql[] {
+  const { timeZone } = admin.church;
+  const conditions = [Prisma.sql`"churchId" = ${admin.churchId}`];
+  if (userId) conditions.push(Prisma.sql`"actorUserId" = ${userId}`);
+  if (entity) conditions.push(Prisma.sql`"entity" = ${entity}`);
+  if (from) conditions.push(Prisma.sql`"at" >= ${startOfDay(timeZone, from)}`);
+  if (to) conditions.push(Prisma.sql`"at" < ${startOfDay(timeZone, addDays(to, 1))}`);
+  if (cursor) {
+    const [at, id] = cursor.split('-');
+    conditions.push(Prisma.sql`("at", "id") < (${new Date(Number(at))}, ${id}::bigint)`);
+  }
+  return conditions;
+}
+
+type StoredEntry = Omit<LogEntry, 'id' | 'actorName' | 'at' | 'churchTime'> & {
+  id: bigint;
+  at: Date;
+};
+
+async function namesOfActors(
+  { db }: Context,
+  entries: StoredEntry[],
+): Promise<Map<string | null, string>> {
+  const actors = await db.user.findMany({
+    where: { id: { in: [...new Set(entries.flatMap(({ actorUserId }) => actorUserId ?? []))] } },
+    select: { id: true, email: true, person: { select: { firstName: true, lastName: true } } },
+  });
+  return new Map(actors.map(({ id, email, person }) => [id, person ? fullName(person) : email]));
+}
+
+export async function readLog(context: Context, admin: Member, query: LogQuery): Promise<LogPage> {
+  const { db } = context;
+  if (query.userId)
+    found(await db.user.findFirst({ where: { id: query.userId, churchId: admin.churchId } }));
+  const rows = await db.$queryRaw<StoredEntry[]>`
+    SELECT "id", "actorUserId", "action", "entity", "entityId", "label", "before", "after", "at"
+    FROM "ActionLog" WHERE ${Prisma.join(conditionsOf(admin, query), ' AND ')}
+    ORDER BY "at" DESC, "id" DESC LIMIT ${PAGE_SIZE + 1}`;
+  const page = rows.slice(0, PAGE_SIZE);
+  const names = await namesOfActors(context, page);
+  const last = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
+  return {
+    entries: page.map((entry) => ({
+      ...entry,
+      id: String(entry.id),
+      actorName: names.get(entry.actorUserId) ?? null,
+      at: entry.at.toISOString(),
+      churchTime: churchTimeOf(admin.church.timeZone, entry.at),
+    })),
+    next: last ? `${last.at.getTime()}-${last.id}` : null,
+  };
+}

@@ -1,0 +1,89 @@
+import type { DeletionRequest } from '@church-directory/core';
+import type { Queries } from '../../database/queries';
+import { Prisma, type Erasure } from '../../generated/client';
+import { found, Refusal } from '../../refusal';
+import type { ChurchWrite, Logged } from '../write/churchWrite';
+import { keepAnAdmin } from '../accounts/lastAdmin';
+import { viewDeletionRequest } from '../requests/requestViews';
+
+/** A church's write, or a plain transaction for a user who has no church. */
+type ErasingWrite = Pick<ChurchWrite, 'tx' | 'now'> & { churchId: string | null };
+
+/** Answers the ids that the log may know the user by. */
+async function deleteUser(tx: Queries, userId: string): Promise<string[]> {
+  const applications = await tx.application.findMany({ where: { userId }, select: { id: true } });
+  await tx.deletionRequest.updateMany({ where: { userId }, data: { status: 'done' } });
+  await tx.user.deleteMany({ where: { id: userId } });
+  return [userId, ...applications.map(({ id }) => id)];
+}
+
+/** A family's name and photo say as much of its last member as their own record does. */
+async function deleteEmptyFamilies(tx: Queries, ids: string[]): Promise<string[]> {
+  await tx.family.deleteMany({ where: { id: { in: ids }, people: { none: {} } } });
+  const kept = await tx.family.findMany({ where: { id: { in: ids } }, select: { id: true } });
+  return ids.filter((id) => !kept.some((family) => family.id === id));
+}
+
+/** Answers the ids that the log may know the person by. */
+async function deletePerson(tx: Queries, personId: string): Promise<string[]> {
+  const person = await tx.person.findUnique({ where: { id: personId } });
+  if (!person) return [personId];
+  await tx.person.delete({ where: { id: personId } });
+  // Besides its person, an entry about a person names only the families that they joined or left.
+  const entries = await tx.actionLog.findMany({
+    where: { churchId: person.churchId, entity: 'person', entityId: personId },
+    select: { about: true },
+  });
+  const familyIds = [person.familyId, ...entries.flatMap(({ about }) => about)].filter(
+    (id): id is string => id !== null && id !== personId,
+  );
+  return [personId, ...(await deleteEmptyFamilies(tx, familyIds))];
+}
+
+/** Other churches know a user only from an application, so the rest of their logs is not read. */
+async function blankLog(tx: Queries, churchId: string | null, ids: string[]): Promise<void> {
+  const churches = await tx.church.findMany({ select: { id: true } });
+  const about = { hasSome: ids };
+  const data = { label: null, before: Prisma.DbNull, after: Prisma.DbNull };
+  if (churchId) await tx.actionLog.updateMany({ where: { churchId, about }, data });
+  await tx.actionLog.updateMany({
+    where: { churchId: { in: churches.map(({ id }) => id) }, entity: 'application', about },
+    data,
+  });
+}
+
+/**
+ * Removes a user, a person or both; the database's cascades take what hangs on them. It never
+ * refuses and passes over what is already gone, since restoring a backup replays it.
+ */
+export async function eraseRecords(
+  { tx, churchId, now }: ErasingWrite,
+  { userId, personId }: Pick<Erasure, 'userId' | 'personId'>,
+): Promise<Erasure> {
+  const ids = [
+    ...(userId ? await deleteUser(tx, userId) : []),
+    ...(personId ? await deletePerson(tx, personId) : []),
+  ];
+  await blankLog(tx, churchId, ids);
+  if (churchId) await tx.importPreview.deleteMany({ where: { churchId } });
+  return tx.erasure.create({ data: { churchId, userId, personId, at: now } });
+}
+
+export async function completeDeletionRequest(
+  write: ChurchWrite,
+  id: string,
+): Promise<Logged<DeletionRequest>> {
+  const { user, ...request } = found(
+    await write.tx.deletionRequest.findFirst({
+      where: { id, churchId: write.churchId },
+      include: { user: true },
+    }),
+  );
+  if (!user) throw new Refusal('already_erased');
+  await eraseRecords(write, { userId: user.id, personId: user.personId });
+  await keepAnAdmin(write);
+  return {
+    result: viewDeletionRequest({ ...request, status: 'done' }, user.id),
+    log: [{ action: 'erase', entity: 'deletionRequest', entityId: id }],
+  };
+}

@@ -1,0 +1,48 @@
+import {
+  hideableFields,
+  withoutYear,
+  type Family,
+  type HideableField,
+  type Person,
+  type Role,
+} from '@church-directory/core';
+import type { Family as FamilyRow, Person as PersonRow } from '../../generated/client';
+
+export interface Viewpoint {
+  role: Role;
+  hiddenFields: readonly HideableField[];
+}
+
+/** For admins, and for a member looking at their own record. */
+export const SEES_EVERYTHING: Viewpoint = { role: 'admin', hiddenFields: [] };
+
+export type ViewablePerson = Omit<PersonRow, 'churchId' | 'stamp' | 'updatedAt'> & {
+  updatedAt: Date | string;
+};
+
+export function photoUrl(photoId: string | null): string | null {
+  return photoId && `/photos/${photoId}`;
+}
+
+/** The only way a person leaves the server. Ages are for admins, so members never get the year. */
+export function viewPerson(row: ViewablePerson, viewpoint: Viewpoint): Person {
+  const person: Person = {
+    id: row.id,
+    firstName: row.firstName,
+    lastName: row.lastName,
+    photoUrl: photoUrl(row.photoId),
+    familyId: row.familyId,
+    status: row.status,
+    updatedAt: typeof row.updatedAt === 'string' ? row.updatedAt : row.updatedAt.toISOString(),
+    version: row.version,
+  };
+  for (const field of hideableFields) {
+    if (!viewpoint.hiddenFields.includes(field)) person[field] = row[field];
+  }
+  if (person.birthday && viewpoint.role !== 'admin') person.birthday = withoutYear(person.birthday);
+  return person;
+}
+
+export function viewFamily(row: Pick<FamilyRow, 'id' | 'name' | 'photoId'>): Family {
+  return { id: row.id, name: row.name, photoUrl: photoUrl(row.photoId) };
+}

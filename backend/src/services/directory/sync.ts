@@ -1,0 +1,155 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import {
+  NOTICES_KEPT,
+  utcOffsetMinutes,
+  type SyncReply,
+  type Viewer,
+} from '@church-directory/core';
+import type { Context } from '../../context';
+import type { Family as FamilyRow } from '../../generated/client';
+import type { Member } from '../auth/caller';
+import { viewFamily, viewPerson, type ViewablePerson } from './personView';
+
+/** The part of a reply that is the same for everyone of one role. */
+type Changes = Pick<
+  SyncReply,
+  'people' | 'families' | 'relations' | 'milestones' | 'groups' | 'groupMembers'
+>;
+
+type ChangedRows = Omit<Changes, 'people' | 'families'> & {
+  people: ViewablePerson[];
+  families: Pick<FamilyRow, 'id' | 'name' | 'photoId'>[];
+};
+
+/** Together they are a `SyncReply`. Replies made at one time may hold the very same `shared`. */
+export interface SyncParts {
+  shared: Changes;
+  own: Omit<SyncReply, keyof Changes>;
+}
+
+const NO_CHANGES: Changes = {
+  people: [],
+  families: [],
+  relations: [],
+  milestones: [],
+  groups: [],
+  groupMembers: [],
+};
+const ISO_TIME = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
+
+/** One statement, so one snapshot. JSON built by the database crosses several times faster than rows. */
+async function readChanges({ db }: Context, member: Member, since: Date): Promise<Changes> {
+  const { churchId } = member;
+  const seesArchived = member.role === 'admin';
+  const [rows] = await db.$queryRaw<[ChangedRows]>`
+    WITH changed AS (
+      SELECT "id", "firstName", "lastName", "email", "phone", "address", "birthday", "anniversary",
+        "baptismDate", "joinDate", "photoId", "familyId", "status", "version",
+        to_char("updatedAt", ${ISO_TIME}) AS "updatedAt"
+      FROM "Person"
+      WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND (${seesArchived} OR "status" = 'active')
+    )
+    SELECT
+      (SELECT coalesce(json_agg(changed), '[]') FROM changed) AS "people",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT "id", "name", "photoId" FROM "Family" WHERE "churchId" = ${churchId} AND "stamp" > ${since}
+      ) item) AS "families",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT "id", "name", "type", "description" FROM "Group"
+        WHERE "churchId" = ${churchId} AND "stamp" > ${since}
+      ) item) AS "groups",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT r."personId", r."relatedPersonId", r."kind"
+        FROM changed
+        JOIN "Relation" r ON r."personId" = changed."id"
+        JOIN "Person" related ON related."id" = r."relatedPersonId"
+        WHERE ${seesArchived} OR related."status" = 'active'
+      ) item) AS "relations",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT m."id", m."personId", m."label", m."date"
+        FROM changed JOIN "Milestone" m ON m."personId" = changed."id"
+      ) item) AS "milestones",
+      (SELECT coalesce(json_agg(item), '[]') FROM (
+        SELECT g."groupId", g."personId", g."isLeader"
+        FROM changed JOIN "GroupMember" g ON g."personId" = changed."id"
+      ) item) AS "groupMembers"`;
+  return {
+    ...rows,
+    people: rows.people.map((row) => viewPerson(row, member)),
+    families: rows.families.map(viewFamily),
+  };
+}
+
+const CROWD_MS = 3000;
+const reads = new Map<string, { changes: Promise<Changes>; askers: number }>();
+
+/**
+ * After an import, an archive or a restart, every device asks for the same large reply within a
+ * minute. Those that ask while it is being read wait for that read, and a read that drew a crowd is
+ * kept a moment longer. It cannot go stale, since every write changes the stamp in its key.
+ */
+function sharedChanges(context: Context, member: Member, since: Date): Promise<Changes> {
+  const { churchId, church, role, hiddenFields } = member;
+  const key = JSON.stringify([churchId, church.stamp, role, hiddenFields, since]);
+  const read = reads.get(key) ?? { changes: readChanges(context, member, since), askers: 0 };
+  if (++read.askers === 1) {
+    reads.set(key, read);
+    const forget = () => reads.delete(key);
+    void read.changes
+      .then(() => (read.askers > 1 ? sleep(CROWD_MS, null, { ref: false }) : null))
+      .then(forget, forget);
+  }
+  return read.changes;
+}
+
+function readNotices({ db }: Context, member: Member, since: Date): Promise<SyncReply['notices']> {
+  return db.$queryRaw`
+    SELECT "id", "kind"::text, "title", "body", "personId", to_char("createdAt", ${ISO_TIME}) AS "createdAt"
+    FROM "Notice" WHERE "userId" = ${member.id} AND "stamp" > ${since}
+    ORDER BY "stamp" DESC, "id" LIMIT ${NOTICES_KEPT}`;
+}
+
+function viewerOf(member: Member, now: Date): Viewer {
+  const { language, birthdayAlerts, announcementAlerts, announcementEmails } = member;
+  const { id, name, timeZone } = member.church;
+  return {
+    userId: member.id,
+    personId: member.personId,
+    role: member.role,
+    hiddenFields: member.hiddenFields,
+    preferences: { language, birthdayAlerts, announcementAlerts, announcementEmails },
+    church: { id, name, timeZone, utcOffsetMinutes: utcOffsetMinutes(timeZone, now) },
+  };
+}
+
+/**
+ * The reply's stamp was read together with the member's role and hidden fields, before the rows.
+ * Whatever is committed in between is therefore sent again next time, never skipped.
+ */
+export async function syncFor(
+  context: Context,
+  member: Member,
+  since?: string,
+): Promise<SyncParts> {
+  const { stamp, resetStamp } = member.church;
+  const held = since === undefined ? 0 : Date.parse(since);
+  const full = held < resetStamp || held > stamp;
+  const from = new Date(full ? 0 : held);
+  const [shared, notices] =
+    held === stamp
+      ? [NO_CHANGES, []]
+      : await Promise.all([
+          sharedChanges(context, member, from),
+          readNotices(context, member, from),
+        ]);
+  return {
+    shared,
+    own: {
+      stamp: new Date(stamp).toISOString(),
+      full,
+      viewer: viewerOf(member, context.clock()),
+      follows: member.followedPersonIds.map((personId) => ({ userId: member.id, personId })),
+      notices,
+    },
+  };
+}

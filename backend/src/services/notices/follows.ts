@@ -1,0 +1,29 @@
+import type { Context } from '../../context';
+import { found, Refusal } from '../../refusal';
+import type { Member } from '../auth/caller';
+import { writeAsMember } from '../write/churchWrite';
+
+/** Role and visibility are read again under the lock, so no follow outlives a hiding that races it. */
+export function follow(context: Context, member: Member, personId: string): Promise<void> {
+  return writeAsMember(context, member, async ({ tx, churchId }) => {
+    const person = found(
+      await tx.person.findFirst({ where: { id: personId, churchId, status: 'active' } }),
+    );
+    const { role } = await tx.user.findUniqueOrThrow({ where: { id: member.id } });
+    const isHidden = await tx.fieldVisibility.count({
+      where: { churchId, field: 'birthday', role, visible: false },
+    });
+    if (isHidden || !person.birthday) throw new Refusal('birthday_not_shown');
+    await tx.birthdayFollow.createMany({
+      data: { churchId, userId: member.id, personId },
+      skipDuplicates: true,
+    });
+  });
+}
+
+export function unfollow(context: Context, member: Member, personId: string): Promise<void> {
+  return writeAsMember(context, member, async ({ tx, churchId }) => {
+    found(await tx.person.findFirst({ where: { id: personId, churchId }, select: { id: true } }));
+    await tx.birthdayFollow.deleteMany({ where: { userId: member.id, personId } });
+  });
+}

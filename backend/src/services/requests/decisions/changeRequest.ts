@@ -1,0 +1,81 @@
+import { fullName, photoIdOf, valuesAfter, type PersonChanges } from '@church-directory/core';
+import type { ChangeRequest, Person } from '../../../generated/client';
+import { Refusal } from '../../../refusal';
+import type { ChurchWrite, LogDraft } from '../../write/churchWrite';
+import { changePerson } from '../../directory/personRecords';
+import { UNDECIDED } from '../requestViews';
+import { decidedIn, type FindUndecided } from './undecided';
+
+type StoredChanges = PersonChanges & { photoUrl?: string; familyPhotoUrl?: string };
+
+async function applyChanges(
+  write: ChurchWrite,
+  { id, changes, person }: ChangeRequest & { person: Person },
+): Promise<Pick<LogDraft, 'before' | 'after'>> {
+  const { tx, now } = write;
+  const { photoUrl, familyPhotoUrl, ...details } = changes as StoredChanges;
+  await tx.photo.updateMany({ where: { changeRequestId: id }, data: { changeRequestId: null } });
+  if (familyPhotoUrl) {
+    if (!person.familyId) throw new Refusal('no_family_for_photo');
+    await tx.family.update({
+      where: { id: person.familyId },
+      data: { photoId: photoIdOf(familyPhotoUrl) },
+    });
+  }
+  const { difference } = await changePerson(write, person, valuesAfter(details, person));
+  // An approval raises the version by one, whichever of its parts changed something.
+  await tx.person.update({
+    where: { id: person.id },
+    data: { photoId: photoUrl && photoIdOf(photoUrl), version: person.version + 1, updatedAt: now },
+  });
+  return {
+    before: difference?.before,
+    after: {
+      ...difference?.after,
+      ...(photoUrl && { photo: true }),
+      ...(familyPhotoUrl && { familyPhoto: true }),
+    },
+  };
+}
+
+export const findChangeRequest: FindUndecided = async (write, id) => {
+  const { tx, churchId } = write;
+  const request = await tx.changeRequest.findFirst({
+    where: { id, churchId },
+    include: { person: true },
+  });
+  if (!request) return null;
+  if (!UNDECIDED.includes(request.status)) throw new Refusal('already_decided');
+  const { person } = request;
+  const entry = {
+    entity: 'changeRequest' as const,
+    entityId: id,
+    label: fullName(person),
+    about: [person.id, request.requestedBy],
+  };
+
+  return {
+    async approve({ version }) {
+      if (request.status === 'pending' && request.baseVersion !== person.version) {
+        await tx.changeRequest.update({ where: { id }, data: { status: 'stale' } });
+        return { result: 'stale', log: [{ ...entry, action: 'mark_stale' }] };
+      }
+      if (request.status === 'stale' && version !== person.version) throw new Refusal('stale');
+      const applied = await applyChanges(write, request);
+      await tx.changeRequest.update({
+        where: { id },
+        data: { status: 'approved', ...decidedIn(write) },
+      });
+      return { result: 'approved', log: [{ ...entry, action: 'approve', ...applied }] };
+    },
+
+    async reject(reason) {
+      await tx.photo.deleteMany({ where: { changeRequestId: id } });
+      await tx.changeRequest.update({
+        where: { id },
+        data: { status: 'rejected', reason, ...decidedIn(write) },
+      });
+      return { result: 'rejected', log: [{ ...entry, action: 'reject', after: { reason } }] };
+    },
+  };
+};

@@ -1,0 +1,128 @@
+import type { LocalCopy } from '@church-directory/core';
+import { withUserStorage, type UserStorage } from '@/stores/session/userStorage';
+
+/** A phone may be updated while offline, so a later format must still read the one in tests/fixtures. */
+const FORMAT = 1;
+const MANIFEST = 'copy';
+const CHUNK_PREFIX = 'copy/';
+/** Keeps a chunk of the longest possible rows under the 2 MB that Android allows a key. */
+const ROWS_PER_CHUNK = 500;
+
+const lists = [
+  'people',
+  'families',
+  'relations',
+  'milestones',
+  'groups',
+  'groupMembers',
+  'notices',
+] as const;
+type List = (typeof lists)[number];
+
+export interface StoredCopy {
+  copy: LocalCopy;
+  /** By the device's clock, in milliseconds. */
+  syncedAt: number;
+}
+
+interface Manifest {
+  format: number;
+  syncedAt: number;
+  head: Omit<LocalCopy, List>;
+  chunks: Record<List, string[]>;
+}
+
+/** Chunks already in storage, by their first row, so that a save writes only what changed. */
+const written = new WeakMap<object, { key: string; rows: object[] }>();
+
+function remember(key: string, rows: object[]): void {
+  if (rows[0]) written.set(rows[0], { key, rows });
+}
+
+async function readManifest(own: UserStorage): Promise<Manifest | null> {
+  const manifest = JSON.parse((await own.get(MANIFEST)) ?? 'null') as Manifest | null;
+  return manifest?.format === FORMAT ? manifest : null;
+}
+
+async function read(own: UserStorage): Promise<StoredCopy | null> {
+  const manifest = await readManifest(own);
+  if (!manifest) return null;
+  const keys = lists.flatMap((list) => manifest.chunks[list]);
+  const texts = await own.getMany(keys);
+  const rowsAt = (key: string) => {
+    const rows = JSON.parse(texts[keys.indexOf(key)] ?? '') as object[];
+    remember(key, rows);
+    return rows;
+  };
+  const rows = lists.map((list) => [
+    list,
+    ([] as object[]).concat(...manifest.chunks[list].map(rowsAt)),
+  ]);
+  return {
+    copy: { ...manifest.head, ...Object.fromEntries(rows) } as LocalCopy,
+    syncedAt: manifest.syncedAt,
+  };
+}
+
+/** `null` when there is no copy or it cannot be read; the next sync then fetches a whole one. */
+export function loadCopy(): Promise<StoredCopy | null> {
+  return withUserStorage(read).catch(() => null);
+}
+
+async function removeUnlistedChunks(own: UserStorage, manifest: Manifest | null): Promise<void> {
+  const listed = new Set(Object.values(manifest?.chunks ?? {}).flat());
+  await own.remove(
+    (await own.keys()).filter((key) => key.startsWith(CHUNK_PREFIX) && !listed.has(key)),
+  );
+}
+
+/** New chunks go under new keys and the manifest goes last, so a crash leaves the old copy whole. */
+async function write(own: UserStorage, { copy, syncedAt }: StoredCopy): Promise<void> {
+  const present = new Set(await own.keys());
+  const generation = Math.random().toString(36).slice(2);
+  const chunks = {} as Manifest['chunks'];
+  for (const list of lists) {
+    chunks[list] = [];
+    for (let start = 0; start < copy[list].length; start += ROWS_PER_CHUNK) {
+      const rows: object[] = copy[list].slice(start, start + ROWS_PER_CHUNK);
+      const earlier = rows[0] && written.get(rows[0]);
+      const isKept =
+        earlier &&
+        present.has(earlier.key) &&
+        earlier.rows.length === rows.length &&
+        rows.every((row, at) => row === earlier.rows[at]);
+      const key = isKept ? earlier.key : `${CHUNK_PREFIX}${generation}/${list}/${start}`;
+      if (!isKept) {
+        await own.set(key, JSON.stringify(rows));
+        remember(key, rows);
+      }
+      chunks[list].push(key);
+    }
+  }
+  const { stamp, viewer, follows } = copy;
+  const manifest: Manifest = { format: FORMAT, syncedAt, head: { stamp, viewer, follows }, chunks };
+  await own.set(MANIFEST, JSON.stringify(manifest));
+  await removeUnlistedChunks(own, manifest);
+}
+
+function seesLess(now: LocalCopy['viewer'], before: LocalCopy['viewer']): boolean {
+  return (
+    (before.role === 'admin' && now.role !== 'admin') ||
+    now.hiddenFields.some((field) => !before.hiddenFields.includes(field))
+  );
+}
+
+/** If the save fails the old copy stays, unless it holds what its viewer may no longer see. */
+export function saveCopy(stored: StoredCopy): Promise<void> {
+  return withUserStorage(async (own) => {
+    try {
+      await write(own, stored);
+    } catch (error) {
+      const old = await readManifest(own);
+      const mayStay = old !== null && !seesLess(stored.copy.viewer, old.head.viewer);
+      if (!mayStay) await own.remove([MANIFEST]);
+      await removeUnlistedChunks(own, mayStay ? old : null);
+      throw error;
+    }
+  });
+}
