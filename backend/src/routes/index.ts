@@ -24,10 +24,10 @@ import { signInRoutes } from './signIn';
 import { socialSignInRoutes } from './socialSignIn';
 import { statusRoutes } from './status';
 import { syncRoutes } from './sync';
-import type { Routes } from './routes';
+import { routeOn, type Routes } from './routes';
 
 /** Who may call what. A route is guarded by where it is listed, not by its own code. */
-const scopes: { access: AccessLevel | 'anyone'; prefix?: string; routes: Routes[] }[] = [
+const scopes: { access: AccessLevel | 'anyone'; routes: Routes[] }[] = [
   { access: 'anyone', routes: [statusRoutes, signInRoutes, socialSignInRoutes] },
   { access: 'signedIn', routes: [meRoutes, applicationRoutes, deletionRequestRoutes] },
   {
@@ -43,7 +43,6 @@ const scopes: { access: AccessLevel | 'anyone'; prefix?: string; routes: Routes[
   },
   {
     access: 'admins',
-    prefix: '/admin',
     routes: [
       inboxRoutes,
       peopleRoutes,
@@ -61,18 +60,17 @@ const scopes: { access: AccessLevel | 'anyone'; prefix?: string; routes: Routes[
 ];
 
 export async function registerRoutes(app: FastifyInstance, context: Context): Promise<void> {
-  for (const { access, prefix, routes } of scopes) {
-    await app.register(
-      (scope, _options, done) => {
-        scope.addHook('onRequest', (_request, reply, next) => {
-          reply.header('cache-control', 'no-store');
-          next();
-        });
-        if (access !== 'anyone') scope.addHook('onRequest', admitOnly(access, context));
-        for (const declare of routes) declare(scope, context);
-        done();
-      },
-      { prefix },
-    );
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  for (const { access, routes } of scopes) {
+    await app.register((scope, _options, done) => {
+      scope.addHook('onRequest', (_request, reply, next) => {
+        reply.header('cache-control', 'no-store');
+        next();
+      });
+      if (access !== 'anyone') scope.addHook('onRequest', admitOnly(access, context));
+      const route = routeOn(scope, access === 'anyone' ? { security: [] } : {});
+      for (const declare of routes) declare(route, context);
+      done();
+    });
   }
 }

@@ -1,11 +1,4 @@
-import {
-  PHONE_RETURN_URL,
-  PHONE_STATE_PREFIX,
-  socialProof,
-  socialProviderReply,
-  socialReturn,
-  tokensReply,
-} from '@church-directory/core';
+import { PHONE_RETURN_URL, PHONE_STATE_PREFIX } from '@church-directory/core';
 import { languageOf } from '../plugins/language';
 import { handOver } from '../plugins/sessionCookie';
 import { describeProvider } from '../services/auth/openIdProvider';
@@ -13,36 +6,23 @@ import { signInWithProvider } from '../services/auth/socialSignIn';
 import type { Routes } from './routes';
 import { signInLimit } from './signIn';
 
-export const socialSignInRoutes: Routes = (api, context) => {
-  api.get(
-    '/auth/social',
-    { config: signInLimit, schema: { security: [], response: { 200: socialProviderReply } } },
-    () => describeProvider(context),
-  );
+export const socialSignInRoutes: Routes = (route, context) => {
+  route('GET /auth/social', () => describeProvider(context), signInLimit);
 
   // Only passes the code on: it is of no use without the verifier that the app kept.
-  api.get(
-    '/auth/social/return',
-    { schema: { security: [], querystring: socialReturn } },
-    (request, reply) => {
-      const app = request.query.state?.startsWith(PHONE_STATE_PREFIX)
-        ? PHONE_RETURN_URL
-        : '/sign-in';
-      return reply.redirect(`${app}?${new URLSearchParams(request.query).toString()}`);
-    },
-  );
+  route('GET /auth/social/return', (request, reply) => {
+    const app = request.query.state?.startsWith(PHONE_STATE_PREFIX) ? PHONE_RETURN_URL : '/sign-in';
+    reply.status(302).header('location', `${app}?${new URLSearchParams(request.query).toString()}`);
+  });
 
-  api.post(
-    '/auth/social',
-    {
-      config: signInLimit,
-      schema: { security: [], body: socialProof, response: { 200: tokensReply } },
-    },
+  route(
+    'POST /auth/social',
     async (request, reply) =>
       handOver(
         reply,
         context.config,
         await signInWithProvider(context, request.body, languageOf(request)),
       ),
+    signInLimit,
   );
 };

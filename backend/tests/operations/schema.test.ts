@@ -1,11 +1,14 @@
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
 
 const server = await startTestServer();
 const { db } = server;
 
-const prismaSchema = readFileSync(new URL('../../prisma/schema.prisma', import.meta.url), 'utf8');
+const folder = new URL('../../prisma/schema/', import.meta.url);
+const prismaSchema = readdirSync(folder)
+  .map((name) => readFileSync(new URL(name, folder), 'utf8'))
+  .join('\n');
 
 /** `{ Church: ['id String @id', …], … }` */
 function blocks(keyword) {

@@ -3,6 +3,7 @@ import { t } from 'i18next';
 
 /** A failed call. Its `message` and `fields` are ready to show. */
 export class ApiError extends Error {
+  override readonly name = 'ApiError';
   readonly code: string;
   readonly fields: Record<string, string>;
 

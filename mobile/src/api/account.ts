@@ -1,10 +1,10 @@
 import type { Me, SyncReply } from '@church-directory/core';
-import { api } from './client';
+import { call } from './client';
 
 export function fetchMe(): Promise<Me> {
-  return api.get('/me');
+  return call('GET /me');
 }
 
 export function fetchChanges(since: string | undefined): Promise<SyncReply> {
-  return api.get('/sync', { params: { since } });
+  return call('GET /sync', { query: { since } });
 }

@@ -1,46 +1,47 @@
 import type {
   Account,
   AccountChange,
+  Church,
   ChurchChange,
   Dashboard,
   FieldVisibility,
   LogPage,
   LogQuery,
 } from '@church-directory/core';
-import { api } from './client';
+import { call } from './client';
 
 export async function fetchAccounts(): Promise<Account[]> {
-  return (await api.get<{ users: Account[] }>('/admin/users')).users;
+  return (await call('GET /admin/users')).users;
 }
 
-export function changeAccount(id: string, change: AccountChange): Promise<void> {
-  return api.patch(`/admin/users/${id}`, change);
+export function changeAccount(id: string, change: AccountChange): Promise<Account> {
+  return call('PATCH /admin/users/:id', { ids: { id }, body: change });
 }
 
 export function signOutEverywhere(id: string): Promise<void> {
-  return api.delete(`/admin/users/${id}/sessions`);
+  return call('DELETE /admin/users/:id/sessions', { ids: { id } });
 }
 
 export async function fetchVisibility(): Promise<FieldVisibility[]> {
-  return (await api.get<{ visibility: FieldVisibility[] }>('/admin/visibility')).visibility;
+  return (await call('GET /admin/visibility')).visibility;
 }
 
-export function setVisibility(wanted: FieldVisibility): Promise<void> {
-  return api.put('/admin/visibility', wanted);
+export function setVisibility(wanted: FieldVisibility): Promise<FieldVisibility> {
+  return call('PUT /admin/visibility', { body: wanted });
 }
 
-export function changeChurch(change: ChurchChange): Promise<void> {
-  return api.patch('/admin/church', change);
+export function changeChurch(change: ChurchChange): Promise<Church> {
+  return call('PATCH /admin/church', { body: change });
 }
 
-export function renewJoinCode(): Promise<void> {
-  return api.post('/admin/church/join-code');
+export function renewJoinCode(): Promise<Church> {
+  return call('POST /admin/church/join-code');
 }
 
 export function fetchDashboard(): Promise<Dashboard> {
-  return api.get('/admin/dashboard');
+  return call('GET /admin/dashboard');
 }
 
 export function fetchLog(query: LogQuery): Promise<LogPage> {
-  return api.get('/admin/log', { params: query });
+  return call('GET /admin/log', { query });
 }

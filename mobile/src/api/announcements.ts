@@ -4,18 +4,16 @@ import type {
   AnnouncementsReply,
   Reach,
 } from '@church-directory/core';
-import { api } from './client';
+import { call } from './client';
 
 export function fetchAnnouncements(): Promise<AnnouncementsReply> {
-  return api.get('/admin/announcements');
+  return call('GET /admin/announcements');
 }
 
 export function fetchReach(groupId: string | undefined): Promise<Reach> {
-  return api.get('/admin/announcements/reach', { params: { groupId } });
+  return call('GET /admin/announcements/reach', { query: { groupId } });
 }
 
 export function announce(draft: AnnouncementDraft, idempotencyKey: string): Promise<Announcement> {
-  return api.post('/admin/announcements', draft, {
-    headers: { 'idempotency-key': idempotencyKey },
-  });
+  return call('POST /admin/announcements', { body: draft, idempotencyKey });
 }

@@ -1,5 +1,7 @@
-import axios, { isAxiosError, type AxiosInstance, type AxiosRequestConfig } from 'axios';
+import type { EndpointName } from '@church-directory/core';
+import axios, { isAxiosError, type AxiosInstance } from 'axios';
 import { ApiError } from './ApiError';
+import { requestTo, type Arguments, type Reply } from './endpoints';
 import type { TokenKeeper } from './tokens';
 import { send } from './transport';
 
@@ -11,10 +13,7 @@ export interface SessionEvents {
   onWritten(): Promise<void>;
 }
 
-export interface CallOptions extends Pick<
-  AxiosRequestConfig,
-  'params' | 'headers' | 'responseType'
-> {
+interface CallOptions {
   /** For a write that changes nothing a device shows. */
   skipSync?: boolean;
 }
@@ -45,15 +44,15 @@ export function closeApiSession(): void {
   session = null;
 }
 
-async function call<Reply>(
-  method: string,
-  url: string,
-  data: unknown,
-  { skipSync, ...options }: CallOptions = {},
-): Promise<Reply> {
+/** Calls as the signed-in user. */
+export async function call<Name extends EndpointName>(
+  name: Name,
+  ...[parts]: Arguments<Name, CallOptions>
+): Promise<Reply<Name>> {
+  const request = requestTo(name, parts as object);
   const own = session;
   if (!own) throw ApiError.signedOut();
-  const reply = await send<Reply>(own.http, { method, url, data, ...options })
+  const reply = await send<Reply<Name>>(own.http, request)
     .finally(() => {
       // An answer or a failure that outlived its user must not reach the next one's stores.
       if (session !== own) throw ApiError.signedOut();
@@ -65,22 +64,6 @@ async function call<Reply>(
       }
       throw error;
     });
-  if (method !== 'GET' && !skipSync) await own.events.onWritten();
+  if (request.method !== 'GET' && !parts?.skipSync) await own.events.onWritten();
   return reply;
 }
-
-const withBody =
-  (method: string) =>
-  <Reply = void>(url: string, body: unknown = {}, options?: CallOptions): Promise<Reply> =>
-    call(method, url, body, options);
-
-/** Calls as the signed-in user. */
-export const api = {
-  get: <Reply>(url: string, options?: CallOptions): Promise<Reply> =>
-    call('GET', url, undefined, options),
-  post: withBody('POST'),
-  put: withBody('PUT'),
-  patch: withBody('PATCH'),
-  delete: <Reply = void>(url: string, options?: CallOptions): Promise<Reply> =>
-    call('DELETE', url, undefined, options),
-};

@@ -8,7 +8,7 @@ import {
 import { t } from 'i18next';
 import type { PickedFile } from '@/platform/csvFiles';
 import { ApiError } from './ApiError';
-import { api } from './client';
+import { call } from './client';
 
 export type ImportOptions = Omit<ImportPreviewRequest, 'file'>;
 
@@ -23,14 +23,14 @@ export async function previewImport(
   if (mapping) form.append('mapping', JSON.stringify(mapping));
   if (dateOrder) form.append('dateOrder', dateOrder);
   if (encoding) form.append('encoding', encoding);
-  return api.post('/admin/import/preview', form, { skipSync: true });
+  return call('POST /admin/import/preview', { body: form, skipSync: true });
 }
 
 export function commitImport(request: ImportCommitRequest): Promise<ImportCounts> {
-  return api.post('/admin/import/commit', request);
+  return call('POST /admin/import/commit', { body: request });
 }
 
 /** As bytes: read as text, the file would lose its byte-order mark. */
 export function fetchExport(): Promise<ArrayBuffer> {
-  return api.get('/admin/export.csv', { responseType: 'arraybuffer' });
+  return call('GET /admin/export.csv', { responseType: 'arraybuffer' });
 }

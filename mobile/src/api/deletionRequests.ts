@@ -1,7 +1,7 @@
 import type { DeletionRequest } from '@church-directory/core';
-import { api } from './client';
+import { call } from './client';
 
 /** No sync follows, since a user who was erased at once has no session left to ask with. */
 export function requestDeletion(): Promise<DeletionRequest> {
-  return api.post('/deletion-requests', {}, { skipSync: true });
+  return call('POST /deletion-requests', { skipSync: true });
 }

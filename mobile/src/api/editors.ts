@@ -18,36 +18,39 @@ import type {
 } from '@church-directory/core';
 import { photoPart } from '@/platform/photoPart';
 import type { PickedPhoto } from '@/platform/pickPhoto';
-import { api } from './client';
-
-const keyed = (idempotencyKey: string) => ({ headers: { 'idempotency-key': idempotencyKey } });
+import { call } from './client';
 
 export function createPerson(person: NewPerson, key: string): Promise<Person> {
-  return api.post('/admin/people', person, keyed(key));
+  return call('POST /admin/people', { body: person, idempotencyKey: key });
 }
 
 export function editPerson(id: string, edit: PersonEdit): Promise<Person> {
-  return api.patch(`/admin/people/${id}`, edit);
+  return call('PATCH /admin/people/:id', { ids: { id }, body: edit });
 }
 
 export function archivePerson(id: string, options: ArchiveOptions): Promise<Person> {
-  return api.post(`/admin/people/${id}/archive`, options);
+  return call('POST /admin/people/:id/archive', { ids: { id }, body: options });
 }
 
 export function restorePerson(id: string): Promise<RestoreReply> {
-  return api.post(`/admin/people/${id}/restore`);
+  return call('POST /admin/people/:id/restore', { ids: { id } });
 }
 
 export function erasePerson(id: string): Promise<void> {
-  return api.delete(`/admin/people/${id}`);
+  return call('DELETE /admin/people/:id', { ids: { id } });
 }
 
 export function setRelation({ personId, relatedPersonId, kind }: Relation): Promise<void> {
-  return api.put(`/admin/people/${personId}/relations/${relatedPersonId}`, { kind });
+  return call('PUT /admin/people/:id/relations/:personId', {
+    ids: { id: personId, personId: relatedPersonId },
+    body: { kind },
+  });
 }
 
 export function removeRelation({ personId, relatedPersonId }: Relation): Promise<void> {
-  return api.delete(`/admin/people/${personId}/relations/${relatedPersonId}`);
+  return call('DELETE /admin/people/:id/relations/:personId', {
+    ids: { id: personId, personId: relatedPersonId },
+  });
 }
 
 export function addMilestone(
@@ -55,65 +58,74 @@ export function addMilestone(
   details: MilestoneDetails,
   key: string,
 ): Promise<Milestone> {
-  return api.post(`/admin/people/${personId}/milestones`, details, keyed(key));
+  return call('POST /admin/people/:id/milestones', {
+    ids: { id: personId },
+    body: details,
+    idempotencyKey: key,
+  });
 }
 
 export function removeMilestone({ id, personId }: Milestone): Promise<void> {
-  return api.delete(`/admin/people/${personId}/milestones/${id}`);
+  return call('DELETE /admin/people/:id/milestones/:milestoneId', {
+    ids: { id: personId, milestoneId: id },
+  });
 }
 
-export type PhotoOwner = `${'people' | 'families'}/${string}`;
-
-export function setPhoto(owner: PhotoOwner, photo: PickedPhoto): Promise<unknown> {
-  const form = new FormData();
-  form.append('photo', photoPart(photo));
-  return api.put(`/admin/${owner}/photo`, form);
+export interface PhotoOwner {
+  kind: 'people' | 'families';
+  id: string;
 }
 
-export function removePhoto(owner: PhotoOwner): Promise<unknown> {
-  return api.delete(`/admin/${owner}/photo`);
+export function setPhoto({ kind, id }: PhotoOwner, photo: PickedPhoto): Promise<unknown> {
+  const body = new FormData();
+  body.append('photo', photoPart(photo));
+  return call(`PUT /admin/${kind}/:id/photo`, { ids: { id }, body });
+}
+
+export function removePhoto({ kind, id }: PhotoOwner): Promise<unknown> {
+  return call(`DELETE /admin/${kind}/:id/photo`, { ids: { id } });
 }
 
 export function createFamily(family: NewFamily, key: string): Promise<Family> {
-  return api.post('/admin/families', family, keyed(key));
+  return call('POST /admin/families', { body: family, idempotencyKey: key });
 }
 
 export function editFamily(id: string, edit: FamilyEdit): Promise<Family> {
-  return api.patch(`/admin/families/${id}`, edit);
+  return call('PATCH /admin/families/:id', { ids: { id }, body: edit });
 }
 
 export function removeFamily(id: string): Promise<void> {
-  return api.delete(`/admin/families/${id}`);
+  return call('DELETE /admin/families/:id', { ids: { id } });
 }
 
 export function joinFamily(id: string, personId: string): Promise<Person> {
-  return api.put(`/admin/families/${id}/members/${personId}`);
+  return call('PUT /admin/families/:id/members/:personId', { ids: { id, personId } });
 }
 
 export function leaveFamily(id: string, personId: string): Promise<Person> {
-  return api.delete(`/admin/families/${id}/members/${personId}`);
+  return call('DELETE /admin/families/:id/members/:personId', { ids: { id, personId } });
 }
 
 export function createGroup(group: GroupDetails, key: string): Promise<Group> {
-  return api.post('/admin/groups', group, keyed(key));
+  return call('POST /admin/groups', { body: group, idempotencyKey: key });
 }
 
 export function editGroup(id: string, edit: GroupEdit): Promise<Group> {
-  return api.patch(`/admin/groups/${id}`, edit);
+  return call('PATCH /admin/groups/:id', { ids: { id }, body: edit });
 }
 
 export function removeGroup(id: string): Promise<void> {
-  return api.delete(`/admin/groups/${id}`);
+  return call('DELETE /admin/groups/:id', { ids: { id } });
 }
 
 export function setMembership(
   id: string,
   personId: string,
-  details?: MembershipDetails,
+  details: MembershipDetails = {},
 ): Promise<GroupMember> {
-  return api.put(`/admin/groups/${id}/members/${personId}`, details);
+  return call('PUT /admin/groups/:id/members/:personId', { ids: { id, personId }, body: details });
 }
 
 export function endMembership(id: string, personId: string): Promise<void> {
-  return api.delete(`/admin/groups/${id}/members/${personId}`);
+  return call('DELETE /admin/groups/:id/members/:personId', { ids: { id, personId } });
 }

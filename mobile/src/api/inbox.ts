@@ -1,15 +1,15 @@
 import type { Approval, Decision, Inbox } from '@church-directory/core';
-import { api } from './client';
+import { call } from './client';
 
 export const inboxQuery = {
   queryKey: ['admin', 'inbox'],
-  queryFn: (): Promise<Inbox> => api.get('/admin/inbox'),
+  queryFn: (): Promise<Inbox> => call('GET /admin/inbox'),
 };
 
 export function approveRequest(id: string, approval: Approval): Promise<Decision> {
-  return api.post(`/admin/requests/${id}/approve`, approval);
+  return call('POST /admin/requests/:id/approve', { ids: { id }, body: approval });
 }
 
 export function rejectRequest(id: string, reason: string): Promise<Decision> {
-  return api.post(`/admin/requests/${id}/reject`, { reason });
+  return call('POST /admin/requests/:id/reject', { ids: { id }, body: { reason } });
 }

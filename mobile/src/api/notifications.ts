@@ -1,14 +1,19 @@
-import type { DeviceRegistration, Language, PreferenceChanges } from '@church-directory/core';
-import { api } from './client';
+import type {
+  DeviceRegistration,
+  Language,
+  PreferenceChanges,
+  Preferences,
+} from '@church-directory/core';
+import { call } from './client';
 
-export function changePreferences(changes: PreferenceChanges): Promise<void> {
-  return api.patch('/me', changes);
+export function changePreferences(changes: PreferenceChanges): Promise<Preferences> {
+  return call('PATCH /me', { body: changes });
 }
 
-export function reportLanguage(language: Language): Promise<void> {
-  return api.patch('/me', { language }, { skipSync: true });
+export function reportLanguage(language: Language): Promise<Preferences> {
+  return call('PATCH /me', { body: { language }, skipSync: true });
 }
 
 export function reportDevice(registration: DeviceRegistration): Promise<void> {
-  return api.post('/devices', registration, { skipSync: true });
+  return call('POST /devices', { body: registration, skipSync: true });
 }

@@ -1,7 +1,7 @@
 import type { NewApplication, NewChangeRequest } from '@church-directory/core';
 import { photoPart } from '@/platform/photoPart';
 import type { PickedPhoto } from '@/platform/pickPhoto';
-import { api } from './client';
+import { call } from './client';
 
 export interface ChangeRequestWrite extends NewChangeRequest {
   kind: 'changeRequest';
@@ -25,22 +25,23 @@ function photoForm({ changes, baseVersion, photo, familyPhoto }: ChangeRequestWr
 }
 
 /** Safe to repeat with the same key. It starts at once, as whoever is signed in now. */
-export function sendWrite(write: QueuedWrite, idempotencyKey: string): Promise<void> {
-  const options = { headers: { 'idempotency-key': idempotencyKey } };
+export function sendWrite(write: QueuedWrite, idempotencyKey: string): Promise<unknown> {
   switch (write.kind) {
     case 'follow': {
-      const path = `/follows/${write.personId}`;
-      return write.isFollowing ? api.put(path, {}, options) : api.delete(path, options);
+      const ids = { personId: write.personId };
+      return write.isFollowing
+        ? call('PUT /follows/:personId', { ids })
+        : call('DELETE /follows/:personId', { ids });
     }
     case 'application': {
       const { kind, ...application } = write;
-      return api.post('/applications', application, options);
+      return call('POST /applications', { body: application, idempotencyKey });
     }
     case 'changeRequest': {
       const { changes, baseVersion } = write;
       return write.photo || write.familyPhoto
-        ? api.post('/photos', photoForm(write), options)
-        : api.post('/change-requests', { changes, baseVersion }, options);
+        ? call('POST /photos', { body: photoForm(write), idempotencyKey })
+        : call('POST /change-requests', { body: { changes, baseVersion }, idempotencyKey });
     }
   }
 }

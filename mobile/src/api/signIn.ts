@@ -1,4 +1,5 @@
 import type {
+  EndpointName,
   SetupRequest,
   SignInOptions,
   SocialProof,
@@ -6,19 +7,23 @@ import type {
   Tokens,
 } from '@church-directory/core';
 import axios from 'axios';
+import { requestTo, type Arguments, type Reply } from './endpoints';
 import { send } from './transport';
 
 /** A call that needs no token. */
-export function postPublic<Reply>(url: string, data: unknown): Promise<Reply> {
-  return send(axios, { method: 'POST', url, data });
+export function callPublic<Name extends EndpointName>(
+  name: Name,
+  ...[parts]: Arguments<Name, { baseURL?: string }>
+): Promise<Reply<Name>> {
+  return send(axios, requestTo(name, parts as object));
 }
 
 let spent: { proof: string; tokens: Tokens } | null = null;
 
 /** A code or a set-up link works once. If the step after it fails, Retry gets the same tokens. */
-async function spendProof(url: string, data: unknown): Promise<Tokens> {
-  const proof = JSON.stringify(data);
-  if (spent?.proof !== proof) spent = { proof, tokens: await postPublic<Tokens>(url, data) };
+async function spendProof(body: object, spend: () => Promise<Tokens>): Promise<Tokens> {
+  const proof = JSON.stringify(body);
+  if (spent?.proof !== proof) spent = { proof, tokens: await spend() };
   return spent.tokens;
 }
 
@@ -27,25 +32,26 @@ export function forgetSpentProof(): void {
 }
 
 export function fetchSignInOptions(serverAddress: string): Promise<SignInOptions> {
-  return send(axios, { baseURL: serverAddress, url: '/auth/options' });
+  return callPublic('GET /auth/options', { baseURL: serverAddress });
 }
 
-export function requestCode(email: string): Promise<void> {
-  return postPublic('/auth/otp/request', { email });
+export async function requestCode(email: string): Promise<void> {
+  await callPublic('POST /auth/otp/request', { body: { email } });
 }
 
 export function verifyCode(email: string, code: string): Promise<Tokens> {
-  return spendProof('/auth/otp/verify', { email, code });
+  const body = { email, code };
+  return spendProof(body, () => callPublic('POST /auth/otp/verify', { body }));
 }
 
 export function setUpChurch(request: SetupRequest): Promise<Tokens> {
-  return spendProof('/auth/setup', request);
+  return spendProof(request, () => callPublic('POST /auth/setup', { body: request }));
 }
 
 export function fetchSocialProvider(): Promise<SocialProvider> {
-  return send(axios, { url: '/auth/social' });
+  return callPublic('GET /auth/social');
 }
 
 export function proveSocialSignIn(proof: SocialProof): Promise<Tokens> {
-  return postPublic('/auth/social', proof);
+  return callPublic('POST /auth/social', { body: proof });
 }

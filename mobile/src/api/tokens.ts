@@ -1,7 +1,7 @@
 import type { Tokens } from '@church-directory/core';
 import { loadTokens, saveTokens } from '@/platform/credentials';
 import { ApiError } from './ApiError';
-import { postPublic } from './signIn';
+import { callPublic } from './signIn';
 
 /** The tokens of one sign-in. A call holds on to the one it began with, so it is never repeated as another user. */
 export class TokenKeeper {
@@ -30,7 +30,7 @@ export class TokenKeeper {
   private async exchange(): Promise<string> {
     this.assertOpen();
     const refreshToken = this.tokens?.refreshToken;
-    const { accessToken } = await postPublic<Tokens>('/auth/refresh', { refreshToken });
+    const { accessToken } = await callPublic('POST /auth/refresh', { body: { refreshToken } });
     this.assertOpen();
     this.tokens = { accessToken, refreshToken };
     await saveTokens(this.tokens);
@@ -45,6 +45,6 @@ export class TokenKeeper {
 /** Ends the stored session on the server, then forgets its tokens. */
 export async function revokeStoredSession(): Promise<void> {
   const { refreshToken } = await loadTokens();
-  await postPublic('/auth/sign-out', { refreshToken });
+  await callPublic('POST /auth/sign-out', { body: { refreshToken } });
   await saveTokens({});
 }

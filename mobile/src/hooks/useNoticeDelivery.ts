@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { runInBackground } from '@/platform/backgroundTask';
+import { reportUnexpected } from '@/platform/reportError';
 import { useAlertPermission } from '@/stores/alerts/alertPermission';
 import { useDeviceSettings } from '@/stores/deviceSettings';
 import { clearAlerts, deliverNotices } from '@/stores/alerts/noticeDelivery';
@@ -25,7 +26,7 @@ export function useNoticeDelivery(): void {
   useEffect(() => {
     if (isUnreadable) return;
     // Where the system refuses, notices still come when the app is opened.
-    runInBackground(memberId !== null).catch(() => {});
+    runInBackground(memberId !== null).catch(reportUnexpected);
     if (memberId === null) return void clearAlerts();
 
     deliverAndReport();

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { reportUnexpected } from '@/platform/reportError';
 import { useIsOnline } from '@/stores/connection';
 import { loadPhoto, type PhotoSize } from '@/stores/copy/photos';
 
@@ -14,10 +15,7 @@ export function usePhoto(photoUrl: string | null | undefined, size: PhotoSize): 
         if (size === 'thumbnail') throw error;
         return loadPhoto(photoUrl, 'thumbnail');
       })
-      .then(
-        (address) => isWanted && setLoaded({ photoUrl, address }),
-        () => {},
-      );
+      .then((address) => isWanted && setLoaded({ photoUrl, address }), reportUnexpected);
     return () => void (isWanted = false);
   }, [photoUrl, size, isOnline]);
   return loaded && loaded.photoUrl === photoUrl ? loaded.address : undefined;

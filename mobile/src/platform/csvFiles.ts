@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { reportUnexpected } from './reportError';
 import { discardWorkingFiles, EXPORT_FOLDER } from './workingFiles';
 
 export interface PickedFile {
@@ -37,6 +38,6 @@ export const csvFiles: CsvFiles = {
   },
 
   discard() {
-    discardWorkingFiles().catch(() => {});
+    discardWorkingFiles().catch(reportUnexpected);
   },
 };

@@ -1,3 +1,5 @@
+import { reportUnexpected } from './reportError';
+
 /** Installs the service worker, which browsers allow over HTTPS and on localhost only. */
 export function keepAppOffline(): void {
   if (!('serviceWorker' in navigator)) return;
@@ -7,7 +9,7 @@ export function keepAppOffline(): void {
     navigator.serviceWorker
       .register('/service-worker.js')
       .then((registration) => registration.update())
-      .catch(() => {});
+      .catch(reportUnexpected);
   };
   seekNewBuild();
   // An app on a home screen can stay open for weeks.

@@ -1,5 +1,6 @@
 import { createStore, delMany, get, keys, set } from 'idb-keyval';
 import type { PhotoFiles } from './photoFiles';
+import { reportUnexpected } from './reportError';
 
 const store = createStore('photos', 'photos');
 const addresses = new Map<string, string>();
@@ -18,7 +19,7 @@ export const photoFiles: PhotoFiles = {
   },
   async write(name, jpeg) {
     // With storage full, the photo still shows until the page is closed.
-    await set(name, jpeg, store).catch(() => {});
+    await set(name, jpeg, store).catch(reportUnexpected);
     return addressOf(name, jpeg);
   },
   async removeUnless(isWanted) {

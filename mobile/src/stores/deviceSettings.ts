@@ -4,6 +4,7 @@ import { create } from 'zustand';
 import { setServerAddress } from '@/api/transport';
 import { setLanguage } from '@/i18n';
 import { ownServerAddress } from '@/platform/credentials';
+import { reportUnexpected } from '@/platform/reportError';
 import { storage } from '@/platform/storage';
 import { readJson } from './readJson';
 
@@ -44,5 +45,5 @@ export async function restoreDeviceSettings(): Promise<void> {
 /** With storage full, the change holds until the app is closed. */
 export async function changeDeviceSettings(changes: Partial<DeviceSettings>): Promise<void> {
   apply(changes);
-  await storage.set(KEY, JSON.stringify(useDeviceSettings.getState())).catch(() => {});
+  await storage.set(KEY, JSON.stringify(useDeviceSettings.getState())).catch(reportUnexpected);
 }

@@ -1,13 +1,3 @@
-import {
-  groupDetails,
-  groupEdit,
-  groupMemberSchema,
-  groupSchema,
-  idempotencyHeaders,
-  idParams,
-  membershipDetails,
-  withPersonParams,
-} from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
 import {
   createGroup,
@@ -18,47 +8,32 @@ import {
 } from '../../services/directory/groupEditor';
 import type { Routes } from '../routes';
 
-export const groupRoutes: Routes = (api, context) => {
-  api.post(
-    '/groups',
-    { schema: { headers: idempotencyHeaders, body: groupDetails, response: { 200: groupSchema } } },
-    (request) =>
-      createGroup(context, memberOf(request), request.body, request.headers['idempotency-key']),
+export const groupRoutes: Routes = (route, context) => {
+  route('POST /admin/groups', (request) =>
+    createGroup(context, memberOf(request), request.body, request.headers['idempotency-key']),
   );
 
-  api.patch(
-    '/groups/:id',
-    { schema: { params: idParams, body: groupEdit, response: { 200: groupSchema } } },
-    (request) => editGroup(context, memberOf(request), request.params.id, request.body),
+  route('PATCH /admin/groups/:id', (request) =>
+    editGroup(context, memberOf(request), request.params.id, request.body),
   );
 
-  api.delete('/groups/:id', { schema: { params: idParams } }, async (request, reply) => {
-    await removeGroup(context, memberOf(request), request.params.id);
-    return reply.status(204).send();
-  });
-
-  api.put(
-    '/groups/:id/members/:personId',
-    {
-      schema: {
-        params: withPersonParams,
-        body: membershipDetails,
-        response: { 200: groupMemberSchema },
-      },
-    },
-    (request) => {
-      const { id: groupId, personId } = request.params;
-      return setMembership(context, memberOf(request), { groupId, personId }, request.body);
-    },
+  route('DELETE /admin/groups/:id', (request) =>
+    removeGroup(context, memberOf(request), request.params.id),
   );
 
-  api.delete(
-    '/groups/:id/members/:personId',
-    { schema: { params: withPersonParams } },
-    async (request, reply) => {
-      const { id: groupId, personId } = request.params;
-      await endMembership(context, memberOf(request), { groupId, personId });
-      return reply.status(204).send();
-    },
+  route('PUT /admin/groups/:id/members/:personId', (request) =>
+    setMembership(
+      context,
+      memberOf(request),
+      { groupId: request.params.id, personId: request.params.personId },
+      request.body,
+    ),
+  );
+
+  route('DELETE /admin/groups/:id/members/:personId', (request) =>
+    endMembership(context, memberOf(request), {
+      groupId: request.params.id,
+      personId: request.params.personId,
+    }),
   );
 };

@@ -1,20 +1,5 @@
-import {
-  archiveOptions,
-  idempotencyHeaders,
-  idParams,
-  photoUpload,
-  milestoneDetails,
-  milestoneParams,
-  milestoneSchema,
-  newPerson,
-  personEdit,
-  personSchema,
-  relationDetails,
-  restoreReply,
-  withPersonParams,
-} from '@church-directory/core';
 import { memberOf } from '../../plugins/access';
-import { readPhotoForm } from '../../plugins/photoForm';
+import { readPhotoForm } from '../../plugins/forms';
 import { addMilestone, removeMilestone } from '../../services/directory/milestones';
 import {
   archivePerson,
@@ -27,95 +12,61 @@ import { setRelation } from '../../services/directory/relations';
 import { setPersonPhoto } from '../../services/directory/photoEditor';
 import type { Routes } from '../routes';
 
-export const peopleRoutes: Routes = (api, context) => {
-  const onePerson = { params: idParams, response: { 200: personSchema } };
-
-  api.post(
-    '/people',
-    { schema: { headers: idempotencyHeaders, body: newPerson, response: { 200: personSchema } } },
-    (request) =>
-      createPerson(context, memberOf(request), request.body, request.headers['idempotency-key']),
+export const peopleRoutes: Routes = (route, context) => {
+  route('POST /admin/people', (request) =>
+    createPerson(context, memberOf(request), request.body, request.headers['idempotency-key']),
   );
 
-  api.patch('/people/:id', { schema: { ...onePerson, body: personEdit } }, (request) =>
+  route('PATCH /admin/people/:id', (request) =>
     editPerson(context, memberOf(request), request.params.id, request.body),
   );
 
-  api.delete('/people/:id', { schema: { params: idParams } }, async (request, reply) => {
-    await erasePerson(context, memberOf(request), request.params.id);
-    return reply.status(204).send();
-  });
+  route('DELETE /admin/people/:id', (request) =>
+    erasePerson(context, memberOf(request), request.params.id),
+  );
 
-  api.post('/people/:id/archive', { schema: { ...onePerson, body: archiveOptions } }, (request) =>
+  route('POST /admin/people/:id/archive', (request) =>
     archivePerson(context, memberOf(request), request.params.id, request.body),
   );
 
-  api.post(
-    '/people/:id/restore',
-    { schema: { params: idParams, response: { 200: restoreReply } } },
-    (request) => restorePerson(context, memberOf(request), request.params.id),
+  route('POST /admin/people/:id/restore', (request) =>
+    restorePerson(context, memberOf(request), request.params.id),
   );
 
-  api.put(
-    '/people/:id/relations/:personId',
-    { schema: { params: withPersonParams, body: relationDetails } },
-    async (request, reply) => {
-      const { id, personId } = request.params;
-      await setRelation(context, memberOf(request), [id, personId], request.body.kind);
-      return reply.status(204).send();
-    },
+  route('PUT /admin/people/:id/relations/:personId', (request) =>
+    setRelation(
+      context,
+      memberOf(request),
+      [request.params.id, request.params.personId],
+      request.body.kind,
+    ),
   );
 
-  api.delete(
-    '/people/:id/relations/:personId',
-    { schema: { params: withPersonParams } },
-    async (request, reply) => {
-      const { id, personId } = request.params;
-      await setRelation(context, memberOf(request), [id, personId], null);
-      return reply.status(204).send();
-    },
+  route('DELETE /admin/people/:id/relations/:personId', (request) =>
+    setRelation(context, memberOf(request), [request.params.id, request.params.personId], null),
   );
 
-  api.post(
-    '/people/:id/milestones',
-    {
-      schema: {
-        params: idParams,
-        headers: idempotencyHeaders,
-        body: milestoneDetails,
-        response: { 200: milestoneSchema },
-      },
-    },
-    (request) =>
-      addMilestone(
-        context,
-        memberOf(request),
-        request.params.id,
-        request.body,
-        request.headers['idempotency-key'],
-      ),
+  route('POST /admin/people/:id/milestones', (request) =>
+    addMilestone(
+      context,
+      memberOf(request),
+      request.params.id,
+      request.body,
+      request.headers['idempotency-key'],
+    ),
   );
 
-  api.delete(
-    '/people/:id/milestones/:milestoneId',
-    { schema: { params: milestoneParams } },
-    async (request, reply) => {
-      const { id, milestoneId } = request.params;
-      await removeMilestone(context, memberOf(request), id, milestoneId);
-      return reply.status(204).send();
-    },
+  route('DELETE /admin/people/:id/milestones/:milestoneId', (request) =>
+    removeMilestone(context, memberOf(request), request.params.id, request.params.milestoneId),
   );
 
-  api.put(
-    '/people/:id/photo',
-    {
-      preValidation: readPhotoForm,
-      schema: { ...onePerson, consumes: ['multipart/form-data'], body: photoUpload },
-    },
+  route(
+    'PUT /admin/people/:id/photo',
     (request) => setPersonPhoto(context, memberOf(request), request.params.id, request.body.photo),
+    { preValidation: readPhotoForm },
   );
 
-  api.delete('/people/:id/photo', { schema: onePerson }, (request) =>
+  route('DELETE /admin/people/:id/photo', (request) =>
     setPersonPhoto(context, memberOf(request), request.params.id, null),
   );
 };

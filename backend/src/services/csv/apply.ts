@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { archivePeople, restorePeople } from '../directory/archiving';
+import { DETAIL_COLUMNS, forEachDetail } from '../directory/personColumns';
 import type { ChurchWrite, LogDraft } from '../write/churchWrite';
 import type { Effect, Update } from './planning/plan';
 
@@ -31,6 +32,8 @@ async function insertFamiliesAndGroups(
       AS item ("id" text, "name" text, "type" "GroupType")`;
 }
 
+const TYPED_DETAILS = forEachDetail((column) => `${column} text`);
+
 type Placed = Effect & { id: string };
 
 async function insertPeople({ tx, churchId, now }: ChurchWrite, people: Placed[]): Promise<void> {
@@ -41,12 +44,10 @@ async function insertPeople({ tx, churchId, now }: ChurchWrite, people: Placed[]
     status,
   }));
   await tx.$executeRaw`
-    INSERT INTO "Person" ("churchId", "updatedAt", "id", "firstName", "lastName", "email", "phone",
-      "address", "birthday", "anniversary", "baptismDate", "joinDate", "familyId", "status")
+    INSERT INTO "Person" ("churchId", "updatedAt", "id", ${DETAIL_COLUMNS}, "familyId", "status")
     SELECT ${churchId}, ${now}, item.*
-    FROM json_to_recordset(${JSON.stringify(rows)}::json) AS item ("id" text, "firstName" text,
-      "lastName" text, "email" text, "phone" text, "address" text, "birthday" text,
-      "anniversary" text, "baptismDate" text, "joinDate" text, "familyId" text, "status" "PersonStatus")`;
+    FROM json_to_recordset(${JSON.stringify(rows)}::json) AS item ("id" text, ${TYPED_DETAILS},
+      "familyId" text, "status" "PersonStatus")`;
 }
 
 async function updatePeople({ tx, churchId, now }: ChurchWrite, people: Placed[]): Promise<void> {
@@ -55,21 +56,11 @@ async function updatePeople({ tx, churchId, now }: ChurchWrite, people: Placed[]
     .map(({ id, details, family }) => ({ id, ...details, familyId: family?.id }));
   await tx.$executeRaw`
     UPDATE "Person" p SET
-      "firstName" = coalesce(item."firstName", p."firstName"),
-      "lastName" = coalesce(item."lastName", p."lastName"),
-      "email" = coalesce(item."email", p."email"),
-      "phone" = coalesce(item."phone", p."phone"),
-      "address" = coalesce(item."address", p."address"),
-      "birthday" = coalesce(item."birthday", p."birthday"),
-      "anniversary" = coalesce(item."anniversary", p."anniversary"),
-      "baptismDate" = coalesce(item."baptismDate", p."baptismDate"),
-      "joinDate" = coalesce(item."joinDate", p."joinDate"),
+      ${forEachDetail((column) => `${column} = coalesce(item.${column}, p.${column})`)},
       "familyId" = coalesce(item."familyId", p."familyId"),
       "version" = p."version" + 1,
       "updatedAt" = ${now}
-    FROM json_to_recordset(${JSON.stringify(rows)}::json) AS item ("id" text, "firstName" text,
-      "lastName" text, "email" text, "phone" text, "address" text, "birthday" text,
-      "anniversary" text, "baptismDate" text, "joinDate" text, "familyId" text)
+    FROM json_to_recordset(${JSON.stringify(rows)}::json) AS item ("id" text, ${TYPED_DETAILS}, "familyId" text)
     WHERE p."id" = item."id" AND p."churchId" = ${churchId}`;
 }
 

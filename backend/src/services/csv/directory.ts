@@ -1,5 +1,6 @@
 import { groupBy, type Family, type Group, type GroupMember } from '@church-directory/core';
 import type { ChurchWrite } from '../write/churchWrite';
+import { DETAIL_COLUMNS } from '../directory/personColumns';
 import type { ViewablePerson } from '../directory/personView';
 
 export type StoredPerson = ViewablePerson & { updatedAt: string };
@@ -31,8 +32,7 @@ export async function readDirectory({ tx, churchId }: ChurchWrite): Promise<Dire
   const [{ people, families, groups, members }] = await tx.$queryRaw<[Lists]>`
     SELECT
       (SELECT coalesce(json_agg(item), '[]') FROM (
-        SELECT "id", "firstName", "lastName", "email", "phone", "address", "birthday", "anniversary",
-          "baptismDate", "joinDate", "photoId", "familyId", "status", "version", "updatedAt"
+        SELECT "id", ${DETAIL_COLUMNS}, "photoId", "familyId", "status", "version", "updatedAt"
         FROM "Person" WHERE "churchId" = ${churchId}
       ) item) AS "people",
       (SELECT coalesce(json_agg(item), '[]') FROM (

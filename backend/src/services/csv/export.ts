@@ -9,17 +9,26 @@ import { escapeFormula } from './formulas';
 import { writeGroupCell, type GroupEntry } from './groupCell';
 import { nameKey } from './nameKey';
 
-export const EXPORT_HEADERS = [
-  ...personDetailFields,
+/** The columns by which a file is known as our own export, whichever fields its release had. */
+export const EXPORT_MARKS = ['id', 'familyId', 'photoUrl', 'updatedAt', 'version'] as const;
+
+/** Programs read these by position, so a field that is not among them goes last. */
+const FIXED_ORDER = [
+  'firstName',
+  'lastName',
+  'email',
+  'phone',
+  'address',
+  'birthday',
+  'anniversary',
+  'baptismDate',
+  'joinDate',
   'family',
   'groups',
   'status',
-  'id',
-  'familyId',
-  'photoUrl',
-  'updatedAt',
-  'version',
+  ...EXPORT_MARKS,
 ] as const;
+const EXPORT_HEADERS = [...new Set([...FIXED_ORDER, ...personDetailFields])];
 
 /** Without it Excel reads UTF-8 as the computer's own code page. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -1,9 +1,10 @@
 import {
-  hideableFields,
+  personDetailFields,
   withoutYear,
   type Family,
   type HideableField,
   type Person,
+  type PersonField,
   type Role,
 } from '@church-directory/core';
 import type { Family as FamilyRow, Person as PersonRow } from '../../generated/client';
@@ -36,9 +37,9 @@ export function viewPerson(row: ViewablePerson, viewpoint: Viewpoint): Person {
     updatedAt: typeof row.updatedAt === 'string' ? row.updatedAt : row.updatedAt.toISOString(),
     version: row.version,
   };
-  for (const field of hideableFields) {
-    if (!viewpoint.hiddenFields.includes(field)) person[field] = row[field];
-  }
+  const hidden: readonly PersonField[] = viewpoint.hiddenFields;
+  const details: Partial<Record<PersonField, string | null>> = person;
+  for (const field of personDetailFields) if (!hidden.includes(field)) details[field] = row[field];
   if (person.birthday && viewpoint.role !== 'admin') person.birthday = withoutYear(person.birthday);
   return person;
 }

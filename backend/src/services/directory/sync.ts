@@ -8,6 +8,7 @@ import {
 import type { Context } from '../../context';
 import type { Family as FamilyRow } from '../../generated/client';
 import type { Member } from '../auth/caller';
+import { DETAIL_COLUMNS } from './personColumns';
 import { viewFamily, viewPerson, type ViewablePerson } from './personView';
 
 /** The part of a reply that is the same for everyone of one role. */
@@ -43,8 +44,7 @@ async function readChanges({ db }: Context, member: Member, since: Date): Promis
   const seesArchived = member.role === 'admin';
   const [rows] = await db.$queryRaw<[ChangedRows]>`
     WITH changed AS (
-      SELECT "id", "firstName", "lastName", "email", "phone", "address", "birthday", "anniversary",
-        "baptismDate", "joinDate", "photoId", "familyId", "status", "version",
+      SELECT "id", ${DETAIL_COLUMNS}, "photoId", "familyId", "status", "version",
         to_char("updatedAt", ${ISO_TIME}) AS "updatedAt"
       FROM "Person"
       WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND (${seesArchived} OR "status" = 'active')

@@ -1,25 +1,31 @@
-import { personDetailFields, type Person, type PersonDetails } from '@church-directory/core';
+import {
+  personDetailFields,
+  personFields,
+  type FieldInput,
+  type PersonField,
+  type Person,
+  type PersonDetails,
+} from '@church-directory/core';
 import type { ReactElement } from 'react';
 import type { Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
+import type { InputProps } from './Field';
 import { FormDate, FormText, keypads } from './FormFields';
 
-type Detail = (typeof personDetailFields)[number];
-
 /** A person's details as a form holds them: text, and empty where there is none. */
-export function personFormValues(person?: Partial<Person>): Record<Detail, string> {
+export function personFormValues(person?: Partial<Person>): Record<PersonField, string> {
   return Object.fromEntries(
     personDetailFields.map((field) => [field, person?.[field] ?? '']),
-  ) as Record<Detail, string>;
+  ) as Record<PersonField, string>;
 }
 
-const textInputs = {
-  firstName: keypads.name,
-  lastName: keypads.name,
+const textInputs: Record<Exclude<FieldInput, 'date' | 'birthday'>, InputProps> = {
+  name: keypads.name,
+  line: {},
   email: keypads.email,
   phone: keypads.phone,
-  address: { multiline: true },
+  paragraph: { multiline: true },
 };
 
 /** The fields of `personDetails`, for an admin's edit and a member's request alike. */
@@ -28,26 +34,26 @@ export function PersonFields<Values extends Partial<PersonDetails>, Parsed>({
   only = personDetailFields,
 }: {
   form: SchemaForm<Values, Parsed>;
-  only?: readonly Detail[];
+  only?: readonly PersonField[];
 }): ReactElement {
   const { t } = useTranslation();
   return (
     <>
       {only.map((field) => {
-        const bound = { form, name: field as Path<Values>, label: t(`common.field.${field}`) };
-        return field in textInputs ? (
-          <FormText
-            key={field}
-            {...bound}
-            autoComplete="off"
-            {...textInputs[field as keyof typeof textInputs]}
-          />
+        const { input } = personFields[field];
+        const hints: Partial<Record<PersonField, string>> = t('common.fieldHint', {
+          returnObjects: true,
+        });
+        const bound = {
+          form,
+          name: field as Path<Values>,
+          label: t(`common.field.${field}`),
+          hint: hints[field],
+        };
+        return input === 'date' || input === 'birthday' ? (
+          <FormDate key={field} {...bound} />
         ) : (
-          <FormDate
-            key={field}
-            {...bound}
-            hint={field === 'birthday' ? t('common.yearOptional') : undefined}
-          />
+          <FormText key={field} {...bound} autoComplete="off" {...textInputs[input]} />
         );
       })}
     </>

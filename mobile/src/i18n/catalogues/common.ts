@@ -27,6 +27,7 @@ export const en = {
   field: {
     firstName: 'First name',
     lastName: 'Last name',
+    otherNames: 'Other names',
     email: 'E-mail',
     phone: 'Phone',
     address: 'Address',
@@ -35,7 +36,10 @@ export const en = {
     baptismDate: 'Baptism date',
     joinDate: 'Join date',
   },
-  yearOptional: 'The year may be left out.',
+  fieldHint: {
+    otherNames: 'A nickname, a maiden name, or the name in another script.',
+    birthday: 'The year may be left out.',
+  },
   relation: {
     spouse: 'Spouse',
     parent: 'Parent',
@@ -81,6 +85,7 @@ export const es: typeof en = {
   field: {
     firstName: 'Nombre',
     lastName: 'Apellidos',
+    otherNames: 'Otros nombres',
     email: 'Correo',
     phone: 'Teléfono',
     address: 'Dirección',
@@ -89,7 +94,10 @@ export const es: typeof en = {
     baptismDate: 'Fecha de bautismo',
     joinDate: 'Fecha de ingreso',
   },
-  yearOptional: 'El año es opcional.',
+  fieldHint: {
+    otherNames: 'Un apodo, el apellido de soltera o el nombre en otro alfabeto.',
+    birthday: 'El año es opcional.',
+  },
   relation: {
     spouse: 'Cónyuge',
     parent: 'Padre o madre',

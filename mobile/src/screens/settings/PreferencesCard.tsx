@@ -7,6 +7,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Card } from '@/components/ui/Card';
 import { Toggle } from '@/components/ui/Toggle';
 import { useAction } from '@/hooks/useAction';
+import { reportUnexpected } from '@/platform/reportError';
 import { askForAlerts } from '@/stores/alerts/alertPermission';
 import { useIsOnline } from '@/stores/connection';
 
@@ -28,7 +29,7 @@ function PreferenceToggle({
   const change = useAction(async (isOn: boolean) => {
     setWanted(isOn);
     // The system's question may stay open for long, and its answer does not change the preference.
-    if (isOn && name !== 'announcementEmails') askForAlerts().catch(() => {});
+    if (isOn && name !== 'announcementEmails') askForAlerts().catch(reportUnexpected);
     await changePreferences({ [name]: isOn });
   });
   return (

@@ -2,6 +2,7 @@ import { uniqueKey } from '@/api/uniqueKey';
 import { currentLanguage } from '@/i18n';
 import { devicePlatform, readDeviceToken } from '@/platform/alertAccess';
 import { alerts } from '@/platform/alerts';
+import { reportUnexpected } from '@/platform/reportError';
 import { storage } from '@/platform/storage';
 import { checkAlertPermission } from './alertPermission';
 import { planAlerts, type AlertPlan, type AlertRecord, type AlertSituation } from './alertPlan';
@@ -21,7 +22,7 @@ let lastTurn: Promise<void> = Promise.resolve();
 
 /** A failed turn loses nothing: the notice is still listed, and the next one mends the schedule. */
 function inTurn(task: () => Promise<void>): Promise<void> {
-  return (lastTurn = lastTurn.then(task).catch(() => {}));
+  return (lastTurn = lastTurn.then(task).catch(reportUnexpected));
 }
 
 /** It takes its turn, so nothing that is under way can be scheduled after it. */

@@ -1,5 +1,5 @@
 import { photoIdOf, type LocalCopy } from '@church-directory/core';
-import { api } from '@/api/client';
+import { call } from '@/api/client';
 import { photoFiles } from '@/platform/photoFiles';
 
 export type PhotoSize = 'thumbnail' | 'full';
@@ -13,7 +13,11 @@ export function loadPhoto(photoUrl: string, size: PhotoSize): Promise<string> {
     (await photoFiles.read(name)) ??
     photoFiles.write(
       name,
-      await api.get<ArrayBuffer>(photoUrl, { params: { size }, responseType: 'arraybuffer' }),
+      await call('GET /photos/:id', {
+        ids: { id: photoIdOf(photoUrl) },
+        query: { size },
+        responseType: 'arraybuffer',
+      }),
     );
   const address = loading.get(name) ?? load().finally(() => loading.delete(name));
   loading.set(name, address);

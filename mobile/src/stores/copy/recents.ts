@@ -1,4 +1,5 @@
 import { create } from 'zustand';
+import { reportUnexpected } from '@/platform/reportError';
 import { whenSignedOut } from '@/stores/session/signOutTasks';
 import { withUserStorage, type UserStorage } from '@/stores/session/userStorage';
 
@@ -31,7 +32,7 @@ function withStoredIds(change?: (ids: string[]) => string[]): void {
     const ids = change?.(stored) ?? stored;
     if (startedAt === signOuts) useRecentIds.setState({ ids });
     if (change) await own.set(KEY, JSON.stringify({ format: FORMAT, ids }));
-  }).catch(() => {});
+  }).catch(reportUnexpected);
 }
 
 export function restoreRecents(): void {

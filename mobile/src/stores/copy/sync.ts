@@ -2,6 +2,7 @@ import { applySync, type LocalCopy } from '@church-directory/core';
 import { create } from 'zustand';
 import { fetchChanges } from '@/api/account';
 import { ApiError } from '@/api/ApiError';
+import { reportUnexpected } from '@/platform/reportError';
 import { prunePhotos } from './photos';
 import { queryClient } from '@/stores/queryClient';
 import { loadCopy, saveCopy } from './storedCopy';
@@ -52,7 +53,7 @@ async function pull(): Promise<void> {
     queryClient.removeQueries({ queryKey: ['admin'] });
   if (before && before.stamp !== reply.stamp)
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
-  if (reply.full) prunePhotos(stored.copy).catch(() => {});
+  if (reply.full) prunePhotos(stored.copy).catch(reportUnexpected);
   const isUnsaved = await saveCopy(stored).then(
     () => false,
     () => true,

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { ApiError } from '@/api/ApiError';
 import { sendWrite, type QueuedWrite } from '@/api/queuedWrites';
 import { uniqueKey } from '@/api/uniqueKey';
+import { reportUnexpected } from '@/platform/reportError';
 import { storage } from '@/platform/storage';
 import { useConnection } from '@/stores/connection';
 import { storablePart } from './queuePrivacy';
@@ -59,7 +60,7 @@ async function update(
   return entries;
 }
 
-function send(userId: string | undefined, write: QueuedWrite, key: string): Promise<void> {
+function send(userId: string | undefined, write: QueuedWrite, key: string): Promise<unknown> {
   assertStill(userId);
   return sendWrite(write, key);
 }
@@ -98,12 +99,12 @@ async function dropWhatMayNotStay(own: UserStorage): Promise<void> {
 export function sendQueue(): Promise<void> {
   const userId = currentUser();
   const run = async () => {
-    await storage.lock('queue', () => sendInOrder(userId)).catch(() => {});
+    await storage.lock('queue', () => sendInOrder(userId)).catch(reportUnexpected);
     await update(userId, dropWhatMayNotStay);
   };
   // Read at once, since another tab may hold the lock for a while.
-  update(userId).catch(() => {});
-  return (lastRun = lastRun.then(run).catch(() => {}));
+  update(userId).catch(reportUnexpected);
+  return (lastRun = lastRun.then(run).catch(reportUnexpected));
 }
 
 async function append(own: UserStorage, write: QueuedWrite, idempotencyKey: string): Promise<void> {

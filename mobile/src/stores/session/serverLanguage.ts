@@ -1,5 +1,6 @@
 import { reportLanguage } from '@/api/notifications';
 import { currentLanguage } from '@/i18n';
+import { reportUnexpected } from '@/platform/reportError';
 import { useSync } from '@/stores/copy/sync';
 import { withUserStorage } from './userStorage';
 
@@ -22,5 +23,5 @@ async function report(): Promise<void> {
  * changes, so two devices in two languages do not undo each other at every sync.
  */
 export function keepServerLanguage(): Promise<void> {
-  return (lastRun = lastRun.then(report).catch(() => {}));
+  return (lastRun = lastRun.then(report).catch(reportUnexpected));
 }

@@ -7,6 +7,7 @@ import { revokeStoredSession, TokenKeeper } from '@/api/tokens';
 import { whenReachabilityKnown } from '@/api/transport';
 import { announceAccountChange } from '@/platform/appWindow';
 import { saveTokens } from '@/platform/credentials';
+import { reportUnexpected } from '@/platform/reportError';
 import { storage } from '@/platform/storage';
 import { discardWorkingFiles } from '@/platform/workingFiles';
 import { useConnection } from '@/stores/connection';
@@ -78,7 +79,7 @@ async function enter({ user }: Me): Promise<void> {
   const account = { userId: user.id, email: user.email, isMember: user.status === 'active' };
   openUserStorage(account.userId);
   // With storage full, the user stays signed in until the app is closed.
-  await storage.set(ACCOUNT_KEY, JSON.stringify(account)).catch(() => {});
+  await storage.set(ACCOUNT_KEY, JSON.stringify(account)).catch(reportUnexpected);
   if (epoch !== began) return;
   useSession.setState({ account });
   if (account.isMember) void syncNow();
@@ -86,7 +87,7 @@ async function enter({ user }: Me): Promise<void> {
 
 function wipeDevice(): Promise<unknown> {
   const wipes = [wipeUserStorage(), prunePhotos(null), discardWorkingFiles()];
-  return Promise.all(wipes.map((wipe) => wipe.catch(() => {})));
+  return Promise.all(wipes.map((wipe) => wipe.catch(reportUnexpected)));
 }
 
 async function restore(): Promise<void> {
@@ -132,7 +133,7 @@ export async function signOut(): Promise<void> {
   closeApiSession();
   forgetSpentProof();
   const wiped = Promise.all([
-    storage.remove([ACCOUNT_KEY]).catch(() => {}),
+    storage.remove([ACCOUNT_KEY]).catch(reportUnexpected),
     wipeDevice(),
     changeDeviceSettings({ owesSignOut: true }),
   ]);
@@ -152,6 +153,6 @@ export async function refreshAccount(): Promise<void> {
   if (!useDeviceSettings.getState().owesSignOut) return;
   return (revoking ??= revokeStoredSession()
     .then(() => changeDeviceSettings({ owesSignOut: false }))
-    .catch(() => {})
+    .catch(reportUnexpected)
     .finally(() => (revoking = undefined)));
 }

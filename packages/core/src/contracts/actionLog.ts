@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Endpoints } from './endpoint';
 import { clearable, dateField, idField } from './fields';
 
 export const logActions = [
@@ -95,3 +96,7 @@ export function differences<Values extends object>(
   }
   return Object.keys(after).length > 0 ? { before, after } : null;
 }
+
+export const actionLogEndpoints = {
+  'GET /admin/log': { query: logQuery, reply: logReply },
+} satisfies Endpoints;

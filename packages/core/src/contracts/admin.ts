@@ -1,7 +1,10 @@
 import { z } from 'zod';
-import { hideableFields, roles } from './directory';
+import { hideableFields } from '../personFields';
+import { roles } from './directory';
+import type { Endpoints } from './endpoint';
 import { idField } from './fields';
 import { churchDetails } from './signIn';
+import { churchSchema } from './user';
 
 const accountStatus = z.enum(['active', 'suspended']);
 
@@ -47,3 +50,14 @@ export const dashboardReply = z.object({
   newMembers: z.array(z.object({ month: z.string(), count: z.number() })),
 });
 export type Dashboard = z.infer<typeof dashboardReply>;
+
+export const adminEndpoints = {
+  'GET /admin/users': { reply: accountsReply },
+  'PATCH /admin/users/:id': { body: accountChange, reply: accountSchema },
+  'DELETE /admin/users/:id/sessions': {},
+  'GET /admin/visibility': { reply: visibilityReply },
+  'PUT /admin/visibility': { body: fieldVisibilitySchema, reply: fieldVisibilitySchema },
+  'PATCH /admin/church': { body: churchChange, reply: churchSchema },
+  'POST /admin/church/join-code': { reply: churchSchema },
+  'GET /admin/dashboard': { reply: dashboardReply },
+} satisfies Endpoints;

@@ -1,9 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../problems';
+import type { Endpoints } from './endpoint';
 import { idField, lineField, textField } from './fields';
-
-export * from '../birthdayAlerts';
-export * from './notifications';
 
 export const ANNOUNCEMENT_LIMITS = { title: 80, body: 500 };
 
@@ -46,3 +44,13 @@ export type AnnouncementsReply = z.infer<typeof announcementsReply>;
 export const reachQuery = z.object({ groupId: idField.optional() });
 export const reachReply = z.object(reach);
 export type Reach = z.infer<typeof reachReply>;
+
+export const announcementEndpoints = {
+  'GET /admin/announcements': { reply: announcementsReply },
+  'GET /admin/announcements/reach': { query: reachQuery, reply: reachReply },
+  'POST /admin/announcements': {
+    body: announcementDraft,
+    isRepeatable: true,
+    reply: announcementSchema,
+  },
+} satisfies Endpoints;

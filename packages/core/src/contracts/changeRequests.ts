@@ -1,16 +1,15 @@
 import { z } from 'zod';
 import { hasYear, isCalendarDate } from '../calendar';
 import { problem } from '../problems';
-import { personDetails, type PersonDetails } from './directory';
-import { idField, versionField } from './fields';
+import { personDetails, type PersonDetails } from '../personFields';
+import type { Endpoints } from './endpoint';
+import { versionField } from './fields';
+import { changeRequestSchema } from './me';
 
 export const MAX_PHOTO_MEGABYTES = 5;
 export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 /** The longest side of a stored photo, in pixels. */
 export const PHOTO_SIDE = 1024;
-
-/** A repeat of a call with the same key gets the first one's result. */
-export const idempotencyHeaders = z.looseObject({ 'idempotency-key': idField.optional() });
 
 export const personChanges = personDetails.partial();
 export type PersonChanges = z.infer<typeof personChanges>;
@@ -60,3 +59,13 @@ export function valuesAfter(
   const dated = current.birthday.slice(0, 4) + birthday.slice(1);
   return isCalendarDate(dated) ? { ...changes, birthday: dated } : changes;
 }
+
+export const changeRequestEndpoints = {
+  'POST /change-requests': {
+    body: newChangeRequest,
+    isRepeatable: true,
+    reply: changeRequestSchema,
+  },
+  'POST /photos': { form: newPhotoRequest, isRepeatable: true, reply: changeRequestSchema },
+  'GET /photos/:id': { query: photoQuery, file: 'image/jpeg' },
+} satisfies Endpoints;

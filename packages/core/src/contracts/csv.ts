@@ -1,26 +1,19 @@
 import { z } from 'zod';
-import { personDetailFields } from './directory';
+import { personDetailFields } from '../personFields';
+import type { Endpoints } from './endpoint';
 import { idField } from './fields';
 
 export const IMPORT_LIMITS = { rows: 5000, bytes: 2 * 1024 * 1024, columns: 500 } as const;
 
 /** What a column of a file can hold. Several columns may hold the same. */
 export const columnKinds = [
-  'firstName',
-  'lastName',
+  ...personDetailFields,
   'fullName',
-  'email',
   'mobile',
-  'phone',
-  'address',
   'city',
   'region',
   'postalCode',
   'country',
-  'birthday',
-  'anniversary',
-  'baptismDate',
-  'joinDate',
   'family',
   'familyId',
   'groups',
@@ -28,12 +21,6 @@ export const columnKinds = [
   'id',
 ] as const;
 export type ColumnKind = (typeof columnKinds)[number];
-
-export const dateKinds = ['birthday', 'anniversary', 'baptismDate', 'joinDate'] as const;
-
-export function isDateKind(kind: ColumnKind | null | undefined): boolean {
-  return dateKinds.some((date) => date === kind);
-}
 
 /** One entry for each column of the file, in order; `null` leaves the column out. */
 export const columnMapping = z.array(z.enum(columnKinds).nullable()).max(IMPORT_LIMITS.columns);
@@ -151,3 +138,9 @@ export const importCounts = z.object({
   skipped: z.number(),
 });
 export type ImportCounts = z.infer<typeof importCounts>;
+
+export const csvEndpoints = {
+  'POST /admin/import/preview': { form: importPreviewRequest, reply: importPreview },
+  'POST /admin/import/commit': { body: importCommitRequest, reply: importCounts },
+  'GET /admin/export.csv': { file: 'text/csv; charset=utf-8' },
+} satisfies Endpoints;

@@ -1,29 +1,8 @@
 import { z } from 'zod';
-import { hasYear, type CalendarDate } from '../calendar';
-import type { Problems } from '../problems';
-import {
-  birthdayField,
-  clearable,
-  dateField,
-  emailField,
-  nameField,
-  phoneField,
-  textField,
-} from './fields';
+import { shownDetails } from '../personFields';
 
 export const roles = ['member', 'admin'] as const;
 export type Role = (typeof roles)[number];
-
-export const hideableFields = [
-  'email',
-  'phone',
-  'address',
-  'birthday',
-  'anniversary',
-  'baptismDate',
-  'joinDate',
-] as const;
-export type HideableField = (typeof hideableFields)[number];
 
 export const relationKinds = ['spouse', 'parent', 'child', 'sibling', 'other'] as const;
 export type RelationKind = (typeof relationKinds)[number];
@@ -31,20 +10,9 @@ export type RelationKind = (typeof relationKinds)[number];
 export const groupTypes = ['small_group', 'ministry', 'committee', 'team'] as const;
 export type GroupType = (typeof groupTypes)[number];
 
-/** `null` when empty, and absent when hidden from the viewer. */
-const hideable = z.string().nullable().optional();
-
 export const personSchema = z.object({
   id: z.string(),
-  firstName: z.string(),
-  lastName: z.string(),
-  email: hideable,
-  phone: hideable,
-  address: hideable,
-  birthday: hideable,
-  anniversary: hideable,
-  baptismDate: hideable,
-  joinDate: hideable,
+  ...shownDetails.shape,
   photoUrl: z.string().nullable(),
   familyId: z.string().nullable(),
   status: z.enum(['active', 'archived']),
@@ -94,28 +62,3 @@ export const groupMemberSchema = z.object({
   isLeader: z.boolean(),
 });
 export type GroupMember = z.infer<typeof groupMemberSchema>;
-
-/** What a person's record says about them, as an admin, a member's request or a CSV row gives it. */
-export const personDetails = z.strictObject({
-  firstName: nameField,
-  lastName: nameField,
-  email: clearable(emailField),
-  phone: clearable(phoneField),
-  address: clearable(textField(300)),
-  birthday: clearable(birthdayField),
-  anniversary: clearable(dateField),
-  baptismDate: clearable(dateField),
-  joinDate: clearable(dateField),
-});
-export type PersonDetails = z.infer<typeof personDetails>;
-export const personDetailFields = ['firstName', 'lastName', ...hideableFields] as const;
-
-/** An anniversary may be a planned one; the other dates must have happened. */
-export function futureDateProblems(details: Partial<PersonDetails>, today: CalendarDate): Problems {
-  const problems: Problems = {};
-  for (const field of ['birthday', 'baptismDate', 'joinDate'] as const) {
-    const date = details[field];
-    if (date && hasYear(date) && date > today) problems[field] = 'future';
-  }
-  return problems;
-}

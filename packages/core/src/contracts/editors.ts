@@ -1,8 +1,18 @@
 import { z } from 'zod';
 import type { CalendarDate } from '../calendar';
+import { personDetails } from '../personFields';
 import { problem, type Problems } from '../problems';
 import { photoField } from './changeRequests';
-import { groupTypes, personDetails, personSchema, relationKinds } from './directory';
+import {
+  familySchema,
+  groupMemberSchema,
+  groupSchema,
+  groupTypes,
+  milestoneSchema,
+  personSchema,
+  relationKinds,
+} from './directory';
+import type { Endpoints } from './endpoint';
 import { dateField, idField, lineField, nameField, textField, versionField } from './fields';
 
 export const newPerson = personDetails.extend({ familyId: idField.nullable().optional() });
@@ -20,10 +30,6 @@ export const restoreReply = z.object({
   suspendedUser: z.object({ id: z.string(), email: z.string() }).nullable(),
 });
 export type RestoreReply = z.infer<typeof restoreReply>;
-
-/** A record that belongs to a person, or a person within a family or group. */
-export const withPersonParams = z.object({ id: idField, personId: idField });
-export const milestoneParams = z.object({ id: idField, milestoneId: idField });
 
 export const photoUpload = z.strictObject({ photo: photoField });
 
@@ -69,3 +75,35 @@ export type GroupEdit = z.infer<typeof groupEdit>;
 /** Without `isLeader`, someone new is a plain member and someone already in the group stays as they are. */
 export const membershipDetails = z.strictObject({ isLeader: z.boolean().optional() });
 export type MembershipDetails = z.infer<typeof membershipDetails>;
+
+export const editorEndpoints = {
+  'POST /admin/people': { body: newPerson, isRepeatable: true, reply: personSchema },
+  'PATCH /admin/people/:id': { body: personEdit, reply: personSchema },
+  'DELETE /admin/people/:id': {},
+  'POST /admin/people/:id/archive': { body: archiveOptions, reply: personSchema },
+  'POST /admin/people/:id/restore': { reply: restoreReply },
+  'PUT /admin/people/:id/relations/:personId': { body: relationDetails },
+  'DELETE /admin/people/:id/relations/:personId': {},
+  'POST /admin/people/:id/milestones': {
+    body: milestoneDetails,
+    isRepeatable: true,
+    reply: milestoneSchema,
+  },
+  'DELETE /admin/people/:id/milestones/:milestoneId': {},
+  'PUT /admin/people/:id/photo': { form: photoUpload, reply: personSchema },
+  'DELETE /admin/people/:id/photo': { reply: personSchema },
+
+  'POST /admin/families': { body: newFamily, isRepeatable: true, reply: familySchema },
+  'PATCH /admin/families/:id': { body: familyEdit, reply: familySchema },
+  'DELETE /admin/families/:id': {},
+  'PUT /admin/families/:id/members/:personId': { reply: personSchema },
+  'DELETE /admin/families/:id/members/:personId': { reply: personSchema },
+  'PUT /admin/families/:id/photo': { form: photoUpload, reply: familySchema },
+  'DELETE /admin/families/:id/photo': { reply: familySchema },
+
+  'POST /admin/groups': { body: groupDetails, isRepeatable: true, reply: groupSchema },
+  'PATCH /admin/groups/:id': { body: groupEdit, reply: groupSchema },
+  'DELETE /admin/groups/:id': {},
+  'PUT /admin/groups/:id/members/:personId': { body: membershipDetails, reply: groupMemberSchema },
+  'DELETE /admin/groups/:id/members/:personId': {},
+} satisfies Endpoints;

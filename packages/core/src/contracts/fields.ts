@@ -17,7 +17,6 @@ const fitsIn = (limit: number) => (text: string) =>
   text.length <= 2 * limit && [...text].length <= limit;
 
 export const idField = z.string(problem('required')).regex(/^[\w-]{1,64}$/);
-export const idParams = z.object({ id: idField });
 export const momentField = z.iso.datetime({ offset: true });
 export const versionField = z.int32(problem('required')).min(0);
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { problem } from '../problems';
 import { familySchema, personSchema } from './directory';
+import type { Endpoints } from './endpoint';
 import { idField, nameField, textField, versionField } from './fields';
 import { applicationSchema, changeRequestSchema, deletionRequestSchema } from './me';
 
@@ -36,3 +37,9 @@ export const decisionReply = z.object({
   status: z.enum(['approved', 'rejected', 'done']),
 });
 export type Decision = z.infer<typeof decisionReply>;
+
+export const inboxEndpoints = {
+  'GET /admin/inbox': { reply: inboxReply },
+  'POST /admin/requests/:id/approve': { body: approval, reply: decisionReply },
+  'POST /admin/requests/:id/reject': { body: rejection, reply: decisionReply },
+} satisfies Endpoints;

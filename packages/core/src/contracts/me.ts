@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { personSchema } from './directory';
+import type { Endpoints } from './endpoint';
 import { churchSchema, userSchema } from './user';
 
 const decision = {
@@ -53,3 +54,8 @@ export const meReply = z.object({
   deletionRequest: deletionRequestSchema.nullable(),
 });
 export type Me = z.infer<typeof meReply>;
+
+export const meEndpoints = {
+  'GET /me': { reply: meReply },
+  'POST /deletion-requests': { reply: deletionRequestSchema },
+} satisfies Endpoints;

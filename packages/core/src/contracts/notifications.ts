@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { idField } from './fields';
+import type { Endpoints } from './endpoint';
 import { preferencesSchema } from './user';
-
-export const followParams = z.object({ personId: idField });
 
 export const preferenceChanges = preferencesSchema.partial().strict();
 export type PreferenceChanges = z.infer<typeof preferenceChanges>;
@@ -13,3 +11,10 @@ export const deviceRegistration = z.strictObject({
   platform: z.enum(['ios', 'android', 'web']),
 });
 export type DeviceRegistration = z.infer<typeof deviceRegistration>;
+
+export const notificationEndpoints = {
+  'PATCH /me': { body: preferenceChanges, reply: preferencesSchema },
+  'PUT /follows/:personId': {},
+  'DELETE /follows/:personId': {},
+  'POST /devices': { body: deviceRegistration },
+} satisfies Endpoints;

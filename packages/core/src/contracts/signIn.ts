@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { problem } from '../problems';
+import type { Endpoints } from './endpoint';
 import { emailField, lineField, nameField, timeZoneField } from './fields';
 
 /** Sent by the web app, whose refresh token lives in an HttpOnly cookie and never in a body. */
@@ -69,3 +70,15 @@ export const socialProof = z.union([
   z.object({ idToken: providerText }),
 ]);
 export type SocialProof = z.infer<typeof socialProof>;
+
+export const signInEndpoints = {
+  'GET /auth/options': { reply: signInOptions },
+  'POST /auth/setup': { body: setupRequest, reply: tokensReply },
+  'POST /auth/otp/request': { body: codeRequest, reply: z.object({ sent: z.literal(true) }) },
+  'POST /auth/otp/verify': { body: codeAnswer, reply: tokensReply },
+  'POST /auth/refresh': { body: refreshRequest, reply: tokensReply },
+  'POST /auth/sign-out': { body: refreshRequest },
+  'GET /auth/social': { reply: socialProviderReply },
+  'GET /auth/social/return': { query: socialReturn },
+  'POST /auth/social': { body: socialProof, reply: tokensReply },
+} satisfies Endpoints;

@@ -1,14 +1,15 @@
 import { z } from 'zod';
+import { hideableFields } from '../personFields';
 import {
   familySchema,
   groupMemberSchema,
   groupSchema,
-  hideableFields,
   milestoneSchema,
   personSchema,
   relationSchema,
   roles,
 } from './directory';
+import type { Endpoints } from './endpoint';
 import { momentField } from './fields';
 import { preferencesSchema } from './user';
 
@@ -60,3 +61,7 @@ export const syncReply = z.object({
   notices: z.array(noticeSchema),
 });
 export type SyncReply = z.infer<typeof syncReply>;
+
+export const syncEndpoints = {
+  'GET /sync': { query: syncQuery, reply: syncReply },
+} satisfies Endpoints;

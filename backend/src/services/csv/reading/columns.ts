@@ -1,10 +1,10 @@
 import {
   columnKinds,
-  isDateKind,
+  isDateField,
   type ColumnKind,
   type ColumnMapping,
 } from '@church-directory/core';
-import { EXPORT_HEADERS } from '../export';
+import { EXPORT_MARKS } from '../export';
 import { unescapeFormula } from '../formulas';
 import { isBlankDate } from './dates';
 import { isMobileLabel, meansNothing, plainText } from './cells';
@@ -28,7 +28,7 @@ export class Columns {
     readonly headers: string[],
     mapping: ColumnMapping,
   ) {
-    this.isOwnExport = EXPORT_HEADERS.every((header) => headers.includes(header));
+    this.isOwnExport = EXPORT_MARKS.every((header) => headers.includes(header));
     const keys = headers.map(headerKey);
     this.positions = new Map(
       columnKinds.map((kind) => [kind, [...mapping.keys()].filter((at) => mapping[at] === kind)]),
@@ -72,7 +72,7 @@ export class Columns {
     const text = plainText(cell);
     // Na and Null are real surnames.
     if (kind === 'firstName' || kind === 'lastName') return text;
-    const isBlank = isDateKind(kind) ? isBlankDate(text) : kind === 'familyId' && text === '0';
+    const isBlank = isDateField(kind) ? isBlankDate(text) : kind === 'familyId' && text === '0';
     return isBlank || meansNothing(text) ? '' : text;
   }
 }

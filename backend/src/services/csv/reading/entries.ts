@@ -1,5 +1,5 @@
 import {
-  dateKinds,
+  dateFields,
   isCalendarDate,
   type CalendarDate,
   type ColumnMapping,
@@ -37,7 +37,7 @@ export function readEntries(
   const columns = new Columns(headers, mapping);
   const dates = new Map<string, { line: number; readings: Readings }>();
   for (const row of rows) {
-    for (const kind of dateKinds) {
+    for (const kind of dateFields) {
       const text = columns.first(row, kind)?.text;
       if (!text || dates.has(text) || (columns.isOwnExport && isCalendarDate(text))) continue;
       dates.set(text, { line: row.line, readings: readingsOf(text, today) });

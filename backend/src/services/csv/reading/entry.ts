@@ -1,5 +1,5 @@
 import {
-  dateKinds,
+  dateFields,
   futureDateProblems,
   hasYear,
   nameField,
@@ -89,6 +89,10 @@ class EntryReader {
     this.take('phone', phone, isStored ? phone.text : firstPhone(phone.text));
   }
 
+  readOtherNames(): void {
+    this.take('otherNames', this.fitting(this.columns.first(this.row, 'otherNames')));
+  }
+
   readAddress(): void {
     const { columns, row } = this;
     const area = joined([columns.first(row, 'region'), columns.first(row, 'postalCode')], ' ');
@@ -98,7 +102,7 @@ class EntryReader {
       this.take('address', joined([...local, columns.first(row, 'country')], ', '));
   }
 
-  readDate(field: (typeof dateKinds)[number]): void {
+  readDate(field: (typeof dateFields)[number]): void {
     const cell = this.columns.first(this.row, field);
     if (!cell) return;
     const readings = this.style.readingsOf(cell.text);
@@ -165,8 +169,9 @@ export function readEntry(row: TableRow, style: FileStyle): Entry {
     return reader.entry;
   }
   reader.readContacts();
+  reader.readOtherNames();
   reader.readAddress();
-  for (const field of dateKinds) reader.readDate(field);
+  for (const field of dateFields) reader.readDate(field);
   reader.readBelonging();
   return reader.entry;
 }

@@ -11,6 +11,7 @@ const HEADERS: Record<ColumnKind, string> = {
   firstName: 'first|f(irst)?name|(given|christian|fore)names?|nombres|primernombre|nombredepila',
   lastName:
     'last|l(ast)?name|surnames?|apellidos?|(primer|segundo|1er|2do|2o)apellido|apellido([12]|paterno|materno)',
+  otherNames: 'othernames?|otrosnombres',
   fullName:
     '(full|display|member|members|contact|person)?name|names|lastfirst|namelastfirst|lastnamefirstname|nombre(completo|delmiembro|y?apellidos?)?|apellidosy?nombres?|nombresyapellidos',
   email:

@@ -1,4 +1,4 @@
-import { columnKinds, isDateKind, type ColumnKind } from '@church-directory/core';
+import { columnKinds, isDateField, type ColumnKind } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
@@ -75,7 +75,7 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
     // Other columns may bring other dates, so an answer about the old ones does not carry over.
     flow.reread({
       mapping: mapping.map((held, at) => (at === index ? chosen : held)),
-      ...((isDateKind(chosen) || isDateKind(mapping[index])) && { dateOrder: undefined }),
+      ...((isDateField(chosen) || isDateField(mapping[index])) && { dateOrder: undefined }),
     });
   }
 

@@ -1,5 +1,5 @@
 import {
-  isDateKind,
+  isDateField,
   personDetailFields,
   type ColumnKind,
   type ImportedField,
@@ -21,5 +21,5 @@ export function kindLabel(kind: ColumnKind | null): string {
 export function valueLabel(field: ImportedField, value: string): string {
   if (field === 'status')
     return t(value === 'active' ? 'csv.status.active' : 'csv.status.archived');
-  return isDateKind(field) ? formatDate(value) : value.replaceAll('\n', ', ');
+  return isDateField(field) ? formatDate(value) : value.replaceAll('\n', ', ');
 }

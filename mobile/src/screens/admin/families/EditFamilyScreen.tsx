@@ -89,7 +89,7 @@ export function EditFamilyScreen({ route, navigation }: ScreenProps<'EditFamily'
               photoUrl={family.photoUrl}
             />
           ) : null}
-          <PhotoButtons owner={`families/${id}`} hasPhoto={family.photoUrl !== null} />
+          <PhotoButtons owner={{ kind: 'families', id: id }} hasPhoto={family.photoUrl !== null} />
         </Card>
       )}
     </EditorPage>

@@ -1,5 +1,6 @@
 import {
   isCalendarDate,
+  isDateField,
   personDetailFields,
   type LogEntry,
   type LoggedValues,
@@ -7,7 +8,6 @@ import {
 import { t } from 'i18next';
 import { en } from '@/i18n/catalogues/actionLog';
 import { formatDate, formatMoment } from '@/i18n/dates';
-import { dateDetails } from '@/i18n/personDetail';
 
 type Value = LoggedValues[string];
 
@@ -18,7 +18,6 @@ export interface FieldInWords {
   value: string;
 }
 
-const dateFields = [...dateDetails, 'date'];
 /** The texts that name the values of each field. */
 const valueNames: Record<string, string> = {
   type: 'common.groupType',
@@ -48,7 +47,7 @@ function valueInWords(field: string, value: Value): string {
   if (value === null || value === '') return t('actionLog.nothing');
   if (typeof value === 'boolean') return flagInWords(field, value);
   const text = String(value);
-  if (dateFields.includes(field) && isCalendarDate(text)) return formatDate(text);
+  if ((isDateField(field) || field === 'date') && isCalendarDate(text)) return formatDate(text);
   return field in valueNames ? textOr(text, `${valueNames[field]}.${text}`) : text;
 }
 

@@ -36,7 +36,10 @@ export function EditPersonScreen({ route, navigation }: ScreenProps<'EditPerson'
               <Row gap="lg">
                 <Avatar person={person} size={80} />
                 <Column grow>
-                  <PhotoButtons owner={`people/${id}`} hasPhoto={person.photoUrl !== null} />
+                  <PhotoButtons
+                    owner={{ kind: 'people', id: id }}
+                    hasPhoto={person.photoUrl !== null}
+                  />
                 </Column>
               </Row>
             </Card>

@@ -1,0 +1,6 @@
+model ImportPreview {
+  id        String   @id @default(uuid())
+  churchId  String
+  plan      Json
+  createdAt DateTime @default(now())
+}
