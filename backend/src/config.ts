@@ -9,6 +9,8 @@ const proxy = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])])
   .refine((address) => !address.endsWith('/0'));
 
+const logLevels = ['fatal', 'error', 'warn', 'info', 'debug', 'trace', 'silent'] as const;
+
 const settings = z
   .object({
     PORT: z.coerce.number(port).int(port).min(0, port).max(65535, port).default(3000),
@@ -27,6 +29,9 @@ const settings = z
         error: "must list the proxies' addresses, such as 127.0.0.1 or 10.0.0.0/8, with commas",
       })
       .optional(),
+    LOG_LEVEL: z
+      .enum(logLevels, { error: `must be one of ${logLevels.join(', ')}` })
+      .default('warn'),
     DATA_DIR: z.string().default('data'),
     DATABASE_URL: z
       .string()
@@ -68,6 +73,7 @@ export interface Config {
   publicUrl: string;
   /** The reverse proxies whose forwarded client addresses are believed. */
   trustProxy: string | undefined;
+  logLevel: (typeof logLevels)[number];
   dataDir: string;
   databaseUrl: string | undefined;
   smtpUrl: string | undefined;
@@ -94,6 +100,7 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     host: env.HOST,
     publicUrl: env.PUBLIC_URL ? new URL(env.PUBLIC_URL).origin : `http://localhost:${env.PORT}`,
     trustProxy: env.TRUST_PROXY,
+    logLevel: env.LOG_LEVEL,
     dataDir: resolve(env.DATA_DIR),
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
