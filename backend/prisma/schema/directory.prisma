@@ -38,6 +38,10 @@ model Person {
   updatedAt   DateTime     @default(now())
   stamp       DateTime     @default(now())
 
+  /// Kept from members, beyond what the church hides.
+  privateFields HideableField[] @default([])
+  unlisted      Boolean         @default(false)
+
   family         Family?          @relation(fields: [familyId], references: [id])
   user           User?
   relations      Relation[]       @relation("own")

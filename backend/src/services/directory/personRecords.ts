@@ -1,4 +1,10 @@
-import { differences, futureDateProblems, type PersonDetails } from '@church-directory/core';
+import {
+  differences,
+  futureDateProblems,
+  privateFieldsAfter,
+  startingPrivacy,
+  type PersonDetails,
+} from '@church-directory/core';
 import type { Person as PersonRow } from '../../generated/client';
 import { found, refuseProblems } from '../../refusal';
 import type { ChurchWrite } from '../write/churchWrite';
@@ -31,7 +37,12 @@ export async function insertPerson(
 ): Promise<PersonRow> {
   await check(write, values);
   return write.tx.person.create({
-    data: { ...values, churchId: write.churchId, updatedAt: write.now },
+    data: {
+      ...startingPrivacy(values, write.today),
+      ...values,
+      churchId: write.churchId,
+      updatedAt: write.now,
+    },
   });
 }
 
@@ -46,7 +57,12 @@ export async function changePerson(
   await check(write, difference.after);
   const person = await write.tx.person.update({
     where: { id: current.id },
-    data: { ...difference.after, version: { increment: 1 }, updatedAt: write.now },
+    data: {
+      ...difference.after,
+      privateFields: privateFieldsAfter(current, difference.after, write.today),
+      version: { increment: 1 },
+      updatedAt: write.now,
+    },
   });
   return { person, difference };
 }

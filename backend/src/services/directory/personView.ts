@@ -41,6 +41,10 @@ export function viewPerson(row: ViewablePerson, viewpoint: Viewpoint): Person {
   const details: Partial<Record<PersonField, string | null>> = person;
   for (const field of personDetailFields) if (!hidden.includes(field)) details[field] = row[field];
   if (person.birthday && viewpoint.role !== 'admin') person.birthday = withoutYear(person.birthday);
+  if (viewpoint.role === 'admin') {
+    person.privateFields = row.privateFields;
+    person.unlisted = row.unlisted;
+  }
   return person;
 }
 

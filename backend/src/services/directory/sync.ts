@@ -45,6 +45,7 @@ async function readChanges({ db }: Context, member: Member, since: Date): Promis
   const [rows] = await db.$queryRaw<[ChangedRows]>`
     WITH changed AS (
       SELECT "id", ${DETAIL_COLUMNS}, "photoId", "familyId", "status", "version",
+        "privateFields", "unlisted",
         to_char("updatedAt", ${ISO_TIME}) AS "updatedAt"
       FROM "Person"
       WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND (${seesArchived} OR "status" = 'active')

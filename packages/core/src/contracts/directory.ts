@@ -1,5 +1,8 @@
 import { z } from 'zod';
 import { shownDetails } from '../personFields';
+import { privacySchema } from '../privacy';
+
+export * from '../privacy';
 
 export const roles = ['member', 'admin'] as const;
 export type Role = (typeof roles)[number];
@@ -13,6 +16,8 @@ export type GroupType = (typeof groupTypes)[number];
 export const personSchema = z.object({
   id: z.string(),
   ...shownDetails.shape,
+  // Only for admins and whoever may set them.
+  ...privacySchema.partial().shape,
   photoUrl: z.string().nullable(),
   familyId: z.string().nullable(),
   status: z.enum(['active', 'archived']),
