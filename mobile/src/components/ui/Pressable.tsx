@@ -7,6 +7,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { TOUCH_TARGET } from '@/constants/theme';
+import { oncePerTap } from '@/platform/doubleTap';
 
 export interface PressableProps extends Omit<NativePressableProps, 'style' | 'onPress'> {
   onPress: () => void;
@@ -31,7 +32,7 @@ export function Pressable({
   return (
     <NativePressable
       role={role}
-      onPress={() => onPress()}
+      onPress={oncePerTap(onPress)}
       style={({ pressed }) => [
         styles.target,
         style,
