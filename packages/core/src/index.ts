@@ -6,6 +6,7 @@ export * from './localCopy';
 export { groupBy } from './multimap';
 export * from './names';
 export * from './personFields';
+export * from './privacy';
 export * from './problems';
 export * from './search';
 export * from './splitName';
