@@ -4,6 +4,7 @@ import * as announce from './announce';
 import * as celebrations from './celebrations';
 import * as common from './common';
 import * as csv from './csv';
+import * as device from './device';
 import * as directory from './directory';
 import * as editors from './editors';
 import * as inbox from './inbox';
@@ -22,6 +23,7 @@ const areas = {
   celebrations,
   common,
   csv,
+  device,
   directory,
   editors,
   inbox,
