@@ -1,6 +1,7 @@
 export * from './birthdayAlerts';
 export * from './calendar';
 export * from './celebrations';
+export * from './householdRank';
 export * from './language';
 export * from './localCopy';
 export { groupBy } from './multimap';
