@@ -24,11 +24,12 @@ import { signInRoutes } from './signIn';
 import { socialSignInRoutes } from './socialSignIn';
 import { statusRoutes } from './status';
 import { syncRoutes } from './sync';
+import { timeZoneRoutes } from './timeZones';
 import { routeOn, type Routes } from './routes';
 
 /** Who may call what. A route is guarded by where it is listed, not by its own code. */
 const scopes: { access: AccessLevel | 'anyone'; routes: Routes[] }[] = [
-  { access: 'anyone', routes: [statusRoutes, signInRoutes, socialSignInRoutes] },
+  { access: 'anyone', routes: [statusRoutes, timeZoneRoutes, signInRoutes, socialSignInRoutes] },
   { access: 'signedIn', routes: [meRoutes, applicationRoutes, deletionRequestRoutes] },
   {
     access: 'members',

@@ -4,6 +4,7 @@ import { formWith } from './furnishedChurch';
 export const publicRoutes = [
   'GET /health',
   'GET /openapi.json',
+  'GET /time-zones',
   'GET /auth/options',
   'POST /auth/setup',
   'POST /auth/otp/request',

@@ -16,6 +16,7 @@ import * as queue from './queue';
 import * as screens from './screens';
 import * as settings from './settings';
 import * as signIn from './signIn';
+import * as timeZones from './timeZones';
 
 const areas = {
   actionLog,
@@ -35,6 +36,7 @@ const areas = {
   screens,
   settings,
   signIn,
+  timeZones,
 };
 
 export type Catalogue = { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };

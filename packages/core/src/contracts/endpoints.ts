@@ -12,6 +12,7 @@ import { notificationEndpoints } from './notifications';
 import { signInEndpoints } from './signIn';
 import { statusEndpoints } from './status';
 import { syncEndpoints } from './sync';
+import { timeZoneEndpoints } from './timeZones';
 
 /** The whole API. The server declares its routes from this table, and the app types its calls by it. */
 export const endpoints = {
@@ -28,6 +29,7 @@ export const endpoints = {
   ...signInEndpoints,
   ...statusEndpoints,
   ...syncEndpoints,
+  ...timeZoneEndpoints,
 };
 
 export type EndpointName = keyof typeof endpoints;
