@@ -1,5 +1,6 @@
 import { addDays, calendarDate, dateParts, daysInMonth, type CalendarDate } from './calendar';
 import type { Person, Relation } from './contracts/directory';
+import { couplesAmong } from './households';
 import { foldName } from './search';
 
 /** Today and this many days after it. */
@@ -51,33 +52,14 @@ function daysAhead(today: CalendarDate): Map<string, CalendarDate> {
   return days;
 }
 
-/** Two who share a wedding date are a couple if they are spouses, or else if they are of one family. */
+/** A couple's anniversary is listed once, unless their records disagree on its date. */
 function pairUp(married: Person[], relations: readonly Relation[]): Celebration['people'][] {
-  const single = new Map(married.map((person) => [person.id, person]));
-  const couples: [Person, Person][] = [];
-  function pair(one: Person | undefined, other: Person | undefined) {
-    if (!one || !other || one.anniversary !== other.anniversary) return;
-    single.delete(one.id);
-    single.delete(other.id);
-    couples.push(sortKey(one) < sortKey(other) ? [one, other] : [other, one]);
-  }
-
-  for (const { kind, personId, relatedPersonId } of relations)
-    if (kind === 'spouse' && single.has(personId))
-      pair(single.get(personId), single.get(relatedPersonId));
-
-  // An import brings families but no relations.
-  const households = new Map<string, Person[]>();
-  for (const person of single.values()) {
-    if (!person.familyId) continue;
-    const key = `${person.familyId} ${person.anniversary}`;
-    const household = households.get(key);
-    if (household) household.push(person);
-    else households.set(key, [person]);
-  }
-  for (const [one, other, third] of households.values()) if (!third) pair(one, other);
-
-  return [...couples, ...Array.from(single.values(), (person): [Person] => [person])];
+  const couples = couplesAmong(married, relations)
+    .filter(([one, other]) => one.anniversary === other.anniversary)
+    .map((couple) => couple.sort((one, other) => (sortKey(one) < sortKey(other) ? -1 : 1)));
+  const paired = new Set(couples.flat());
+  const alone = married.filter((person) => !paired.has(person));
+  return [...couples, ...alone.map((person): [Person] => [person])];
 }
 
 function sortKey({ lastName, firstName, id }: Person): string {
