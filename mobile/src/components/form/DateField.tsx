@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { isDayWrittenFirst } from '@/i18n/dates';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { Field, Input, type FieldWords, type InputProps } from './Field';
+import { Field, Input, type FieldLabels, type InputProps } from './Field';
 
 type Boxes = Record<'year' | 'month' | 'day', string>;
 
@@ -21,7 +21,7 @@ function dateOf({ year, month, day }: Boxes): string {
 }
 
 interface DateFieldProps
-  extends FieldWords, Pick<InputProps, 'ref' | 'onSubmitEditing' | 'editable'> {
+  extends FieldLabels, Pick<InputProps, 'ref' | 'onSubmitEditing' | 'editable'> {
   /** A calendar date, or empty. */
   value: string;
   onChange: (date: string) => void;

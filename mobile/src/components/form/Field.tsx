@@ -5,7 +5,7 @@ import { useSpokenError } from '@/platform/spokenError';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
-export interface FieldWords {
+export interface FieldLabels {
   label: string;
   hint?: string;
   error?: string;
@@ -18,7 +18,7 @@ export function Field({
   error,
   noteId,
   children,
-}: FieldWords & { noteId: string; children: ReactNode }): ReactElement {
+}: FieldLabels & { noteId: string; children: ReactNode }): ReactElement {
   useSpokenError(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
@@ -57,9 +57,10 @@ export function Input({
     <TextInput
       placeholderTextColor={color.quiet}
       style={[
+        boxStyles.box,
         styles.input,
         props.multiline && styles.multiline,
-        isInvalid && styles.invalid,
+        isInvalid && boxStyles.invalid,
         style,
       ]}
       {...forBrowsers}
@@ -68,7 +69,12 @@ export function Input({
   );
 }
 
-export function TextField({ label, hint, error, ...props }: FieldWords & InputProps): ReactElement {
+export function TextField({
+  label,
+  hint,
+  error,
+  ...props
+}: FieldLabels & InputProps): ReactElement {
   const noteId = useId();
   return (
     <Field label={label} hint={hint} error={error} noteId={noteId}>
@@ -82,11 +88,9 @@ export function TextField({ label, hint, error, ...props }: FieldWords & InputPr
   );
 }
 
-const styles = StyleSheet.create({
-  input: {
-    ...typography.body,
-    // With one, iOS sets a single line off centre and clips a long one.
-    lineHeight: undefined,
+/** The outline of anything that a form asks for. */
+export const boxStyles = StyleSheet.create({
+  box: {
     minHeight: 48,
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
@@ -95,6 +99,14 @@ const styles = StyleSheet.create({
     borderRadius: radius.input,
     backgroundColor: color.card,
   },
-  multiline: { minHeight: 96, textAlignVertical: 'top' },
   invalid: { borderColor: color.danger, borderWidth: 2 },
+});
+
+const styles = StyleSheet.create({
+  input: {
+    ...typography.body,
+    // With one, iOS sets a single line off centre and clips a long one.
+    lineHeight: undefined,
+  },
+  multiline: { minHeight: 96, textAlignVertical: 'top' },
 });

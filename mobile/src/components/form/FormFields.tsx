@@ -7,9 +7,9 @@ import { useSpokenError } from '@/platform/spokenError';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { DateField } from './DateField';
-import { TextField, type FieldWords, type InputProps } from './Field';
+import { TextField, type FieldLabels, type InputProps } from './Field';
 
-interface Bound<Values extends FieldValues, Parsed> extends Omit<FieldWords, 'error'> {
+interface Bound<Values extends FieldValues, Parsed> extends Omit<FieldLabels, 'error'> {
   form: SchemaForm<Values, Parsed>;
   name: Path<Values>;
 }

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { askFirst } from '@/components/ui/Confirmations';
 import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
+import { FormTimeZone } from '@/components/form/FormTimeZone';
 import { Page } from '@/components/ui/Page';
 import { Row } from '@/components/ui/Stack';
 import { toast } from '@/components/ui/Toasts';
@@ -36,13 +37,7 @@ function DetailsForm(): ReactElement {
   return (
     <Card>
       <FormText form={form} name="name" label={t('signIn.churchName')} {...keypads.name} />
-      <FormText
-        form={form}
-        name="timeZone"
-        label={t('signIn.timeZone')}
-        hint={t('signIn.timeZoneHint')}
-        {...keypads.exact}
-      />
+      <FormTimeZone form={form} name="timeZone" />
       <FormSubmit form={form} label={t('common.save')} />
     </Card>
   );
