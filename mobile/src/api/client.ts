@@ -7,7 +7,7 @@ import { send } from './transport';
 
 export interface SessionEvents {
   /** The server refused the refresh token. */
-  onRevoked(): void;
+  onRevoked(refusal: ApiError): void;
   onForbidden(): void;
   /** A write's promise waits for this, so its screen finds the local copy up to date. */
   onWritten(): Promise<void>;
@@ -59,7 +59,7 @@ export async function call<Name extends EndpointName>(
     })
     .catch((error: unknown) => {
       if (session === own && error instanceof ApiError) {
-        if (error.code === 'signed_out') own.events.onRevoked();
+        if (error.code === 'signed_out') own.events.onRevoked(error);
         if (error.status === 403) own.events.onForbidden();
       }
       throw error;
