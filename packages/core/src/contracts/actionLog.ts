@@ -16,6 +16,9 @@ export const logActions = [
   'send',
   'import',
   'export',
+  'undo_import',
+  'print',
+  'accept',
 ] as const;
 export type LogAction = (typeof logActions)[number];
 
@@ -28,6 +31,7 @@ export const logEntities = [
   'groupMember',
   'visibility',
   'user',
+  'invitation',
   'church',
   'application',
   'changeRequest',
