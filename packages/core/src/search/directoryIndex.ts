@@ -1,5 +1,6 @@
 import type * as wire from '../contracts/directory';
-import { CloseIndex } from './close/closeIndex';
+import type { CloseIndex } from './close/closeIndex';
+import { loadedClose } from './closeLoader';
 import { nameKeys, queryTerms } from './fold';
 import { FAMILIES_OR_GROUPS, list, PEOPLE, type Listing } from './listing';
 import { bySlot, Matcher, ownNames, type OrderedRows } from './matcher';
@@ -58,12 +59,13 @@ export class DirectoryIndex<
 
   /** People whom the text may mean but does not match, best first. Call it after painting the matches. */
   closeMatches(text: string, filters: SearchFilters = {}): Person[] {
-    if (queryTerms(text).length === 0) return [];
+    const close = loadedClose();
+    if (!close || queryTerms(text).length === 0) return [];
     const { byName, byFamily, byGroup } = this.search(text, filters);
     const matches = new Set(byName.concat(byFamily, byGroup));
     const fits = this.chipTest(filters);
     const { rows } = this.people;
-    const closest = (this.built.close ??= new CloseIndex(rows)).find(text, {
+    const closest = (this.built.close ??= new close.CloseIndex(rows)).find(text, {
       withTypos: matches.size === 0,
       isWanted: (rank) => !matches.has(rows[rank]!) && fits(rows[rank]!),
     });

@@ -1,5 +1,5 @@
-import anyAscii from 'any-ascii';
 import { hangulKeystrokes } from './hangul';
+import LATIN_LETTERS from './latinLetters.json';
 
 /** Splits a name into words, and vanishes from a query. */
 const JOINER = '-';
@@ -10,7 +10,6 @@ export const ONE_PLAIN_WORD = /^[A-Za-z0-9]+$/;
 const PLAIN = /^[A-Za-z0-9 ]*$/;
 const WORD_BREAK = /[ -]/;
 const HAN = /[\u3400-\u4dbf\u4e00-\u9fff]/;
-const LATIN = /\p{Script=Latin}/u;
 const LETTER_OR_DIGIT = /[\p{L}\p{M}\p{N}]/u;
 const APOSTROPHE = /['`´‘’‛′＇｀׳ʹʻʼʽʾʿ]/;
 /** With the invisible characters that come along when text is pasted. */
@@ -33,6 +32,13 @@ const IGNORED_MARKS = [
   [0xe0100, 0xe01ef],
 ] as const;
 
+/** The Latin part of any-ascii's table. The rest is 170 KB, which only close matches need. */
+const PLAIN_LATIN = new Map(
+  Object.entries(LATIN_LETTERS).flatMap(([plain, letters]) =>
+    [...letters].map((letter) => [letter, plain] as const),
+  ),
+);
+
 function punctuation(character: string): string | undefined {
   if (APOSTROPHE.test(character) || HYPHEN.test(character)) return JOINER;
   return LETTER_OR_DIGIT.test(character) ? undefined : SEPARATOR;
@@ -42,10 +48,8 @@ function foldDecomposed(character: string): string {
   const code = character.codePointAt(0)!;
   if (IGNORED_MARKS.some(([first, last]) => code >= first && code <= last)) return '';
   if (character === 'ς') return 'σ';
-  if (code < 0x80 || !LATIN.test(character)) return hangulKeystrokes(character) ?? character;
-  return anyAscii(character)
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, JOINER);
+  if (code < 0x80) return character;
+  return hangulKeystrokes(character) ?? PLAIN_LATIN.get(character) ?? character;
 }
 
 function foldCharacter(character: string): string {

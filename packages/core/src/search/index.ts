@@ -1,3 +1,4 @@
+export { loadCloseMatches } from './closeLoader';
 export { indexDirectory, type DirectoryIndex } from './directoryIndex';
 export { foldName } from './fold';
 export { highlight, type NameSegment } from './highlight';
