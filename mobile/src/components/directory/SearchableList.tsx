@@ -1,12 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
 import { space } from '@/constants/theme';
 import { List } from '@/components/ui/List';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchBox } from '@/components/ui/SearchBox';
 
+export interface SearchableListHandle {
+  /** Empties the box for the next search, if anything was typed. */
+  startOver: () => void;
+}
+
 interface SearchableListProps<Row> {
+  ref?: Ref<SearchableListHandle>;
   label: string;
   find: (text: string) => Row[];
   renderRow: (row: Row) => ReactElement;
@@ -19,6 +25,7 @@ interface SearchableListProps<Row> {
 
 /** A search box over a list, for a Page or Dialog that `holdsList`. */
 export function SearchableList<Row extends { id: string }>({
+  ref,
   label,
   find,
   renderRow,
@@ -28,6 +35,13 @@ export function SearchableList<Row extends { id: string }>({
 }: SearchableListProps<Row>): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
+  const box = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => ({
+    startOver() {
+      if (text) box.current?.focus();
+      setText('');
+    },
+  }));
   const rows = find(text);
   const nothingFound = (
     <View role="status">
@@ -37,10 +51,14 @@ export function SearchableList<Row extends { id: string }>({
   return (
     <>
       <SearchBox
+        ref={box}
         label={label}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={() => rows.length === 1 && onOnlyRow?.(rows[0]!)}
+        onSubmitEditing={() =>
+          rows.length === 1 && onOnlyRow ? onOnlyRow(rows[0]!) : Keyboard.dismiss()
+        }
+        blurOnSubmit={false}
         autoFocus={autoFocus}
       />
       <List

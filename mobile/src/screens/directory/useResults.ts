@@ -3,15 +3,13 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopy } from '@/hooks/useCopy';
-import { useSearchIndex } from '@/hooks/useSearchIndex';
+import { AFTER_PAINT_MS, useSearchIndex } from '@/hooks/useSearchIndex';
 import { findById } from '@/stores/copy/lookups';
 import { restoreRecents, useRecentIds } from '@/stores/copy/recents';
 import { findActivePerson } from '@/stores/copy/rosters';
 import { useSearch, type Query } from '@/stores/copy/search';
 import { browsingSections, matchSections, type Section } from './sections';
 
-/** Long enough for the matches to be painted first, and for a quick typist's next letter. */
-const AFTER_PAINT_MS = 120;
 const NO_ONE: Person[] = [];
 
 /** The search, without a chip whose group or family a sync has taken away. */

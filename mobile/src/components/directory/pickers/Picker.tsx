@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Placeholder } from '@/components/ui/Placeholder';
-import { SearchableList } from '@/components/directory/SearchableList';
+import { SearchableList, type SearchableListHandle } from '@/components/directory/SearchableList';
 
 export interface PickerProps<Row> {
   title: string;
@@ -11,6 +12,8 @@ export interface PickerProps<Row> {
   onClose: () => void;
   /** The ids of rows to leave out. */
   exclude?: readonly string[];
+  /** For an owner that keeps it open after a pick: the box is emptied for the next, and Done closes it. */
+  picksSeveral?: boolean;
 }
 
 /** A dialog with a search box over a list. Enter picks the only row that is left. */
@@ -19,6 +22,7 @@ export function Picker<Row extends { id: string }>({
   onPick,
   onClose,
   exclude,
+  picksSeveral,
   label,
   find,
   renderRow,
@@ -29,16 +33,23 @@ export function Picker<Row extends { id: string }>({
 }): ReactElement {
   const { t } = useTranslation();
   const excluded = new Set(exclude);
+  const list = useRef<SearchableListHandle>(null);
+  function pick(row: Row) {
+    onPick(row);
+    if (picksSeveral) list.current?.startOver();
+  }
   return (
     <Dialog title={title} onClose={onClose} holdsList>
       <SearchableList
+        ref={list}
         label={label}
         find={(text) => find(text).filter(({ id }) => !excluded.has(id))}
-        renderRow={(row) => renderRow(row, () => onPick(row))}
+        renderRow={(row) => renderRow(row, () => pick(row))}
         whenEmpty={<Placeholder icon="search" title={t('directory.nothingToPick')} />}
-        onOnlyRow={onPick}
+        onOnlyRow={pick}
         autoFocus
       />
+      {picksSeveral && <Button label={t('directory.donePicking')} onPress={onClose} />}
     </Dialog>
   );
 }
