@@ -8,6 +8,7 @@ import {
   type TextStyle,
   type ViewStyle,
 } from 'react-native';
+import { oncePerTap } from './doubleTap';
 
 /** The parts of whatever each keystroke draws by the dozen. They take only what the web's twin can do cheaply. */
 
@@ -50,10 +51,16 @@ export function LeanScrollRow({ style, children }: LeanViewProps): ReactElement 
   );
 }
 
-export function LeanPressable({ style, tabIndex, ...props }: LeanPressableProps): ReactElement {
+export function LeanPressable({
+  style,
+  tabIndex,
+  onPress,
+  ...props
+}: LeanPressableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      onPress={oncePerTap(onPress)}
       style={({ pressed }) => [style, pressed && { opacity: 0.65 }]}
       {...props}
     />

@@ -1,5 +1,6 @@
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
+import { oncePerTap } from './doubleTap';
 import type { LeanViewProps, LeanTextProps, LeanPressableProps } from './lean';
 
 /**
@@ -43,7 +44,7 @@ export function LeanPressable({ style, onPress, ...props }: LeanPressableProps):
   return (
     <button
       type="button"
-      onClick={onPress}
+      onClick={oncePerTap(onPress)}
       onPointerDown={() => setPressed(true)}
       onPointerUp={release}
       onPointerLeave={release}
