@@ -1,4 +1,4 @@
-import type { Person } from '@church-directory/core';
+import type { DirectoryIndex, Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopy } from '@/hooks/useCopy';
@@ -7,24 +7,34 @@ import { findById } from '@/stores/copy/lookups';
 import { PersonRow } from '@/components/directory/PersonRow';
 import { Picker, type PickerProps } from './Picker';
 
-export function PersonPicker(props: PickerProps<Person>): ReactElement {
+function matchesIn(index: DirectoryIndex, text: string): Person[] {
+  const { byName, byFamily, byGroup } = index.search(text);
+  const matches = byName.concat(byFamily, byGroup);
+  return matches.length > 0 ? matches : index.closeMatches(text);
+}
+
+export function PersonPicker({
+  includesArchived,
+  ...props
+}: PickerProps<Person> & { includesArchived?: boolean }): ReactElement {
   const { t } = useTranslation();
-  const index = useSearchIndex();
+  const active = useSearchIndex();
+  const archived = useSearchIndex('archived');
+  const indexes = includesArchived ? [active, archived] : [active];
   const families = useCopy((copy) => copy.families);
-  const find = (text: string) => {
-    const { byName, byFamily, byGroup } = index.search(text);
-    const matches = byName.concat(byFamily, byGroup);
-    return matches.length > 0 ? matches : index.closeMatches(text);
-  };
   return (
     <Picker
       {...props}
       label={t('directory.searchPeople')}
-      find={find}
+      find={(text) => indexes.flatMap((index) => matchesIn(index, text))}
       renderRow={(person, onPress) => (
         <PersonRow
           person={person}
-          detail={[findById(families, person.familyId)?.name, person.email]
+          detail={[
+            person.status === 'archived' && t('directory.archived'),
+            findById(families, person.familyId)?.name,
+            person.email,
+          ]
             .filter(Boolean)
             .join(' · ')}
           onPress={onPress}
