@@ -28,13 +28,15 @@ export type AdminRoutes = {
   Csv: undefined;
   Announce: undefined;
   Dashboard: undefined;
-  ActionLog: undefined;
+  /** The log's filters. They come from the address, so the screen checks them. */
+  ActionLog: Partial<Record<'personId' | 'userId' | 'entity' | 'from' | 'to', string>> | undefined;
 };
 
 export type Routes = AdminRoutes & {
   SignIn: SocialReturn | undefined;
   Setup: { token?: string } | undefined;
-  Join: undefined;
+  /** With the join code, from the church’s join link. */
+  Join: { code?: string } | undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Person: { id: string };
   Families: undefined;
