@@ -11,6 +11,7 @@ import * as inbox from './inbox';
 import * as joining from './joining';
 import * as notices from './notices';
 import * as admin from './admin';
+import * as person from './person';
 import * as profile from './profile';
 import * as queue from './queue';
 import * as screens from './screens';
@@ -31,6 +32,7 @@ const areas = {
   joining,
   notices,
   admin,
+  person,
   profile,
   queue,
   screens,
