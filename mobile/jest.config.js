@@ -7,6 +7,7 @@ const shipsUncompiled = [
   '@expo',
   '@notifee',
   'any-ascii',
+  'double-metaphone',
 ];
 
 module.exports = {
