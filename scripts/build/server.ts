@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { build } from 'esbuild';
 import type { Target } from './target';
 
@@ -10,10 +10,14 @@ export const server: Target = {
     const { dependencies } = JSON.parse(readFileSync('package.json', 'utf8')) as {
       dependencies: Record<string, string>;
     };
+    rmSync(server.output, { recursive: true, force: true });
     await build({
-      entryPoints: ['backend/src/cli.ts'],
+      entryPoints: { cli: 'backend/src/bin.ts' },
       outdir: 'backend/dist',
       bundle: true,
+      splitting: true,
+      sourcemap: true,
+      sourcesContent: false,
       platform: 'node',
       format: 'esm',
       target: 'node20',
