@@ -59,7 +59,8 @@ model Family {
   photoId  String?
   stamp    DateTime @default(now())
 
-  people Person[]
+  people         Person[]
+  changeRequests ChangeRequest[]
 }
 
 /// The related person is the `kind` of the person. Each has its mirror row.

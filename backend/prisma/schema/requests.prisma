@@ -23,6 +23,8 @@ model ChangeRequest {
   requestedBy    String
   changes        Json
   baseVersion    Int
+  /// The family that its family photo was asked for.
+  familyId       String?
   status         ChangeRequestStatus @default(pending)
   reason         String?
   decidedBy      String?
@@ -30,8 +32,9 @@ model ChangeRequest {
   idempotencyKey String?
   createdAt      DateTime            @default(now())
 
-  person    Person @relation(fields: [personId], references: [id])
-  requester User   @relation(fields: [requestedBy], references: [id])
+  person    Person  @relation(fields: [personId], references: [id])
+  requester User    @relation(fields: [requestedBy], references: [id])
+  family    Family? @relation(fields: [familyId], references: [id])
 }
 
 model Application {

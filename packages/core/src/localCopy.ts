@@ -43,6 +43,7 @@ export function applySync(copy: LocalCopy | null, reply: SyncReply): LocalCopy {
     stamp: reply.stamp,
     viewer: isSame(copy.viewer, reply.viewer) ? copy.viewer : reply.viewer,
     follows: isSame(copy.follows, reply.follows) ? copy.follows : reply.follows,
+    hasWaitingRequest: reply.hasWaitingRequest ?? copy.hasWaitingRequest,
     people: upsert(copy.people, reply.people),
     families: upsert(copy.families, reply.families),
     groups: upsert(copy.groups, reply.groups),

@@ -16,6 +16,11 @@ export const requestsRefusals = {
     en: 'That photo has more than {{megapixels}} megapixels. Please choose a smaller one.',
     es: 'Esa foto tiene más de {{megapixels}} megapíxeles. Elige una más pequeña.',
   },
+  photos_busy: {
+    status: 503,
+    en: 'The server is busy with other photos. Please try again in a moment.',
+    es: 'El servidor está ocupado con otras fotos. Inténtalo de nuevo en un momento.',
+  },
   nothing_to_change: {
     status: 400,
     en: 'Your profile already says this. Change at least one thing.',
@@ -35,6 +40,21 @@ export const requestsRefusals = {
     status: 409,
     en: 'You already have a request waiting. You can send another once an admin has answered it.',
     es: 'Ya tienes una solicitud pendiente. Podrás enviar otra cuando un administrador la responda.',
+  },
+  request_answered: {
+    status: 409,
+    en: 'An admin has already answered this request, so it cannot be withdrawn.',
+    es: 'Un administrador ya respondió esta solicitud, así que no se puede retirar.',
+  },
+  only_admin_deletion: {
+    status: 409,
+    en: 'You are the only admin. Make someone else an admin first, and then ask again.',
+    es: 'Eres el único administrador. Nombra primero a otro y vuelve a pedirlo.',
+  },
+  not_your_privacy: {
+    status: 403,
+    en: 'Only this person or an admin can choose this, or a parent while their child has no account.',
+    es: 'Solo puede elegirlo esta persona, un administrador o sus padres mientras no tenga cuenta.',
   },
   stale: {
     status: 409,

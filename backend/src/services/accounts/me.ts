@@ -1,7 +1,9 @@
 import type { Me } from '@church-directory/core';
 import type { Context } from '../../context';
+import type { Queries } from '../../database/queries';
 import type { Caller } from '../auth/caller';
-import { SEES_EVERYTHING, viewPerson } from '../directory/personView';
+import { SEES_EVERYTHING, viewFamily, viewPerson } from '../directory/personView';
+import { childrenOf } from '../privacy/privacySettings';
 import {
   UNDECIDED,
   viewApplication,
@@ -12,6 +14,13 @@ import {
 /** One that awaits its decision comes before them all. */
 const LATEST_FIRST = { decidedAt: { sort: 'desc', nulls: 'first' } } as const;
 
+async function latestApplication(db: Queries, userId: string): Promise<Me['application']> {
+  const application = await db.application.findFirst({ where: { userId }, orderBy: LATEST_FIRST });
+  if (!application) return null;
+  const church = await db.church.findUniqueOrThrow({ where: { id: application.churchId } });
+  return { ...viewApplication(application), churchName: church.name };
+}
+
 export async function describeCaller({ db }: Context, caller: Caller): Promise<Me> {
   const { church, hiddenFields, followedPersonIds, ...user } = caller;
   const [person, application, deletion] = await Promise.all([
@@ -19,6 +28,7 @@ export async function describeCaller({ db }: Context, caller: Caller): Promise<M
       ? db.person.findUnique({
           where: { id: user.personId },
           include: {
+            family: true,
             changeRequests: {
               where: { OR: [{ requestedBy: user.id }, { status: { in: UNDECIDED } }] },
               orderBy: LATEST_FIRST,
@@ -27,10 +37,7 @@ export async function describeCaller({ db }: Context, caller: Caller): Promise<M
           },
         })
       : null,
-    db.application.findFirst({
-      where: { userId: user.id },
-      orderBy: LATEST_FIRST,
-    }),
+    latestApplication(db, user.id),
     db.deletionRequest.findFirst({ where: { userId: user.id, status: 'open' } }),
   ]);
   const requests = person?.changeRequests.map(viewChangeRequest) ?? [];
@@ -43,7 +50,9 @@ export async function describeCaller({ db }: Context, caller: Caller): Promise<M
       ...(user.role === 'admin' && { joinCode: church.joinCode }),
     },
     person: person && viewPerson(person, SEES_EVERYTHING),
-    application: application && viewApplication(application),
+    family: person?.family ? viewFamily(person.family) : null,
+    children: await childrenOf(db, person),
+    application,
     pendingRequest: requests.find(({ status }) => UNDECIDED.includes(status)) ?? null,
     lastDecidedRequest: requests.find(({ status }) => !UNDECIDED.includes(status)) ?? null,
     deletionRequest: deletion && viewDeletionRequest(deletion, user.id),

@@ -19,13 +19,8 @@ export async function listVisibility({ db }: Context, admin: Member): Promise<Fi
 
 /** A follow or an alert would give a hidden birthday away. Call it after a change of role or visibility. */
 export async function dropHiddenBirthdays({ tx, churchId }: ChurchWrite): Promise<void> {
-  const isHidden = await tx.fieldVisibility.count({
-    where: { churchId, field: 'birthday', role: 'member', visible: false },
-  });
-  if (!isHidden) return;
-  const ofMembers = { churchId, user: { churchId, role: 'member' } } as const;
-  await tx.birthdayFollow.deleteMany({ where: ofMembers });
-  await tx.notice.deleteMany({ where: { ...ofMembers, kind: 'birthday' } });
+  await tx.$executeRaw`
+    SELECT drop_unseen_birthdays(${churchId}, array_agg("id")) FROM "Person" WHERE "churchId" = ${churchId}`;
 }
 
 export function setVisibility(

@@ -11,6 +11,7 @@ import type { Family as FamilyRow, Person as PersonRow } from '../../generated/c
 
 export interface Viewpoint {
   role: Role;
+  /** Of one person, as `seenBy` gives them. */
   hiddenFields: readonly HideableField[];
 }
 

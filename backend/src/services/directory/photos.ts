@@ -1,12 +1,15 @@
 import { PHOTO_SIDE } from '@church-directory/core';
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import type { Context } from '../../context';
 import { found, Refusal } from '../../refusal';
 import type { Member } from '../auth/caller';
+import { isFamilyShown, seenBy } from '../privacy/seenBy';
 import type { ChurchWrite } from '../write/churchWrite';
 
 const MAX_MEGAPIXELS = 25;
 const THUMBNAIL_SIDE = 192;
+const MAX_WAITING_PHOTOS = 16;
 const JPEG_OR_PNG = /^(ffd8ff|89504e470d0a1a0a)/;
 
 export interface PreparedPhoto {
@@ -18,8 +21,7 @@ function refuseUnreadable(cause?: unknown): never {
   throw new Refusal('not_a_photo', { cause });
 }
 
-/** Upright JPEGs with no metadata. It is slow, so call it before the write that stores them. */
-export async function preparePhoto(bytes: Uint8Array): Promise<PreparedPhoto> {
+async function decode(bytes: Uint8Array): Promise<PreparedPhoto> {
   // Checked here, so that none of sharp's other decoders ever sees an upload.
   if (!JPEG_OR_PNG.test(Buffer.from(bytes.subarray(0, 8)).toString('hex'))) refuseUnreadable();
   const upload = sharp(bytes, { limitInputPixels: false, failOn: 'error' });
@@ -41,6 +43,15 @@ export async function preparePhoto(bytes: Uint8Array): Promise<PreparedPhoto> {
   return { image: new Uint8Array(image), thumbnail: new Uint8Array(thumbnail) };
 }
 
+/** A small file can fill hundreds of megabytes once decoded, and Node's few threads serve everyone. */
+const oneAtATime = pLimit(1);
+
+/** Upright JPEGs with no metadata. It is slow, so call it before the write that stores them. */
+export async function preparePhoto(bytes: Uint8Array): Promise<PreparedPhoto> {
+  if (oneAtATime.pendingCount >= MAX_WAITING_PHOTOS) throw new Refusal('photos_busy');
+  return oneAtATime(decode, bytes);
+}
+
 /** Answers the photo's id, for a person, a family or a change request to hold in the same write. */
 export async function storePhoto(
   { tx, churchId }: ChurchWrite,
@@ -54,7 +65,7 @@ export async function storePhoto(
   return id;
 }
 
-/** To a member, an archived person's photo and someone else's pending one are simply not there. */
+/** A member gets the photos of whom they see, and those of their own record, family and request. */
 export async function readPhoto(
   { db }: Context,
   member: Member,
@@ -64,11 +75,16 @@ export async function readPhoto(
   const [photo] = await db.$queryRaw<{ jpeg: Uint8Array }[]>`
     SELECT CASE WHEN ${size === 'full'} THEN photo."image" ELSE photo."thumbnail" END AS jpeg
     FROM "Photo" photo
-    LEFT JOIN "ChangeRequest" request ON request."id" = photo."changeRequestId"
-    LEFT JOIN "Person" person ON person."photoId" = photo."id"
-    WHERE photo."id" = ${id} AND photo."churchId" = ${member.churchId}
-      AND (${member.role === 'admin'} OR (
-        coalesce(request."requestedBy" = ${member.id}, true)
-        AND coalesce(person."status" = 'active', true)))`;
+    WHERE photo."id" = ${id} AND photo."churchId" = ${member.churchId} AND (
+      ${member.role === 'admin'}
+      OR EXISTS (
+        SELECT FROM "Person" JOIN ${seenBy(member)} seen ON seen."personId" = "Person"."id"
+        WHERE "photoId" = ${id} AND (seen."isShown" OR "Person"."id" = ${member.personId}))
+      OR EXISTS (
+        SELECT FROM "Family" WHERE "photoId" = ${id} AND (${isFamilyShown(member)}
+          OR "Family"."id" = (SELECT "familyId" FROM "Person" WHERE "id" = ${member.personId})))
+      OR EXISTS (
+        SELECT FROM "ChangeRequest"
+        WHERE "id" = photo."changeRequestId" AND "requestedBy" = ${member.id}))`;
   return found(photo).jpeg;
 }

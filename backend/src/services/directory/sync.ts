@@ -2,33 +2,37 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import {
   NOTICES_KEPT,
   utcOffsetMinutes,
+  type HideableField,
   type SyncReply,
   type Viewer,
 } from '@church-directory/core';
 import type { Context } from '../../context';
+import type { Queries } from '../../database/queries';
 import type { Family as FamilyRow } from '../../generated/client';
 import type { Member } from '../auth/caller';
+import { isFamilyShown, seenBy, type Onlooker } from '../privacy/seenBy';
+import { UNDECIDED } from '../requests/requestViews';
 import { DETAIL_COLUMNS } from './personColumns';
 import { viewFamily, viewPerson, type ViewablePerson } from './personView';
 
 /** The part of a reply that is the same for everyone of one role. */
-type Changes = Pick<
+export type Directory = Pick<
   SyncReply,
   'people' | 'families' | 'relations' | 'milestones' | 'groups' | 'groupMembers'
 >;
 
-type ChangedRows = Omit<Changes, 'people' | 'families'> & {
-  people: ViewablePerson[];
+type ChangedRows = Omit<Directory, 'people' | 'families'> & {
+  people: (ViewablePerson & { hiddenFields: HideableField[] })[];
   families: Pick<FamilyRow, 'id' | 'name' | 'photoId'>[];
 };
 
 /** Together they are a `SyncReply`. Replies made at one time may hold the very same `shared`. */
 export interface SyncParts {
-  shared: Changes;
-  own: Omit<SyncReply, keyof Changes>;
+  shared: Directory;
+  own: Omit<SyncReply, keyof Directory>;
 }
 
-const NO_CHANGES: Changes = {
+const NO_CHANGES: Directory = {
   people: [],
   families: [],
   relations: [],
@@ -39,21 +43,24 @@ const NO_CHANGES: Changes = {
 const ISO_TIME = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 /** One statement, so one snapshot. JSON built by the database crosses several times faster than rows. */
-async function readChanges({ db }: Context, member: Member, since: Date): Promise<Changes> {
-  const { churchId } = member;
-  const seesArchived = member.role === 'admin';
+export async function readDirectory(
+  db: Queries,
+  onlooker: Onlooker,
+  since: Date,
+): Promise<Directory> {
+  const { churchId, role } = onlooker;
   const [rows] = await db.$queryRaw<[ChangedRows]>`
     WITH changed AS (
       SELECT "id", ${DETAIL_COLUMNS}, "photoId", "familyId", "status", "version",
-        "privateFields", "unlisted",
-        to_char("updatedAt", ${ISO_TIME}) AS "updatedAt"
-      FROM "Person"
-      WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND (${seesArchived} OR "status" = 'active')
+        to_char("updatedAt", ${ISO_TIME}) AS "updatedAt", "privateFields", "unlisted", "hiddenFields"
+      FROM "Person" JOIN ${seenBy(onlooker)} seen ON seen."personId" = "id"
+      WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND seen."isShown"
     )
     SELECT
       (SELECT coalesce(json_agg(changed), '[]') FROM changed) AS "people",
       (SELECT coalesce(json_agg(item), '[]') FROM (
-        SELECT "id", "name", "photoId" FROM "Family" WHERE "churchId" = ${churchId} AND "stamp" > ${since}
+        SELECT "id", "name", "photoId" FROM "Family"
+        WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND ${isFamilyShown(onlooker)}
       ) item) AS "families",
       (SELECT coalesce(json_agg(item), '[]') FROM (
         SELECT "id", "name", "type", "description" FROM "Group"
@@ -63,8 +70,8 @@ async function readChanges({ db }: Context, member: Member, since: Date): Promis
         SELECT r."personId", r."relatedPersonId", r."kind"
         FROM changed
         JOIN "Relation" r ON r."personId" = changed."id"
-        JOIN "Person" related ON related."id" = r."relatedPersonId"
-        WHERE ${seesArchived} OR related."status" = 'active'
+        JOIN ${seenBy(onlooker)} related ON related."personId" = r."relatedPersonId"
+        WHERE related."isShown"
       ) item) AS "relations",
       (SELECT coalesce(json_agg(item), '[]') FROM (
         SELECT m."id", m."personId", m."label", m."date"
@@ -76,23 +83,23 @@ async function readChanges({ db }: Context, member: Member, since: Date): Promis
       ) item) AS "groupMembers"`;
   return {
     ...rows,
-    people: rows.people.map((row) => viewPerson(row, member)),
+    people: rows.people.map((row) => viewPerson(row, { role, hiddenFields: row.hiddenFields })),
     families: rows.families.map(viewFamily),
   };
 }
 
 const CROWD_MS = 3000;
-const reads = new Map<string, { changes: Promise<Changes>; askers: number }>();
+const reads = new Map<string, { changes: Promise<Directory>; askers: number }>();
 
 /**
  * After an import, an archive or a restart, every device asks for the same large reply within a
  * minute. Those that ask while it is being read wait for that read, and a read that drew a crowd is
  * kept a moment longer. It cannot go stale, since every write changes the stamp in its key.
  */
-function sharedChanges(context: Context, member: Member, since: Date): Promise<Changes> {
-  const { churchId, church, role, hiddenFields } = member;
-  const key = JSON.stringify([churchId, church.stamp, role, hiddenFields, since]);
-  const read = reads.get(key) ?? { changes: readChanges(context, member, since), askers: 0 };
+function sharedChanges(context: Context, member: Member, since: Date): Promise<Directory> {
+  const { churchId, church, role } = member;
+  const key = JSON.stringify([churchId, church.stamp, role, since]);
+  const read = reads.get(key) ?? { changes: readDirectory(context.db, member, since), askers: 0 };
   if (++read.askers === 1) {
     reads.set(key, read);
     const forget = () => reads.delete(key);
@@ -110,6 +117,11 @@ function readNotices({ db }: Context, member: Member, since: Date): Promise<Sync
     ORDER BY "stamp" DESC, "id" LIMIT ${NOTICES_KEPT}`;
 }
 
+async function hasWaitingRequest({ db }: Context, { personId }: Member): Promise<boolean> {
+  if (!personId) return false;
+  return (await db.changeRequest.count({ where: { personId, status: { in: UNDECIDED } } })) > 0;
+}
+
 function viewerOf(member: Member, now: Date): Viewer {
   const { language, birthdayAlerts, announcementAlerts, announcementEmails } = member;
   const { id, name, timeZone } = member.church;
@@ -124,7 +136,7 @@ function viewerOf(member: Member, now: Date): Viewer {
 }
 
 /**
- * The reply's stamp was read together with the member's role and hidden fields, before the rows.
+ * The reply's stamp was read together with the member's role, before the rows.
  * Whatever is committed in between is therefore sent again next time, never skipped.
  */
 export async function syncFor(
@@ -136,12 +148,13 @@ export async function syncFor(
   const held = since === undefined ? 0 : Date.parse(since);
   const full = held < resetStamp || held > stamp;
   const from = new Date(full ? 0 : held);
-  const [shared, notices] =
+  const [shared, notices, isWaiting] =
     held === stamp
       ? [NO_CHANGES, []]
       : await Promise.all([
           sharedChanges(context, member, from),
           readNotices(context, member, from),
+          hasWaitingRequest(context, member),
         ]);
   return {
     shared,
@@ -151,6 +164,7 @@ export async function syncFor(
       viewer: viewerOf(member, context.clock()),
       follows: member.followedPersonIds.map((personId) => ({ userId: member.id, personId })),
       notices,
+      hasWaitingRequest: isWaiting,
     },
   };
 }

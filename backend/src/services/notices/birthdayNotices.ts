@@ -25,12 +25,10 @@ function findUntold(db: Queries, churchId: string, day: CalendarDate): Promise<U
     FROM "Person" p
     JOIN "BirthdayFollow" f ON f."personId" = p."id"
     JOIN "User" u ON u."id" = f."userId" AND u."status" = 'active'
+    JOIN seen_by(${churchId}, u."role") seen ON seen."personId" = p."id"
     WHERE p."churchId" = ${churchId} AND p."status" = 'active'
       AND right(p."birthday", 5) = ANY (${monthDaysOn(day)})
-      AND NOT EXISTS (
-        SELECT FROM "FieldVisibility" v
-        WHERE v."churchId" = p."churchId" AND v."field" = 'birthday' AND v."role" = u."role"
-          AND NOT v."visible")
+      AND 'birthday' <> ALL (seen."hiddenFields")
       AND NOT EXISTS (
         SELECT FROM "Notice" n
         WHERE n."userId" = f."userId" AND n."id" = format(${birthdayNoticeId('%s', day)}, p."id"))`;

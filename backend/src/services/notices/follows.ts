@@ -1,19 +1,16 @@
 import type { Context } from '../../context';
 import { found, Refusal } from '../../refusal';
 import type { Member } from '../auth/caller';
+import { fieldsHiddenFrom } from '../privacy/seenBy';
 import { writeAsMember } from '../write/churchWrite';
 
-/** Role and visibility are read again under the lock, so no follow outlives a hiding that races it. */
+/** The role is read again under the lock, so no follow outlives a demotion that races it. */
 export function follow(context: Context, member: Member, personId: string): Promise<void> {
   return writeAsMember(context, member, async ({ tx, churchId }) => {
-    const person = found(
-      await tx.person.findFirst({ where: { id: personId, churchId, status: 'active' } }),
-    );
     const { role } = await tx.user.findUniqueOrThrow({ where: { id: member.id } });
-    const isHidden = await tx.fieldVisibility.count({
-      where: { churchId, field: 'birthday', role, visible: false },
-    });
-    if (isHidden || !person.birthday) throw new Refusal('birthday_not_shown');
+    const hidden = found(await fieldsHiddenFrom(tx, { churchId, role }, personId));
+    const person = found(await tx.person.findFirst({ where: { id: personId, status: 'active' } }));
+    if (hidden.includes('birthday') || !person.birthday) throw new Refusal('birthday_not_shown');
     await tx.birthdayFollow.createMany({
       data: { churchId, userId: member.id, personId },
       skipDuplicates: true,

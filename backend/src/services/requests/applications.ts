@@ -8,9 +8,12 @@ import { viewApplication } from './requestViews';
 
 const MISSES_PER_HOUR = 10;
 
-/** The try is counted before the code is looked up, so guesses sent together cannot pass the limit. */
-async function churchIdFor(context: Context, userId: string, joinCode: string): Promise<string> {
-  const limit = { kind: 'join', subject: userId, perHour: MISSES_PER_HOUR };
+/**
+ * The try is counted before the code is looked up, so guesses sent together cannot pass the limit. It
+ * counts against the address, which outlasts an account that its user erases and makes anew.
+ */
+async function churchIdFor(context: Context, email: string, joinCode: string): Promise<string> {
+  const limit = { kind: 'join', subject: email, perHour: MISSES_PER_HOUR };
   const attempt = await spendAttempt(context, limit);
   if (!attempt) throw new Refusal('too_many_join_codes');
   const church = await context.db.church.findUnique({ where: { joinCode } });
@@ -32,7 +35,7 @@ export async function applyToJoin(
   if (repeated) return viewApplication(repeated);
   if (caller.churchId) throw new Refusal('already_joined');
 
-  const churchId = await churchIdFor(context, userId, joinCode);
+  const churchId = await churchIdFor(context, caller.email, joinCode);
   return writeChurch(context, churchId, async ({ tx, now }) => {
     // This church's lock does not hold back the same user's application to another.
     const [user] = await tx.$queryRaw<{ churchId: string | null }[]>`

@@ -9,6 +9,8 @@ import { viewDeletionRequest } from './requestViews';
 function openRequest(context: Context, churchId: string, userId: string): Promise<DeletionRequest> {
   return writeChurch(context, churchId, async ({ tx, now }) => {
     if ((await tx.user.count({ where: { id: userId } })) === 0) throw new Refusal('signed_out');
+    const admins = await tx.user.findMany({ where: { churchId, role: 'admin', status: 'active' } });
+    if (admins.length === 1 && admins[0]?.id === userId) throw new Refusal('only_admin_deletion');
     const request =
       (await tx.deletionRequest.findFirst({ where: { userId, status: 'open' } })) ??
       (await tx.deletionRequest.create({ data: { churchId, userId, createdAt: now } }));
@@ -43,4 +45,11 @@ export async function requestDeletion(context: Context, caller: Caller): Promise
   if (caller.churchId) return openRequest(context, caller.churchId, caller.id);
   const outcome = await eraseApplicant(context, caller.id);
   return 'churchId' in outcome ? openRequest(context, outcome.churchId, caller.id) : outcome;
+}
+
+export async function withdrawDeletionRequest(context: Context, caller: Caller): Promise<void> {
+  if (!caller.churchId) return;
+  await writeChurch(context, caller.churchId, ({ tx }) =>
+    tx.deletionRequest.deleteMany({ where: { userId: caller.id, status: 'open' } }),
+  );
 }

@@ -23,9 +23,9 @@ export function viewApplication(row: ApplicationRow): Application {
 }
 
 export function viewChangeRequest(row: ChangeRequestRow): ChangeRequest {
-  const { id, personId, requestedBy, baseVersion, status } = row;
+  const { id, personId, requestedBy, baseVersion, familyId, status } = row;
   const changes = row.changes as ChangeRequest['changes'];
-  return { id, personId, requestedBy, changes, baseVersion, status, ...decisionOf(row) };
+  return { id, personId, requestedBy, changes, baseVersion, familyId, status, ...decisionOf(row) };
 }
 
 export function viewDeletionRequest(

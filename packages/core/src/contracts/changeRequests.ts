@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { hasYear, isCalendarDate } from '../calendar';
+import { hasYear, isCalendarDate, withoutYear } from '../calendar';
 import { problem } from '../problems';
 import { personDetails, type PersonDetails } from '../personFields';
 import type { Endpoints } from './endpoint';
@@ -11,7 +11,10 @@ export const MAX_PHOTO_BYTES = MAX_PHOTO_MEGABYTES * 1024 * 1024;
 /** The longest side of a stored photo, in pixels. */
 export const PHOTO_SIDE = 1024;
 
-export const personChanges = personDetails.partial();
+export const personChanges = personDetails.partial().extend({
+  /** `null` removes the year, which a birthday sent without one would keep. */
+  birthYear: z.null().optional(),
+});
 export type PersonChanges = z.infer<typeof personChanges>;
 
 export const newChangeRequest = z.strictObject({
@@ -50,13 +53,19 @@ export const photoQuery = z.object({ size: z.enum(['thumbnail', 'full']).default
  * year, unless that year had no such day.
  */
 export function valuesAfter(
-  changes: PersonChanges,
+  { birthYear, ...changes }: PersonChanges,
   current: Pick<PersonDetails, 'birthday'>,
-): PersonChanges {
-  const { birthday } = changes;
-  if (!birthday || hasYear(birthday) || !current.birthday || !hasYear(current.birthday))
+): Partial<PersonDetails> {
+  const { birthday = current.birthday } = changes;
+  if (birthday && birthYear === null) return { ...changes, birthday: withoutYear(birthday) };
+  if (
+    !changes.birthday ||
+    hasYear(changes.birthday) ||
+    !current.birthday ||
+    !hasYear(current.birthday)
+  )
     return changes;
-  const dated = current.birthday.slice(0, 4) + birthday.slice(1);
+  const dated = current.birthday.slice(0, 4) + changes.birthday.slice(1);
   return isCalendarDate(dated) ? { ...changes, birthday: dated } : changes;
 }
 
@@ -66,6 +75,8 @@ export const changeRequestEndpoints = {
     isRepeatable: true,
     reply: changeRequestSchema,
   },
+  // The id may also be the `Idempotency-Key`, which is all that a sender knows if the reply was lost.
+  'DELETE /change-requests/:id': {},
   'POST /photos': { form: newPhotoRequest, isRepeatable: true, reply: changeRequestSchema },
   'GET /photos/:id': { query: photoQuery, file: 'image/jpeg' },
 } satisfies Endpoints;

@@ -2,8 +2,6 @@ import { z } from 'zod';
 import { shownDetails } from '../personFields';
 import { privacySchema } from '../privacy';
 
-export * from '../privacy';
-
 export const roles = ['member', 'admin'] as const;
 export type Role = (typeof roles)[number];
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { personSchema } from './directory';
+import { privacySchema } from '../privacy';
+import { familySchema, personSchema } from './directory';
 import type { Endpoints } from './endpoint';
 import { churchSchema, userSchema } from './user';
 
@@ -25,9 +26,11 @@ export const changeRequestSchema = z.object({
   id: z.string(),
   personId: z.string(),
   requestedBy: z.string(),
-  /** New values by field: a person's details, `photoUrl` and `familyPhotoUrl`. */
+  /** New values by field: a person's details, `birthYear`, `photoUrl` and `familyPhotoUrl`. */
   changes: z.record(z.string(), z.string().nullable()),
   baseVersion: z.number(),
+  /** The family that `familyPhotoUrl` was asked for, while it exists. */
+  familyId: z.string().nullable(),
   /** A stale request still awaits its decision. */
   status: z.enum(['pending', 'approved', 'rejected', 'stale']),
   ...decision,
@@ -42,13 +45,22 @@ export const deletionRequestSchema = z.object({
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 
+/** Someone whose privacy their parent sets. Their details stay as hidden as they are to others. */
+export const childSchema = personSchema
+  .pick({ id: true, firstName: true, lastName: true })
+  .extend(privacySchema.shape);
+export type Child = z.infer<typeof childSchema>;
+
 export const meReply = z.object({
   user: userSchema,
   church: churchSchema.nullable(),
   /** With every field, hidden ones too, so devices hold it in memory only. */
   person: personSchema.nullable(),
+  /** Here too, since a sync leaves it out when all its people are unlisted. */
+  family: familySchema.nullable(),
+  children: z.array(childSchema),
   /** The latest one. */
-  application: applicationSchema.nullable(),
+  application: applicationSchema.extend({ churchName: z.string() }).nullable(),
   pendingRequest: changeRequestSchema.nullable(),
   lastDecidedRequest: changeRequestSchema.nullable(),
   deletionRequest: deletionRequestSchema.nullable(),
@@ -58,4 +70,6 @@ export type Me = z.infer<typeof meReply>;
 export const meEndpoints = {
   'GET /me': { reply: meReply },
   'POST /deletion-requests': { reply: deletionRequestSchema },
+  'DELETE /deletion-requests': {},
+  'PUT /privacy/:personId': { body: privacySchema.strict(), reply: privacySchema },
 } satisfies Endpoints;

@@ -59,6 +59,8 @@ export const syncReply = z.object({
   follows: z.array(z.object({ userId: z.string(), personId: z.string() })),
   /** Newest first. */
   notices: z.array(noticeSchema),
+  /** Whether the viewer's change request awaits its decision. Left out when nothing has changed. */
+  hasWaitingRequest: z.boolean().optional(),
 });
 export type SyncReply = z.infer<typeof syncReply>;
 
