@@ -83,6 +83,7 @@ export async function furnishedChurch(server) {
     deletionRequest,
     preview,
     user: member,
+    ownPerson: member.person,
     photo: { id: photoUrl.split('/').pop() },
   };
   const ids = Object.fromEntries(Object.entries(records).map(([name, { id }]) => [name, id]));

@@ -18,7 +18,12 @@ export const publicRoutes = [
 ];
 
 /** About the caller's own account, so open to applicants too. */
-export const accountRoutes = ['GET /me', 'POST /applications', 'POST /deletion-requests'];
+export const accountRoutes = [
+  'GET /me',
+  'POST /applications',
+  'POST /deletion-requests',
+  'DELETE /deletion-requests',
+];
 
 const bare = () => ({});
 const on =
@@ -42,8 +47,12 @@ export const samples = {
     body: { joinCode, name: 'Di Fox', phone: '5550100' },
   }),
   'POST /deletion-requests': bare,
+  'DELETE /deletion-requests': bare,
   'GET /sync': bare,
   'POST /change-requests': sending({ changes: { phone: '5550199' }, baseVersion: 1 }),
+  // Another member's, so not theirs to withdraw.
+  'DELETE /change-requests/:id': (ids) => ({ params: [ids.changeRequest], status: 404 }),
+  'PUT /privacy/:personId': sending({ privateFields: ['phone'], unlisted: true }, on('ownPerson')),
   'POST /photos': photoFor(bare),
   'GET /photos/:id': on('photo'),
   'PUT /follows/:personId': on('person'),
