@@ -31,17 +31,22 @@ model FieldVisibility {
 }
 
 model ActionLog {
-  id          BigInt   @id @default(autoincrement())
-  churchId    String
-  actorUserId String?
-  action      String
-  entity      String
-  entityId    String
+  id            BigInt   @id @default(autoincrement())
+  churchId      String
+  actorUserId   String?
+  /// Who the actor was at the time. Erasing that person or the user clears both.
+  actorName     String?
+  actorPersonId String?
+  action        String
+  entity        String
+  entityId      String
   /// What the entity was called at the time.
-  label       String?
-  before      Json?
-  after       Json?
-  /// The people, users and families whose details the entry holds; erasing one blanks it.
-  about       String[]
-  at          DateTime
+  label         String?
+  before        Json?
+  after         Json?
+  /// The fields of `before` or `after` whose value named someone who has been erased.
+  erasedFields  String[] @default([])
+  /// The people, users and families that the entry concerns, for their history and their erasure.
+  about         String[]
+  at            DateTime
 }

@@ -28,6 +28,8 @@ test('an entry says who did what and when, also on the church’s clock', async 
         entityId: 'x',
         label: 'Ana Ruiz',
         ...values,
+        erasedFields: [],
+        deliveryStatus: null,
         at: '2027-01-06T15:00:00.000Z',
         churchTime: '2027-01-06T09:00',
       },

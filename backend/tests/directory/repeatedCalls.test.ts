@@ -17,7 +17,7 @@ const creations = {
 };
 
 test.each(Object.keys(creations))(
-  'a repeated call adds to the %s once, and another key or other values add again',
+  'a repeated call adds to the %s once, whatever it says, and another key adds again',
   async (table) => {
     const church = await server.church();
     const [path, body, textField] = creations[table]((await church.addMember()).person);
@@ -31,9 +31,9 @@ test.each(Object.keys(creations))(
     expect(await count()).toBe(before + 1);
     expect((await entriesOf(church)).filter(({ what }) => /^create/.test(what))).toHaveLength(1);
 
+    expect(await send('one', { [textField]: 'Other' })).toEqual(first);
     await send('two');
-    await send('one', { [textField]: 'Other' });
-    expect(await count()).toBe(before + 3);
+    expect(await count()).toBe(before + 2);
   },
 );
 

@@ -1,6 +1,6 @@
 import { memberOf } from '../../plugins/access';
 import { readPhotoForm } from '../../plugins/forms';
-import { addMilestone, removeMilestone } from '../../services/directory/milestones';
+import { addMilestone, editMilestone, removeMilestone } from '../../services/directory/milestones';
 import {
   archivePerson,
   createPerson,
@@ -53,6 +53,16 @@ export const peopleRoutes: Routes = (route, context) => {
       request.params.id,
       request.body,
       request.headers['idempotency-key'],
+    ),
+  );
+
+  route('PUT /admin/people/:id/milestones/:milestoneId', (request) =>
+    editMilestone(
+      context,
+      memberOf(request),
+      request.params.id,
+      request.params.milestoneId,
+      request.body,
     ),
   );
 

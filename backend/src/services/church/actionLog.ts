@@ -1,6 +1,5 @@
 import {
   addDays,
-  fullName,
   utcOffsetMinutes,
   wallClock,
   type CalendarDate,
@@ -12,6 +11,7 @@ import type { Context } from '../../context';
 import { Prisma } from '../../generated/client';
 import { found } from '../../refusal';
 import type { Member } from '../auth/caller';
+import { churchTimeOf } from './churchTime';
 
 const PAGE_SIZE = 50;
 const MINUTE = 60_000;
@@ -29,16 +29,15 @@ function startOfDay(timeZone: string, date: CalendarDate): Date {
     : new Date(Math.max(...byNearbyOffsets));
 }
 
-function churchTimeOf(timeZone: string, at: Date): string {
-  const shifted = new Date(at.getTime() + utcOffsetMinutes(timeZone, at) * MINUTE);
-  return shifted.toISOString().slice(0, 16);
-}
-
-/** Each combination is one range of an index, so a page costs the same however long the log is. */
-function conditionsOf(admin: Member, { userId, entity, from, to, cursor }: LogQuery): Prisma.Sql[] {
+/** An index serves each combination, so a page costs the same however long the log is. */
+function conditionsOf(
+  admin: Member,
+  { userId, personId, entity, from, to, cursor }: LogQuery,
+): Prisma.Sql[] {
   const { timeZone } = admin.church;
   const conditions = [Prisma.sql`"churchId" = ${admin.churchId}`];
   if (userId) conditions.push(Prisma.sql`"actorUserId" = ${userId}`);
+  if (personId) conditions.push(Prisma.sql`"about" @> ARRAY[${personId}::text]`);
   if (entity) conditions.push(Prisma.sql`"entity" = ${entity}`);
   if (from) conditions.push(Prisma.sql`"at" >= ${startOfDay(timeZone, from)}`);
   if (to) conditions.push(Prisma.sql`"at" < ${startOfDay(timeZone, addDays(to, 1))}`);
@@ -49,38 +48,28 @@ function conditionsOf(admin: Member, { userId, entity, from, to, cursor }: LogQu
   return conditions;
 }
 
-type StoredEntry = Omit<LogEntry, 'id' | 'actorName' | 'at' | 'churchTime'> & {
+type StoredEntry = Omit<LogEntry, 'id' | 'at' | 'churchTime'> & {
   id: bigint;
   at: Date;
 };
 
-async function namesOfActors(
-  { db }: Context,
-  entries: StoredEntry[],
-): Promise<Map<string | null, string>> {
-  const actors = await db.user.findMany({
-    where: { id: { in: [...new Set(entries.flatMap(({ actorUserId }) => actorUserId ?? []))] } },
-    select: { id: true, email: true, person: { select: { firstName: true, lastName: true } } },
-  });
-  return new Map(actors.map(({ id, email, person }) => [id, person ? fullName(person) : email]));
-}
-
-export async function readLog(context: Context, admin: Member, query: LogQuery): Promise<LogPage> {
-  const { db } = context;
-  if (query.userId)
-    found(await db.user.findFirst({ where: { id: query.userId, churchId: admin.churchId } }));
+export async function readLog({ db }: Context, admin: Member, query: LogQuery): Promise<LogPage> {
+  const { churchId } = admin;
+  if (query.userId) found(await db.user.findFirst({ where: { id: query.userId, churchId } }));
+  if (query.personId) found(await db.person.findFirst({ where: { id: query.personId, churchId } }));
+  // An announcement is logged when it is queued, before anyone knows what will come of it.
   const rows = await db.$queryRaw<StoredEntry[]>`
-    SELECT "id", "actorUserId", "action", "entity", "entityId", "label", "before", "after", "at"
+    SELECT "id", "actorUserId", "actorName", "action", "entity", "entityId", "label", "before",
+      "after", "erasedFields", "at",
+      (SELECT "deliveryStatus"::text FROM "Announcement" WHERE "id" = "entityId") AS "deliveryStatus"
     FROM "ActionLog" WHERE ${Prisma.join(conditionsOf(admin, query), ' AND ')}
     ORDER BY "at" DESC, "id" DESC LIMIT ${PAGE_SIZE + 1}`;
   const page = rows.slice(0, PAGE_SIZE);
-  const names = await namesOfActors(context, page);
   const last = rows.length > PAGE_SIZE ? page.at(-1) : undefined;
   return {
     entries: page.map((entry) => ({
       ...entry,
       id: String(entry.id),
-      actorName: names.get(entry.actorUserId) ?? null,
       at: entry.at.toISOString(),
       churchTime: churchTimeOf(admin.church.timeZone, entry.at),
     })),

@@ -1,10 +1,11 @@
 import type { DeletionRequest } from '@church-directory/core';
 import type { Queries } from '../../database/queries';
-import { Prisma, type Erasure } from '../../generated/client';
+import type { Erasure } from '../../generated/client';
 import { found, Refusal } from '../../refusal';
 import type { ChurchWrite, Logged } from '../write/churchWrite';
 import { keepAnAdmin } from '../accounts/lastAdmin';
 import { viewDeletionRequest } from '../requests/requestViews';
+import { eraseFromLog } from './logErasure';
 
 /** A church's write, or a plain transaction for a user who has no church. */
 type ErasingWrite = Pick<ChurchWrite, 'tx' | 'now'> & { churchId: string | null };
@@ -24,32 +25,24 @@ async function deleteEmptyFamilies(tx: Queries, ids: string[]): Promise<string[]
   return ids.filter((id) => !kept.some((family) => family.id === id));
 }
 
-/** Answers the ids that the log may know the person by. */
+/** Answers the ids of the families, present and former, that are gone with the person. */
 async function deletePerson(tx: Queries, personId: string): Promise<string[]> {
   const person = await tx.person.findUnique({ where: { id: personId } });
-  if (!person) return [personId];
-  await tx.person.delete({ where: { id: personId } });
-  // Besides its person, an entry about a person names only the families that they joined or left.
+  if (!person) return [];
   const entries = await tx.actionLog.findMany({
-    where: { churchId: person.churchId, entity: 'person', entityId: personId },
+    where: { about: { has: personId }, entity: 'person', entityId: personId },
     select: { about: true },
   });
-  const familyIds = [person.familyId, ...entries.flatMap(({ about }) => about)].filter(
-    (id): id is string => id !== null && id !== personId,
-  );
-  return [personId, ...(await deleteEmptyFamilies(tx, familyIds))];
-}
-
-/** Other churches know a user only from an application, so the rest of their logs is not read. */
-async function blankLog(tx: Queries, churchId: string | null, ids: string[]): Promise<void> {
-  const churches = await tx.church.findMany({ select: { id: true } });
-  const about = { hasSome: ids };
-  const data = { label: null, before: Prisma.DbNull, after: Prisma.DbNull };
-  if (churchId) await tx.actionLog.updateMany({ where: { churchId, about }, data });
-  await tx.actionLog.updateMany({
-    where: { churchId: { in: churches.map(({ id }) => id) }, entity: 'application', about },
-    data,
+  const mentioned = [person.familyId ?? [], ...entries.map(({ about }) => about)].flat();
+  const people = await tx.person.findMany({
+    where: { id: { in: mentioned } },
+    select: { id: true },
   });
+  await tx.person.delete({ where: { id: personId } });
+  return deleteEmptyFamilies(
+    tx,
+    mentioned.filter((id) => !people.some((other) => other.id === id)),
+  );
 }
 
 /**
@@ -60,11 +53,9 @@ export async function eraseRecords(
   { tx, churchId, now }: ErasingWrite,
   { userId, personId }: Pick<Erasure, 'userId' | 'personId'>,
 ): Promise<Erasure> {
-  const ids = [
-    ...(userId ? await deleteUser(tx, userId) : []),
-    ...(personId ? await deletePerson(tx, personId) : []),
-  ];
-  await blankLog(tx, churchId, ids);
+  const userIds = userId ? await deleteUser(tx, userId) : [];
+  const familyIds = personId ? await deletePerson(tx, personId) : [];
+  await eraseFromLog(tx, { ownIds: userIds.concat(personId ?? []), familyIds });
   if (churchId) await tx.importPreview.deleteMany({ where: { churchId } });
   return tx.erasure.create({ data: { churchId, userId, personId, at: now } });
 }

@@ -6,7 +6,7 @@ import type { Member } from '../auth/caller';
 import { writeAsAdmin, type ChurchWrite, type LogDraft } from '../write/churchWrite';
 import { createOnce } from '../write/createOnce';
 import { uncontestedDifferences } from '../write/edits';
-import { changeAndLog } from './peopleEditor';
+import { changeAndLog } from './personChanges';
 import { findPerson } from './personRecords';
 import { viewFamily } from './personView';
 
@@ -25,7 +25,7 @@ export function createFamily(
   idempotencyKey?: string,
 ): Promise<Family> {
   return createOnce(context, admin, {
-    draft: ['family', name, personId],
+    scope: ['family', personId],
     idempotencyKey,
     async find({ tx }, id) {
       const family = await tx.family.findUnique({ where: { id } });
@@ -65,7 +65,6 @@ export function renameFamily(
 export function removeFamily(context: Context, admin: Member, id: string): Promise<void> {
   return writeAsAdmin(context, admin, async (write) => {
     const family = await findFamily(write, id);
-    // A family photo that awaits approval was meant for this family: the new version makes it stale.
     await write.tx.person.updateMany({
       where: { familyId: id },
       data: { familyId: null, version: { increment: 1 }, updatedAt: write.now },

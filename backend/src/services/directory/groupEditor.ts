@@ -31,7 +31,7 @@ export function createGroup(
   idempotencyKey?: string,
 ): Promise<Group> {
   return createOnce<Group>(context, admin, {
-    draft: ['group', details],
+    scope: ['group'],
     idempotencyKey,
     find: ({ tx }, id) => tx.group.findUnique({ where: { id } }),
     async create({ tx, churchId }, id) {
@@ -74,14 +74,14 @@ async function membershipLogger(write: ChurchWrite, key: MembershipKey) {
   const group = await findGroup(write, key.groupId);
   const person = await findPerson(write, key.personId);
   const current = await write.tx.groupMember.findUnique({ where: { groupId_personId: key } });
-  const inWords = (membership: GroupMember | null) =>
+  const logged = (membership: GroupMember | null) =>
     membership ? { group: group.name, isLeader: membership.isLeader } : undefined;
   const logChangeTo = (wanted: GroupMember | null): LogDraft[] =>
     current?.isLeader === wanted?.isLeader
       ? []
       : [
           {
-            ...actionBetween(inWords(current), inWords(wanted)),
+            ...actionBetween(logged(current), logged(wanted)),
             entity: 'groupMember',
             entityId: person.id,
             label: fullName(person),

@@ -1,8 +1,10 @@
 import {
+  differences,
   fullName,
   milestoneProblems,
   type Milestone,
   type MilestoneDetails,
+  type Named,
 } from '@church-directory/core';
 import type { Context } from '../../context';
 import { found, refuseProblems } from '../../refusal';
@@ -11,15 +13,10 @@ import { writeAsAdmin, type LogDraft } from '../write/churchWrite';
 import { createOnce } from '../write/createOnce';
 import { findPerson } from './personRecords';
 
-function entryFor(milestone: Milestone, name: string, action: 'create' | 'delete'): LogDraft {
-  return {
-    action,
-    entity: 'milestone',
-    entityId: milestone.id,
-    label: name,
-    [action === 'create' ? 'after' : 'before']: { label: milestone.label, date: milestone.date },
-    about: [milestone.personId],
-  };
+const detailsOf = ({ label, date }: Milestone) => ({ label, date });
+
+function aboutMilestone({ id, personId }: Milestone, person: Named): Omit<LogDraft, 'action'> {
+  return { entity: 'milestone', entityId: id, label: fullName(person), about: [personId] };
 }
 
 export function addMilestone(
@@ -30,7 +27,7 @@ export function addMilestone(
   idempotencyKey?: string,
 ): Promise<Milestone> {
   return createOnce<Milestone>(context, admin, {
-    draft: ['milestone', personId, details],
+    scope: ['milestone', personId],
     idempotencyKey,
     find: ({ tx }, id) => tx.milestone.findUnique({ where: { id } }),
     async create(write, id) {
@@ -39,8 +36,33 @@ export function addMilestone(
       const milestone = await write.tx.milestone.create({
         data: { ...details, id, personId, churchId: write.churchId },
       });
-      return { result: milestone, log: [entryFor(milestone, fullName(person), 'create')] };
+      return {
+        result: milestone,
+        log: [{ action: 'create', ...aboutMilestone(milestone, person), after: details }],
+      };
     },
+  });
+}
+
+export function editMilestone(
+  context: Context,
+  admin: Member,
+  personId: string,
+  id: string,
+  details: MilestoneDetails,
+): Promise<Milestone> {
+  return writeAsAdmin(context, admin, async (write) => {
+    const person = await findPerson(write, personId);
+    const current = found(await write.tx.milestone.findFirst({ where: { id, personId } }));
+    const difference = differences(detailsOf(current), details);
+    if (!difference) return { result: current, log: [] };
+    refuseProblems(milestoneProblems(details, write.today));
+    const milestone = await write.tx.milestone.update({ where: { id }, data: details });
+    const values = { before: detailsOf(current), after: details };
+    return {
+      result: milestone,
+      log: [{ action: 'update', ...aboutMilestone(milestone, person), ...values }],
+    };
   });
 }
 
@@ -54,6 +76,11 @@ export function removeMilestone(
     const person = await findPerson(write, personId);
     const milestone = found(await write.tx.milestone.findFirst({ where: { id, personId } }));
     await write.tx.milestone.delete({ where: { id } });
-    return { result: undefined, log: [entryFor(milestone, fullName(person), 'delete')] };
+    return {
+      result: undefined,
+      log: [
+        { action: 'delete', ...aboutMilestone(milestone, person), before: detailsOf(milestone) },
+      ],
+    };
   });
 }

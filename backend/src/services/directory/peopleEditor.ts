@@ -1,63 +1,23 @@
 import {
   differences,
-  fullName,
   type ArchiveOptions,
-  type LoggedValues,
   type NewPerson,
   type Person,
   type PersonEdit,
   type RestoreReply,
 } from '@church-directory/core';
 import type { Context } from '../../context';
-import type { Person as PersonRow } from '../../generated/client';
 import { Refusal } from '../../refusal';
 import { archivePeople, restorePeople } from './archiving';
 import type { Member } from '../auth/caller';
-import { writeAsAdmin, type ChurchWrite, type LogDraft, type Logged } from '../write/churchWrite';
+import { writeAsAdmin } from '../write/churchWrite';
 import { createOnce } from '../write/createOnce';
 import { eraseRecords } from './erasure';
 import { keepAnAdmin } from '../accounts/lastAdmin';
-import { changePerson, findPerson, insertPerson } from './personRecords';
+import { clearPartnersAnniversary, moveHousemates } from './households';
+import { changeAndLog, personEntry, type EditedValues } from './personChanges';
+import { findPerson, insertPerson } from './personRecords';
 import { SEES_EVERYTHING, viewPerson } from './personView';
-
-type EditedValues = Partial<NewPerson>;
-
-async function inWords(
-  { tx }: ChurchWrite,
-  { familyId, ...details }: EditedValues,
-): Promise<LoggedValues> {
-  if (familyId === undefined) return details;
-  const family = familyId ? await tx.family.findUnique({ where: { id: familyId } }) : null;
-  return { ...details, family: family?.name ?? null };
-}
-
-async function personEntry(
-  write: ChurchWrite,
-  person: PersonRow,
-  { before, after }: { before?: EditedValues; after: EditedValues },
-): Promise<LogDraft> {
-  return {
-    action: before ? 'update' : 'create',
-    entity: 'person',
-    entityId: person.id,
-    label: fullName(person),
-    before: before && (await inWords(write, before)),
-    after: await inWords(write, after),
-    about: [before?.familyId, after.familyId].filter((id) => id != null),
-  };
-}
-
-export async function changeAndLog(
-  write: ChurchWrite,
-  current: PersonRow,
-  values: EditedValues,
-): Promise<Logged<Person>> {
-  const { person, difference } = await changePerson(write, current, values);
-  return {
-    result: viewPerson(person, SEES_EVERYTHING),
-    log: difference ? [await personEntry(write, person, difference)] : [],
-  };
-}
 
 export function createPerson(
   context: Context,
@@ -66,7 +26,7 @@ export function createPerson(
   idempotencyKey?: string,
 ): Promise<Person> {
   return createOnce(context, admin, {
-    draft: ['person', values],
+    scope: ['person'],
     idempotencyKey,
     async find({ tx }, id) {
       const person = await tx.person.findUnique({ where: { id } });
@@ -87,25 +47,17 @@ export function editPerson(
   context: Context,
   admin: Member,
   id: string,
-  { version, ...values }: PersonEdit,
+  { version, housemateIds, ...values }: PersonEdit,
 ): Promise<Person> {
   return writeAsAdmin(context, admin, async (write) => {
     const current = await findPerson(write, id);
     // Retry after a lost reply carries the old version, but overwrites nothing.
     if (current.version !== version && differences<EditedValues>(current, values))
       throw new Refusal('edited_meanwhile');
-    return changeAndLog(write, current, values);
+    const { result, log } = await changeAndLog(write, current, values);
+    const moved = await moveHousemates(write, current, values.address, housemateIds);
+    return { result, log: [...log, ...moved.log] };
   });
-}
-
-async function clearSpouseAnniversaries(write: ChurchWrite, personId: string): Promise<LogDraft[]> {
-  const spouses = await write.tx.person.findMany({
-    where: { status: 'active', relatedFrom: { some: { personId, kind: 'spouse' } } },
-  });
-  const log: LogDraft[] = [];
-  for (const spouse of spouses)
-    log.push(...(await changeAndLog(write, spouse, { anniversary: null })).log);
-  return log;
 }
 
 export function archivePerson(
@@ -117,7 +69,7 @@ export function archivePerson(
   return writeAsAdmin(context, admin, async (write) => {
     const log = await archivePeople(write, [id]);
     const person = await findPerson(write, id);
-    if (clearSpouseAnniversary) log.push(...(await clearSpouseAnniversaries(write, id)));
+    if (clearSpouseAnniversary) log.push(...(await clearPartnersAnniversary(write, id)));
     return { result: viewPerson(person, SEES_EVERYTHING), log };
   });
 }

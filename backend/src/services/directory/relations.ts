@@ -41,13 +41,13 @@ export function setRelation(
         ],
       });
     }
-    const inWords = (value: RelationKind | null) =>
+    const logged = (value: RelationKind | null) =>
       value ? { relatedPerson: fullName(relative), kind: value } : undefined;
     return {
       result: undefined,
       log: [
         {
-          ...actionBetween(inWords(former), inWords(kind)),
+          ...actionBetween(logged(former), logged(kind)),
           entity: 'relation',
           entityId: personId,
           label: fullName(person),

@@ -1,11 +1,15 @@
 import { fullName, type Inbox } from '@church-directory/core';
 import type { Context } from '../../context';
 import type { Member } from '../auth/caller';
+import { churchTimeOf } from '../church/churchTime';
 import { SEES_EVERYTHING, viewFamily, viewPerson } from '../directory/personView';
 import { UNDECIDED, viewApplication, viewChangeRequest, viewDeletionRequest } from './requestViews';
 
 /** Reads only what awaits a decision, by index, so the size of the church plays no part. */
-export function readInbox({ db }: Context, { churchId }: Member): Promise<Inbox> {
+export function readInbox({ db }: Context, { churchId, church }: Member): Promise<Inbox> {
+  const sent = ({ createdAt }: { createdAt: Date }) => ({
+    churchTime: churchTimeOf(church.timeZone, createdAt),
+  });
   const orderBy = [{ createdAt: 'asc' as const }, { id: 'asc' as const }];
   return db.$transaction(
     async (tx) => {
@@ -27,10 +31,12 @@ export function readInbox({ db }: Context, { churchId }: Member): Promise<Inbox>
       return {
         applications: applications.map((row) => ({
           ...viewApplication(row),
+          ...sent(row),
           email: row.user.email,
         })),
         changeRequests: changeRequests.map((row) => ({
           ...viewChangeRequest(row),
+          ...sent(row),
           person: viewPerson(row.person, SEES_EVERYTHING),
           family: row.person.family && viewFamily(row.person.family),
         })),
@@ -38,6 +44,7 @@ export function readInbox({ db }: Context, { churchId }: Member): Promise<Inbox>
           user
             ? {
                 ...viewDeletionRequest(row, user.id),
+                ...sent(row),
                 email: user.email,
                 name: user.person && fullName(user.person),
               }

@@ -1,4 +1,5 @@
 import {
+  fullName,
   wallClock,
   type CalendarDate,
   type LogAction,
@@ -27,7 +28,7 @@ export interface LogDraft {
   label?: string;
   before?: LoggedValues;
   after?: LoggedValues;
-  /** Other people, users or families whose details the entry holds; erasing one blanks it. */
+  /** Other people, users or families that the entry concerns, for their history and their erasure. */
   about?: string[];
 }
 
@@ -78,20 +79,28 @@ export function writeAsAdmin<Result>(
   work: (write: ChurchWrite) => Promise<Logged<Result>>,
 ): Promise<Result> {
   return writeChurch(context, admin.churchId, async (write) => {
-    const stillAdmin = await write.tx.user.count({
-      where: { id: admin.id, role: 'admin', status: 'active' },
-    });
-    if (!stillAdmin) throw new Refusal('admins_only');
+    // Read first: the work may rename the admin, or link their account to someone else.
+    const actor = await findActor(write.tx, admin.id);
+    if (actor?.role !== 'admin' || actor.status !== 'active') throw new Refusal('admins_only');
     const { result, log } = await work(write);
-    await appendLog(write, admin.id, log);
+    await insertEntries(write, admin.id, actor, log);
     return result;
   });
 }
 
+function findActor(tx: Queries, id: string) {
+  const person = { select: { id: true, firstName: true, lastName: true } };
+  return tx.user.findUnique({
+    where: { id },
+    select: { email: true, role: true, status: true, person },
+  });
+}
+
 /** One statement however many entries there are: an import brings thousands. */
-export async function appendLog(
+async function insertEntries(
   { tx, churchId, now }: ChurchWrite,
   actorUserId: string | null,
+  actor: Awaited<ReturnType<typeof findActor>>,
   log: LogDraft[],
 ): Promise<void> {
   if (log.length === 0) return;
@@ -99,11 +108,28 @@ export async function appendLog(
     ...entry,
     about: [entry.entityId, ...(entry.about ?? [])],
   }));
+  const name = actor && (actor.person ? fullName(actor.person) : actor.email);
+  // The join leaves unnamed an admin who has just erased themselves.
   await tx.$executeRaw`
-    INSERT INTO "ActionLog" ("churchId", "actorUserId", "at", "action", "entity", "entityId", "label", "before", "after", "about")
-    SELECT ${churchId}, ${actorUserId}, ${now}, entry.*
+    INSERT INTO "ActionLog" ("churchId", "at", "actorUserId", "actorName", "actorPersonId",
+      "action", "entity", "entityId", "label", "before", "after", "about")
+    SELECT ${churchId}, ${now}, ${actorUserId}, actor.*, entry.*
     FROM json_to_recordset(${JSON.stringify(entries)}::json) AS entry
-      ("action" text, "entity" text, "entityId" text, "label" text, "before" jsonb, "after" jsonb, "about" text[])`;
+      ("action" text, "entity" text, "entityId" text, "label" text, "before" jsonb, "after" jsonb, "about" text[])
+    LEFT JOIN (
+      SELECT ${name}::text AS "name", ${actor?.person?.id ?? null}::text AS "personId"
+      FROM "User" WHERE "id" = ${actorUserId}
+    ) actor ON true`;
+}
+
+/** Logs a write that is no admin's: a member's, or with `null` the server's own. */
+export async function appendLog(
+  write: ChurchWrite,
+  actorUserId: string | null,
+  log: LogDraft[],
+): Promise<void> {
+  const actor = actorUserId ? await findActor(write.tx, actorUserId) : null;
+  await insertEntries(write, actorUserId, actor, log);
 }
 
 /** After a start or a restore, no device's copy is trusted: each gets a full reply. */

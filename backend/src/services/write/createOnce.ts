@@ -4,8 +4,8 @@ import type { Member } from '../auth/caller';
 import { writeAsAdmin, type ChurchWrite, type Logged } from './churchWrite';
 
 interface Creation<Result> {
-  /** What kind of record it is, and all that the admin gave for it. */
-  draft: [kind: string, ...values: unknown[]];
+  /** What kind of record it is, and whatever else makes it another record under the same key. */
+  scope: [kind: string, ...values: unknown[]];
   idempotencyKey: string | undefined;
   find: (write: ChurchWrite, id: string) => Promise<Result | null>;
   create: (write: ChurchWrite, id: string) => Promise<Logged<Result>>;
@@ -18,16 +18,16 @@ function shapedAsUuid(hash: string): string {
 }
 
 /**
- * The same draft under the same key has the same id, so Retry after a lost reply finds the record
- * that the first try made, and no key needs storing.
+ * The record's id follows from the key, so Retry after a lost reply finds the record that the first
+ * try made, whatever has been typed since, and no key needs storing.
  */
 export function createOnce<Result>(
   context: Context,
   admin: Member,
-  { draft, idempotencyKey = randomUUID(), find, create }: Creation<Result>,
+  { scope, idempotencyKey = randomUUID(), find, create }: Creation<Result>,
 ): Promise<Result> {
   const id = shapedAsUuid(
-    context.secret.hash('creation', JSON.stringify([admin.id, idempotencyKey, draft])),
+    context.secret.hash('creation', JSON.stringify([admin.id, idempotencyKey, scope])),
   );
   return writeAsAdmin(context, admin, async (write) => {
     const earlier = await find(write, id);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { announcementSchema } from './announcements';
 import type { Endpoints } from './endpoint';
 import { clearable, dateField, idField } from './fields';
 
@@ -48,11 +49,14 @@ export const loggedValues = z.record(
 );
 export type LoggedValues = z.infer<typeof loggedValues>;
 
+/** A moment on the church's clock, as `YYYY-MM-DDTHH:mm`: some phones lack some time zones. */
+export const churchTimeField = z.string();
+
 export const logEntrySchema = z.object({
   id: z.string(),
   /** `null` when the server acted by itself. */
   actorUserId: z.string().nullable(),
-  /** The actor's present name, else their address. `null` once they are erased. */
+  /** The actor's name at the time, else their address. `null` once they are erased. */
   actorName: z.string().nullable(),
   action: z.enum(logActions),
   entity: z.enum(logEntities),
@@ -61,9 +65,12 @@ export const logEntrySchema = z.object({
   label: z.string().nullable(),
   before: loggedValues.nullable(),
   after: loggedValues.nullable(),
+  /** The fields that `before` or `after` lacks because their value named someone who is erased. */
+  erasedFields: z.array(z.string()),
+  /** For an announcement: what has become of it. */
+  deliveryStatus: announcementSchema.shape.deliveryStatus.nullable(),
   at: z.string(),
-  /** `at` on the church's clock, as `YYYY-MM-DDTHH:mm`: some phones lack some time zones. */
-  churchTime: z.string(),
+  churchTime: churchTimeField,
 });
 export type LogEntry = z.infer<typeof logEntrySchema>;
 
@@ -73,6 +80,8 @@ export const logDays = z.object({ from: clearable(dateField), to: clearable(date
 export const logQuery = logDays.extend({
   /** Who acted. */
   userId: idField.optional(),
+  /** Whom it concerned: their history. */
+  personId: idField.optional(),
   entity: z.enum(logEntities).optional(),
   /** The `next` of the page before. */
   cursor: z

@@ -18,7 +18,10 @@ import { dateField, idField, lineField, nameField, textField, versionField } fro
 export const newPerson = personDetails.extend({ familyId: idField.nullable().optional() });
 export type NewPerson = z.infer<typeof newPerson>;
 
-export const personEdit = newPerson.partial().extend({ version: versionField });
+/** With a change of address: the people who shared the old one, and get the new one too. */
+export const housemateIds = z.array(idField).max(100).optional();
+
+export const personEdit = newPerson.partial().extend({ version: versionField, housemateIds });
 export type PersonEdit = z.infer<typeof personEdit>;
 
 export const archiveOptions = z.strictObject({ clearSpouseAnniversary: z.boolean().optional() });
@@ -87,6 +90,10 @@ export const editorEndpoints = {
   'POST /admin/people/:id/milestones': {
     body: milestoneDetails,
     isRepeatable: true,
+    reply: milestoneSchema,
+  },
+  'PUT /admin/people/:id/milestones/:milestoneId': {
+    body: milestoneDetails,
     reply: milestoneSchema,
   },
   'DELETE /admin/people/:id/milestones/:milestoneId': {},

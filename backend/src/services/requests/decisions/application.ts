@@ -1,8 +1,10 @@
 import { fullName, splitName, type Approval } from '@church-directory/core';
 import type { Application, Person, User } from '../../../generated/client';
 import { Refusal } from '../../../refusal';
-import type { ChurchWrite } from '../../write/churchWrite';
+import type { ChurchWrite, LogDraft } from '../../write/churchWrite';
+import { restorePeople } from '../../directory/archiving';
 import { findPerson, insertPerson } from '../../directory/personRecords';
+import { SEES_EVERYTHING, viewPerson } from '../../directory/personView';
 import { decidedIn, type FindUndecided } from './undecided';
 
 /** A person needs a last name, so a name of one word gets a dash for an admin to replace. */
@@ -21,6 +23,26 @@ function createPerson(
     phone,
     joinDate: write.today,
   });
+}
+
+/** Someone who comes back under a new address has left a suspended account behind. */
+async function restoreForLinking(write: ChurchWrite, personId: string): Promise<LogDraft[]> {
+  const [restored] = await restorePeople(write, [personId]);
+  if (!restored) return [];
+  const unlinked = await write.tx.user.updateManyAndReturn({
+    where: { personId, status: 'suspended' },
+    data: { personId: null },
+  });
+  const unlinkings = unlinked.map(({ id, email }): LogDraft => ({
+    action: 'update',
+    entity: 'user',
+    entityId: id,
+    label: email,
+    before: { person: restored.label ?? null },
+    after: { person: null },
+    about: [personId],
+  }));
+  return [restored, ...unlinkings];
 }
 
 async function linkablePerson(write: ChurchWrite, personId: string): Promise<Person> {
@@ -43,8 +65,10 @@ export const findApplication: FindUndecided = async (write, id) => {
 
   return {
     async approve(approval) {
-      const person = approval.personId
-        ? await linkablePerson(write, approval.personId)
+      const { personId, restore } = approval;
+      const restoring = personId && restore ? await restoreForLinking(write, personId) : [];
+      const person = personId
+        ? await linkablePerson(write, personId)
         : await createPerson(write, application, approval);
       await tx.user.update({
         where: { id: userId },
@@ -56,8 +80,8 @@ export const findApplication: FindUndecided = async (write, id) => {
       });
       const after = { email: user.email, person: fullName(person) };
       return {
-        result: 'approved',
-        log: [{ ...entry, action: 'approve', after, about: [userId, person.id] }],
+        result: { status: 'approved', people: [viewPerson(person, SEES_EVERYTHING)] },
+        log: [...restoring, { ...entry, action: 'approve', after, about: [userId, person.id] }],
       };
     },
 

@@ -2,7 +2,9 @@ import { fullName, photoIdOf, valuesAfter, type PersonChanges } from '@church-di
 import type { ChangeRequest, Person } from '../../../generated/client';
 import { Refusal } from '../../../refusal';
 import type { ChurchWrite, LogDraft } from '../../write/churchWrite';
-import { changePerson } from '../../directory/personRecords';
+import { moveHousemates } from '../../directory/households';
+import { changePerson, findPerson } from '../../directory/personRecords';
+import { SEES_EVERYTHING, viewPerson } from '../../directory/personView';
 import { UNDECIDED } from '../requestViews';
 import { decidedIn, type FindUndecided } from './undecided';
 
@@ -55,18 +57,24 @@ export const findChangeRequest: FindUndecided = async (write, id) => {
   };
 
   return {
-    async approve({ version }) {
+    async approve({ version, housemateIds }) {
       if (request.status === 'pending' && request.baseVersion !== person.version) {
         await tx.changeRequest.update({ where: { id }, data: { status: 'stale' } });
         return { result: 'stale', log: [{ ...entry, action: 'mark_stale' }] };
       }
       if (request.status === 'stale' && version !== person.version) throw new Refusal('stale');
       const applied = await applyChanges(write, request);
+      const { address } = request.changes as StoredChanges;
+      const moved = await moveHousemates(write, person, address, housemateIds);
       await tx.changeRequest.update({
         where: { id },
         data: { status: 'approved', ...decidedIn(write) },
       });
-      return { result: 'approved', log: [{ ...entry, action: 'approve', ...applied }] };
+      const changed = viewPerson(await findPerson(write, person.id), SEES_EVERYTHING);
+      return {
+        result: { status: 'approved', people: [changed, ...moved.result] },
+        log: [{ ...entry, action: 'approve', ...applied }, ...moved.log],
+      };
     },
 
     async reject(reason) {

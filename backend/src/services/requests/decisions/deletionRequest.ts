@@ -14,7 +14,10 @@ export const findDeletionRequest: FindUndecided = async (write, id) => {
   if (!user) throw new Refusal('already_decided');
 
   return {
-    approve: async () => ({ ...(await completeDeletionRequest(write, id)), result: 'done' }),
+    approve: async () => ({
+      ...(await completeDeletionRequest(write, id)),
+      result: { status: 'done' },
+    }),
 
     // A deletion request is only ever open or done, so a declined one goes and a notice says why.
     async reject(reason) {

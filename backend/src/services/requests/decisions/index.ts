@@ -9,12 +9,12 @@ import { findDeletionRequest } from './deletionRequest';
 import type { Undecided } from './undecided';
 
 /** The request is read under the church's lock, so of two admins the second finds it decided. */
-function decide<Status>(
+function decide<Outcome>(
   context: Context,
   admin: Member,
   id: string,
-  decision: (request: Undecided) => Promise<Logged<Status>>,
-): Promise<Status> {
+  decision: (request: Undecided) => Promise<Logged<Outcome>>,
+): Promise<Outcome> {
   return writeAsAdmin(context, admin, async (write) => {
     for (const find of [findApplication, findChangeRequest, findDeletionRequest]) {
       const request = await find({ ...write, adminId: admin.id }, id);
@@ -30,10 +30,10 @@ export async function approveRequest(
   id: string,
   approval: Approval,
 ): Promise<Decision> {
-  const status = await decide(context, admin, id, (request) => request.approve(approval));
+  const outcome = await decide(context, admin, id, (request) => request.approve(approval));
   // Refused only now, since a refusal within the write would take the mark back.
-  if (status === 'stale') throw new Refusal('stale');
-  return { id, status };
+  if (outcome === 'stale') throw new Refusal('stale');
+  return { id, ...outcome };
 }
 
 export async function rejectRequest(

@@ -8,7 +8,7 @@ export interface DecidingWrite extends ChurchWrite {
 
 /** What every kind of request in the Inbox can have done to it. */
 export interface Undecided {
-  approve(approval: Approval): Promise<Logged<Decision['status'] | 'stale'>>;
+  approve(approval: Approval): Promise<Logged<Omit<Decision, 'id'> | 'stale'>>;
   reject(reason: string): Promise<Logged<'rejected'>>;
 }
 
