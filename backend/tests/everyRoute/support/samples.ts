@@ -87,6 +87,10 @@ export const samples = {
     { label: 'Elder', date: '2021-05-02' },
     on('person'),
   ),
+  'PUT /admin/people/:id/milestones/:milestoneId': sending(
+    { label: 'Deacon', date: '2020-05-03' },
+    on('person', 'milestone'),
+  ),
   'DELETE /admin/people/:id/milestones/:milestoneId': on('person', 'milestone'),
   'PUT /admin/people/:id/photo': photoFor(on('person')),
   'DELETE /admin/people/:id/photo': on('person'),
