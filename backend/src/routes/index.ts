@@ -10,6 +10,7 @@ import { groupRoutes } from './admin/groups';
 import { inboxRoutes } from './admin/inbox';
 import { logRoutes } from './admin/log';
 import { peopleRoutes } from './admin/people';
+import { printingRoutes } from './admin/printing';
 import { userRoutes } from './admin/users';
 import { visibilityRoutes } from './admin/visibility';
 import { applicationRoutes } from './applications';
@@ -56,6 +57,7 @@ const scopes: { access: AccessLevel | 'anyone'; routes: Routes[] }[] = [
       logRoutes,
       announcementRoutes,
       csvRoutes,
+      printingRoutes,
     ],
   },
 ];

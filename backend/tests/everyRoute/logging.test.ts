@@ -9,11 +9,11 @@ const { db } = server;
 
 /** It changes nothing in the directory: its commit does, and is logged. */
 const PREVIEW = 'POST /admin/import/preview';
-/** A read that is logged, since every detail of everyone leaves with it. */
-const EXPORT = 'GET /admin/export.csv';
+/** Reads that are logged, since details of everyone leave with them. */
+const EXPORTS = ['GET /admin/export.csv', 'GET /admin/paper-directory'];
 
 const adminCalls = calls.filter(({ isForAdmins }) => isForAdmins);
-const isLogged = ({ key }) => key === EXPORT || !(key.startsWith('GET') || key === PREVIEW);
+const isLogged = ({ key }) => EXPORTS.includes(key) || !(key.startsWith('GET') || key === PREVIEW);
 const named = (some) => some.map((call) => [call.name, call]);
 
 await db.$executeRaw`

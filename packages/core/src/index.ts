@@ -26,6 +26,7 @@ export * from './contracts/fields';
 export * from './contracts/inbox';
 export * from './contracts/me';
 export * from './contracts/notifications';
+export * from './contracts/printing';
 export * from './contracts/signIn';
 export * from './contracts/status';
 export * from './contracts/sync';

@@ -134,4 +134,7 @@ export const samples = {
   'POST /admin/import/preview': () => ({ body: formWith('file', 'First name,Last name\nDi,Fox') }),
   'POST /admin/import/commit': (ids) => ({ body: { id: ids.preview } }),
   'GET /admin/export.csv': bare,
+  'GET /admin/paper-directory': [bare, (ids) => ({ query: { groupId: ids.group } })],
+  'GET /admin/join-link': bare,
+  'GET /admin/join-notice': bare,
 };

@@ -12,6 +12,7 @@ import * as joining from './joining';
 import * as notices from './notices';
 import * as admin from './admin';
 import * as person from './person';
+import * as printing from './printing';
 import * as profile from './profile';
 import * as queue from './queue';
 import * as screens from './screens';
@@ -33,6 +34,7 @@ const areas = {
   notices,
   admin,
   person,
+  printing,
   profile,
   queue,
   screens,

@@ -11,5 +11,6 @@ export { ManageGroupsScreen } from './groups/ManageGroupsScreen';
 export { InboxScreen } from './inbox/InboxScreen';
 export { EditPersonScreen } from './people/EditPersonScreen';
 export { ManagePeopleScreen } from './people/ManagePeopleScreen';
+export { PaperDirectoryScreen } from './printing/PaperDirectoryScreen';
 export { UsersScreen } from './users/UsersScreen';
 export { VisibilityScreen } from './visibility/VisibilityScreen';

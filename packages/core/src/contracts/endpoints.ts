@@ -9,6 +9,7 @@ import { editorEndpoints } from './editors';
 import { inboxEndpoints } from './inbox';
 import { meEndpoints } from './me';
 import { notificationEndpoints } from './notifications';
+import { printingEndpoints } from './printing';
 import { signInEndpoints } from './signIn';
 import { statusEndpoints } from './status';
 import { syncEndpoints } from './sync';
@@ -26,6 +27,7 @@ export const endpoints = {
   ...inboxEndpoints,
   ...meEndpoints,
   ...notificationEndpoints,
+  ...printingEndpoints,
   ...signInEndpoints,
   ...statusEndpoints,
   ...syncEndpoints,

@@ -6,6 +6,7 @@ import { Fetched } from '@/components/ui/Fetched';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useMe } from '@/hooks/useMe';
+import { JoinLink } from './JoinLink';
 
 /** Its children are buttons. */
 export function JoinCode({ children }: { children?: ReactNode }): ReactElement {
@@ -19,6 +20,7 @@ export function JoinCode({ children }: { children?: ReactNode }): ReactElement {
               {church?.joinCode}
             </Text>
             <Text tone="quiet">{t('admin.joinCodeHint')}</Text>
+            <JoinLink joinCode={church?.joinCode} />
             {children}
           </>
         )}
