@@ -168,8 +168,10 @@ describe('sessions', () => {
     const browser = { 'x-cookie-session': '1' };
     const { body, headers } = await signInByMail(newEmail(), browser);
     expect(Object.keys(body)).toEqual(['accessToken']);
-    expect(headers['set-cookie']).toMatch(/HttpOnly; SameSite=Strict/);
-    const cookie = headers['set-cookie'].split(';')[0];
+    const [session, marker] = [headers['set-cookie']].flat();
+    expect(session).toMatch(/HttpOnly; SameSite=Strict/);
+    expect(marker).toMatch(/^signed-in=1;/);
+    const cookie = session.split(';')[0];
     expect((await anonymous.post('/auth/refresh', {}, { cookie })).status).toBe(401);
     expect((await anonymous.post('/auth/refresh', {}, { cookie, ...browser })).status).toBe(200);
   });

@@ -5,6 +5,8 @@ import { emailField, lineField, nameField, timeZoneField } from './fields';
 
 /** Sent by the web app, whose refresh token lives in an HttpOnly cookie and never in a body. */
 export const COOKIE_SESSION_HEADER = 'x-cookie-session';
+/** Lasts as long as that cookie, holds no secret, and can be read and removed by the web app. */
+export const SIGNED_IN_COOKIE = 'signed-in';
 
 export const codeRequest = z.object({ email: emailField });
 
