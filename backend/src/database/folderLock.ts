@@ -10,7 +10,8 @@ type Release = () => Promise<void>;
 
 const inUse = (folder: string) =>
   new OperatorError(
-    `Another Church Directory process is using ${folder}. Stop it first, or set another DATA_DIR.`,
+    `Church Directory is already running on ${folder}, and the embedded database serves one process at a time.\n` +
+      'Stop that one (Ctrl-C where it runs, or systemctl stop church-directory), then run this command again.',
   );
 
 const codeOf = (error: unknown) => (error as NodeJS.ErrnoException).code;

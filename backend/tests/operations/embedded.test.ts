@@ -86,13 +86,31 @@ describe.skipIf(postgresUrl)('the data folder', () => {
       const refused = await runCommand(args, settings);
       expect(refused).toEqual({
         code: 1,
-        output: `Another Church Directory process is using ${settings.DATA_DIR}. Stop it first, or set another DATA_DIR.`,
+        output: expect.stringContaining(`is already running on ${settings.DATA_DIR}`),
       });
+      expect(refused.output).toContain('then run this command again');
+      expect(refused.output).not.toContain('DATA_DIR');
     }
     await first.signal('SIGKILL');
     expect(await runCommand(ADD_CHURCH, settings)).toMatchObject({ code: 0 });
     expect(fs.readdirSync(settings.DATA_DIR)).toEqual(['database']);
   }, 180_000);
+
+  test('is made only where there is nothing, so a database that lost PG_VERSION can be mended', async () => {
+    const dataDir = newFolder();
+    const inDatabase = (path) => join(dataDir, 'database', path);
+    fs.mkdirSync(inDatabase('.'));
+    const made = await openDatabase({ dataDir });
+    await made.client.secret.create({ data: { name: 'kept', value: 'yes' } });
+    await made.close();
+
+    fs.rmSync(inDatabase('PG_VERSION'));
+    await expect(openDatabase({ dataDir })).rejects.toThrow('copy base/1/PG_VERSION');
+    fs.copyFileSync(inDatabase('base/1/PG_VERSION'), inDatabase('PG_VERSION'));
+    const mended = await openDatabase({ dataDir });
+    expect(await mended.client.secret.findMany()).toEqual([{ name: 'kept', value: 'yes' }]);
+    await mended.close();
+  });
 
   test('is never won by two that ask at once', async () => {
     const folder = newFolder();
