@@ -47,7 +47,10 @@ export async function startServer(config: Config): Promise<RunningServer> {
   try {
     const context = await createContext({ ...config }, database);
     await resetEveryCopy(context.db, context.clock());
-    const app = await createApp(context, { level: 'warn', serializers: { err: describeForLog } });
+    const app = await createApp(context, {
+      level: config.logLevel,
+      serializers: { err: describeForLog },
+    });
     const port = await listen(app, config);
     context.config.publicUrl = config.publicUrl.replace(/:0$/, `:${port}`);
     const stopJobs = startJobs(context, (job, err) =>

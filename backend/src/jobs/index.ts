@@ -19,6 +19,7 @@ export function startJobs(
 ): () => Promise<void> {
   const jobs = context.config.databaseUrl ? everyServer : [...everyServer, ...embeddedOnly];
   const running = new Map<Job, Promise<void>>();
+  const stopping = new AbortController();
   const tasks = jobs.map((job) =>
     cron.schedule(
       job.schedule,
@@ -27,8 +28,10 @@ export function startJobs(
         running.set(
           job,
           job
-            .run(context)
-            .catch((error: unknown) => onFailure(job, error))
+            .run(context, stopping.signal)
+            .catch((error: unknown) => {
+              if (!stopping.signal.aborted) onFailure(job, error);
+            })
             .finally(() => running.delete(job)),
         );
       },
@@ -36,6 +39,7 @@ export function startJobs(
     ),
   );
   return async () => {
+    stopping.abort();
     for (const task of tasks) await task.destroy();
     await Promise.all(running.values());
   };

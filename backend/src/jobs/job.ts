@@ -5,5 +5,6 @@ export interface Job {
   name: string;
   /** A cron expression, in the server's own time. */
   schedule: string;
-  run(context: Context): Promise<void>;
+  /** The server waits for its jobs before it stops, so a long one gives up when `stopping` fires. */
+  run(context: Context, stopping?: AbortSignal): Promise<void>;
 }
