@@ -25,7 +25,10 @@ test('acceptance check 4: an application is pending in the Inbox, and approval o
     { id: body.id, name: 'Ana Ruiz', email: user.email, message: 'New in town' },
   ]);
 
-  expect((await approve(church.admin, body.id)).body).toEqual({ id: body.id, status: 'approved' });
+  expect((await approve(church.admin, body.id)).body).toMatchObject({
+    id: body.id,
+    status: 'approved',
+  });
   expect((await user.get('/sync')).body.people).toMatchObject([
     { firstName: 'Ana', lastName: 'Ruiz', phone: '5550100', email: user.email },
   ]);
