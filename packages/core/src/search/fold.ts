@@ -1,5 +1,5 @@
 import { hangulKeystrokes } from './hangul';
-import LATIN_LETTERS from './latinLetters.json';
+import { LATIN_LETTERS } from './latinLetters';
 
 /** Splits a name into words, and vanishes from a query. */
 const JOINER = '-';

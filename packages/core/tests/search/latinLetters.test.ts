@@ -1,7 +1,6 @@
 import anyAscii from 'any-ascii';
 import { expect, test } from 'vitest';
 
-// The table is generated: `vitest run latinLetters -u` writes it again.
 test('the table of Latin letters is any-ascii’s, for those that Unicode does not decompose', async () => {
   const lettersOf = {};
   for (let code = 0x80; code < 0x20000; code++) {
@@ -13,7 +12,10 @@ test('the table of Latin letters is any-ascii’s, for those that Unicode does n
       .replace(/[^a-z0-9]/g, '-');
     lettersOf[plain] = (lettersOf[plain] ?? '') + letter;
   }
-  await expect(`${JSON.stringify(lettersOf, null, 2)}\n`).toMatchFileSnapshot(
-    '../../src/search/latinLetters.json',
-  );
+  await expect(
+    `// Generated from any-ascii (ISC licence) by \`vitest run latinLetters -u\`.
+// prettier-ignore
+export const LATIN_LETTERS: Record<string, string> = ${JSON.stringify(lettersOf, null, 2)};
+`,
+  ).toMatchFileSnapshot('../../src/search/latinLetters.ts');
 });

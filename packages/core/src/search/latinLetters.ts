@@ -1,4 +1,6 @@
-{
+// Generated from any-ascii (ISC licence) by `vitest run latinLetters -u`.
+// prettier-ignore
+export const LATIN_LETTERS: Record<string, string> = {
   "2": "ƨ",
   "3": "ꜫ",
   "4": "ꜭ",
@@ -93,4 +95,4 @@
   "ia": "ꭠ",
   "ie": "ꭡ",
   "uo": "ꭣ"
-}
+};
