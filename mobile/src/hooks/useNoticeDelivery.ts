@@ -30,7 +30,9 @@ export function useNoticeDelivery(): void {
     if (memberId === null) return void clearAlerts();
 
     deliverAndReport();
-    const foreground = AppState.addEventListener('change', deliver);
+    const foreground = AppState.addEventListener('change', (state) => {
+      if (state === 'active') deliver();
+    });
     const stops = [
       useSync.subscribe((now, before) => now.copy !== before.copy && deliverAndReport()),
       useDeviceSettings.subscribe(deliverAndReport),

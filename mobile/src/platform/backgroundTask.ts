@@ -1,5 +1,6 @@
 import * as BackgroundTask from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { reportUnexpected } from './reportError';
 
 const NAME = 'sync';
 /** A wish only: the system decides, and iOS may wait for days. */
@@ -11,7 +12,10 @@ export function defineBackgroundTask(work: () => Promise<void>): void {
   defineTask(NAME, () =>
     work().then(
       () => Success,
-      () => Failed,
+      (error: unknown) => {
+        reportUnexpected(error);
+        return Failed;
+      },
     ),
   );
 }

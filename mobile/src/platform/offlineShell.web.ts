@@ -2,7 +2,7 @@ import { reportUnexpected } from './reportError';
 
 /** Installs the service worker, which browsers allow over HTTPS and on localhost only. */
 export function keepAppOffline(): void {
-  if (!('serviceWorker' in navigator)) return;
+  if (__DEV__ || !('serviceWorker' in navigator)) return;
   // With no network this fails, and the worker that is already there goes on serving.
   const seekNewBuild = () => {
     if (document.hidden) return;

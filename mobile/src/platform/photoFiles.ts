@@ -4,11 +4,15 @@ import { Directory, File, Paths } from 'expo-file-system';
 export interface PhotoFiles {
   read(name: string): Promise<string | undefined>;
   write(name: string, jpeg: ArrayBuffer): Promise<string>;
+  /** Writes one that nothing shows yet. */
+  keep(name: string, jpeg: ArrayBuffer): Promise<unknown>;
+  names(): Promise<string[]>;
   removeUnless(isWanted: (name: string) => boolean): Promise<void>;
 }
 
 // The cache folder is left out of backups on both systems.
 const folder = () => new Directory(Paths.cache, 'photos');
+const files = () => (folder().exists ? folder().list() : []);
 const later = <Result>(work: () => Result) => Promise.resolve().then(work);
 
 export const photoFiles: PhotoFiles = {
@@ -24,9 +28,10 @@ export const photoFiles: PhotoFiles = {
       file.write(new Uint8Array(jpeg));
       return file.uri;
     }),
+  keep: (name, jpeg) => photoFiles.write(name, jpeg),
+  names: () => later(() => files().map(({ name }) => name)),
   removeUnless: (isWanted) =>
     later(() => {
-      if (!folder().exists) return;
-      for (const file of folder().list()) if (!isWanted(file.name)) file.delete();
+      for (const file of files()) if (!isWanted(file.name)) file.delete();
     }),
 };

@@ -1,8 +1,9 @@
-import { createStore, delMany, get, keys, set } from 'idb-keyval';
+import { delMany, get, keys, set } from 'idb-keyval';
+import { openStore } from './indexedDb.web';
 import type { PhotoFiles } from './photoFiles';
 import { reportUnexpected } from './reportError';
 
-const store = createStore('photos', 'photos');
+const store = openStore('photos', 'photos');
 const addresses = new Map<string, string>();
 
 function addressOf(name: string, jpeg: ArrayBuffer): string {
@@ -22,6 +23,8 @@ export const photoFiles: PhotoFiles = {
     await set(name, jpeg, store).catch(reportUnexpected);
     return addressOf(name, jpeg);
   },
+  keep: (name, jpeg) => set(name, jpeg, store),
+  names: () => keys<string>(store),
   async removeUnless(isWanted) {
     for (const [name, address] of addresses) {
       if (isWanted(name)) continue;

@@ -23,3 +23,6 @@ export const storage: Storage = {
   keys: () => AsyncStorage.getAllKeys(),
   lock: (_name, task) => task(),
 };
+
+/** Asks that the storage never be cleared to make room. A phone app's is not. */
+export function askToKeepStorage(): void {}

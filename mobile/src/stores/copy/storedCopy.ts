@@ -1,5 +1,11 @@
 import type { LocalCopy } from '@church-directory/core';
-import { withUserStorage, type UserStorage } from '@/stores/session/userStorage';
+import { reportUnexpected } from '@/platform/reportError';
+import {
+  peekAtUserStorage,
+  withUserStorage,
+  type ReadableStorage,
+  type UserStorage,
+} from '@/stores/session/userStorage';
 
 /** A phone may be updated while offline, so a later format must still read the one in tests/fixtures. */
 const FORMAT = 1;
@@ -39,12 +45,12 @@ function remember(key: string, rows: object[]): void {
   if (rows[0]) written.set(rows[0], { key, rows });
 }
 
-async function readManifest(own: UserStorage): Promise<Manifest | null> {
+async function readManifest(own: ReadableStorage): Promise<Manifest | null> {
   const manifest = JSON.parse((await own.get(MANIFEST)) ?? 'null') as Manifest | null;
   return manifest?.format === FORMAT ? manifest : null;
 }
 
-async function read(own: UserStorage): Promise<StoredCopy | null> {
+async function read(own: ReadableStorage): Promise<StoredCopy | null> {
   const manifest = await readManifest(own);
   if (!manifest) return null;
   const keys = lists.flatMap((list) => manifest.chunks[list]);
@@ -66,7 +72,13 @@ async function read(own: UserStorage): Promise<StoredCopy | null> {
 
 /** `null` when there is no copy or it cannot be read; the next sync then fetches a whole one. */
 export function loadCopy(): Promise<StoredCopy | null> {
-  return withUserStorage(read).catch(() => null);
+  // A launch does not wait for other windows, unless one has just replaced the chunks it was reading.
+  return peekAtUserStorage(read)
+    .catch(() => withUserStorage(read))
+    .catch((error: unknown) => {
+      reportUnexpected(error);
+      return null;
+    });
 }
 
 async function removeUnlistedChunks(own: UserStorage, manifest: Manifest | null): Promise<void> {

@@ -1,16 +1,17 @@
+import { Mutex } from 'async-mutex';
+import { ApiError } from '@/api/ApiError';
 import { storage, type Storage } from '@/platform/storage';
 
 const PREFIX = 'user/';
 
 export type UserStorage = Omit<Storage, 'lock'>;
+export type ReadableStorage = Pick<Storage, 'get' | 'getMany'>;
 
 let owner: string | null = null;
-let lastTurn: Promise<unknown> = Promise.resolve();
+const turns = new Mutex();
 
 function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(() => storage.lock('user storage', task));
-  lastTurn = turn.catch(() => {});
-  return turn;
+  return turns.runExclusive(() => storage.lock('user storage', task));
 }
 
 function storageUnder(prefix: string): UserStorage {
@@ -38,9 +39,18 @@ export function openUserStorage(userId: string): void {
 export function withUserStorage<Result>(
   task: (own: UserStorage) => Promise<Result>,
 ): Promise<Result> {
-  if (owner === null) return Promise.reject(new Error('No one is signed in.'));
+  if (owner === null) return Promise.reject(ApiError.signedOut());
   const own = storageUnder(`${PREFIX}${owner}/`);
   return inTurn(() => task(own));
+}
+
+/** Reads without waiting for a turn, so another window's save may come between two reads. */
+export function peekAtUserStorage<Result>(
+  task: (own: ReadableStorage) => Promise<Result>,
+): Promise<Result> {
+  return owner === null
+    ? Promise.reject(ApiError.signedOut())
+    : task(storageUnder(`${PREFIX}${owner}/`));
 }
 
 export function wipeUserStorage(): Promise<void> {
