@@ -7,11 +7,13 @@ import { Toasts } from '@/components/ui/Toasts';
 import { useKeepFresh } from '@/hooks/useKeepFresh';
 import { useNoticeDelivery } from '@/hooks/useNoticeDelivery';
 import { useQueueSending } from '@/hooks/useQueueSending';
+import { useThumbnailFetching } from '@/hooks/useThumbnailFetching';
 import { Navigator } from '@/navigation/Navigator';
 import { GestureRoot } from '@/platform/GestureRoot';
 import { keepAppOffline } from '@/platform/offlineShell';
 import { loadTypeface } from '@/platform/typeface';
 import { FirstSyncScreen } from '@/screens/signIn/FirstSyncScreen';
+import { StartScreen } from '@/screens/start/StartScreen';
 import { queryClient } from '@/stores/queryClient';
 import { useSession } from '@/stores/session/session';
 import { useSync } from '@/stores/copy/sync';
@@ -24,6 +26,7 @@ function Screens(): ReactElement {
   useKeepFresh();
   useQueueSending();
   useNoticeDelivery();
+  useThumbnailFetching();
   useEffect(keepAppOffline, []);
 
   if (account?.isMember && !hasCopy) return <FirstSyncScreen />;
@@ -37,12 +40,14 @@ export function App(): ReactElement {
     <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="dark" />
-        {isRestored && (
+        {isRestored ? (
           <QueryClientProvider client={queryClient}>
             <Screens />
             <Confirmations />
             <Toasts />
           </QueryClientProvider>
+        ) : (
+          <StartScreen />
         )}
       </SafeAreaProvider>
     </GestureRoot>
