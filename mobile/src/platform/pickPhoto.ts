@@ -1,4 +1,3 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_MEGABYTES } from '@church-directory/core';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { t } from 'i18next';
 import { ApiError } from '@/api/ApiError';
@@ -22,9 +21,6 @@ export async function pickPhoto(): Promise<PickedPhoto | null> {
   );
   const [picked] = assets ?? [];
   if (!picked) return null;
-  // Only a browser hands over a file. A photo from a phone's gallery counts once it is shrunk.
-  if ((picked.file?.size ?? 0) > MAX_PHOTO_BYTES)
-    refuse(t('profile.photoTooLarge', { megabytes: MAX_PHOTO_MEGABYTES }));
   if (picked.width * picked.height > MAX_PIXELS) refuse(t('profile.photoTooManyPixels'));
   return encodePhoto(picked).catch(refuseUnreadable);
 }
