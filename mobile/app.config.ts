@@ -58,6 +58,12 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     ['expo-secure-store', { configureAndroidBackup: false, faceIDPermission: false }],
     'expo-background-task',
+    // Built with Xcode 27, an app without the scene life cycle crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+    [
+      'expo-splash-screen',
+      { image: './assets/adaptive-icon.png', imageWidth: 200, backgroundColor: '#006e94' },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: '#006e94' }],
   ],
 };

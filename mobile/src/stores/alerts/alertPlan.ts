@@ -31,6 +31,8 @@ export interface AlertSituation {
   followed: ReadonlySet<string>;
   /** The ids that the system still holds for later. */
   waiting: readonly string[];
+  /** Stopping an app by force drops its alarms on Android, and Notifee goes on listing them. */
+  mayHaveBeenDropped: boolean;
   scheduleLimit: number;
   isPermitted: boolean;
   language: Language;
@@ -87,7 +89,9 @@ export function planAlerts(before: AlertRecord | null, situation: AlertSituation
     const held = waiting.includes(id) ? before?.scheduled[id] : undefined;
     if (time > now) {
       scheduled[id] = { time, title };
-      if (held?.time !== time || held.title !== title) schedule.push({ personId: person.id, date });
+      const isInPlace =
+        held?.time === time && held.title === title && !situation.mayHaveBeenDropped;
+      if (!isInPlace) schedule.push({ personId: person.id, date });
     } else if (held) {
       // A dozing phone sounds late. With no network, that is the only alert there will be.
       scheduled[id] = held;

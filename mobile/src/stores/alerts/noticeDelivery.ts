@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { uniqueKey } from '@/api/uniqueKey';
 import { currentLanguage } from '@/i18n';
 import { devicePlatform, readDeviceToken } from '@/platform/alertAccess';
@@ -9,6 +10,7 @@ import { planAlerts, type AlertPlan, type AlertRecord, type AlertSituation } fro
 import { followedIds } from '@/stores/queue/follows';
 import { LocalPushGateway, type PushGateway } from './pushGateway';
 import { useQueue } from '@/stores/queue/queue';
+import { parseStored } from '@/stores/readJson';
 import { useSync } from '@/stores/copy/sync';
 import { withUserStorage } from '@/stores/session/userStorage';
 
@@ -18,11 +20,12 @@ const INSTALLATION_KEY = 'installation';
 
 let gateway: PushGateway = new LocalPushGateway();
 let registration: Promise<void> | null = null;
-let lastTurn: Promise<void> = Promise.resolve();
+let isFirstSinceLaunch = true;
+const turns = new Mutex();
 
 /** A failed turn loses nothing: the notice is still listed, and the next one mends the schedule. */
 function inTurn(task: () => Promise<void>): Promise<void> {
-  return (lastTurn = lastTurn.then(task).catch(reportUnexpected));
+  return turns.runExclusive(task).catch(reportUnexpected);
 }
 
 /** It takes its turn, so nothing that is under way can be scheduled after it. */
@@ -33,12 +36,8 @@ export function clearAlerts(): Promise<void> {
 }
 
 function parseRecord(text: string | undefined): AlertRecord | null {
-  try {
-    const { format, ...record } = JSON.parse(text ?? '') as AlertRecord & { format: number };
-    return format === FORMAT ? record : null;
-  } catch {
-    return null;
-  }
+  const record = parseStored<AlertRecord & { format: number }>(text);
+  return record?.format === FORMAT ? record : null;
 }
 
 /** The record is written under the storage lock before anything sounds, so one tab alone gets each notice. */
@@ -70,12 +69,18 @@ async function deliver(): Promise<void> {
   const { copy } = useSync.getState();
   if (!copy) return;
   const isPermitted = permission === 'granted';
-  if (isPermitted) registration ??= register().catch(() => void (registration = null));
+  if (isPermitted) {
+    registration ??= register().catch((error: unknown) => {
+      registration = null;
+      reportUnexpected(error);
+    });
+  }
 
   const { show, unschedule, schedule } = await commitPlan({
     copy,
     followed: followedIds(copy.follows, useQueue.getState().entries),
     waiting,
+    mayHaveBeenDropped: isFirstSinceLaunch,
     scheduleLimit: alerts.scheduleLimit,
     isPermitted,
     language: currentLanguage(),
@@ -85,6 +90,7 @@ async function deliver(): Promise<void> {
   for (const id of unschedule) await alerts.unschedule(id);
   for (const { id, title, body } of show) await gateway.send({ userId, noticeId: id }, title, body);
   for (const { personId, date } of schedule) await gateway.scheduleLocal(personId, date);
+  isFirstSinceLaunch = false;
 }
 
 /** Sounds the notices that are new to this device, and keeps its birthday alerts in step. It never rejects. */
