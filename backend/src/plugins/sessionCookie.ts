@@ -1,4 +1,4 @@
-import { COOKIE_SESSION_HEADER, type Tokens } from '@church-directory/core';
+import { COOKIE_SESSION_HEADER, SIGNED_IN_COOKIE, type Tokens } from '@church-directory/core';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { Config } from '../config';
 import { SESSION_IDLE_MS } from '../services/auth/sessions';
@@ -18,16 +18,17 @@ export function refreshTokenOf(request: FastifyRequest, body: { refreshToken?: s
 /** Browsers have no secure store, so their refresh token goes where no script can read it. */
 export function handOver(reply: FastifyReply, config: Config, tokens: Required<Tokens>): Tokens {
   if (!usesCookie(reply.request)) return tokens;
-  reply.setCookie(COOKIE, tokens.refreshToken, {
-    path: PATH,
-    httpOnly: true,
+  const options = {
     sameSite: 'strict',
     secure: config.publicUrl.startsWith('https:'),
     maxAge: SESSION_IDLE_MS / 1000,
-  });
+  } as const;
+  reply.setCookie(COOKIE, tokens.refreshToken, { ...options, path: PATH, httpOnly: true });
+  reply.setCookie(SIGNED_IN_COOKIE, '1', { ...options, path: '/' });
   return { accessToken: tokens.accessToken };
 }
 
 export function dropCookie(reply: FastifyReply): void {
-  if (usesCookie(reply.request)) reply.clearCookie(COOKIE, { path: PATH });
+  if (!usesCookie(reply.request)) return;
+  reply.clearCookie(COOKIE, { path: PATH }).clearCookie(SIGNED_IN_COOKIE, { path: '/' });
 }

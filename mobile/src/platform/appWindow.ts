@@ -2,3 +2,4 @@
 export const announceAccountChange: () => void = () => {};
 export const setDocumentLanguage: (language: string) => void = () => {};
 export const askBeforeClosing: () => () => void = () => () => {};
+export const isInIosBrowser: boolean = false;

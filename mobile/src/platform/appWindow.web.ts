@@ -21,3 +21,7 @@ export function askBeforeClosing(): () => void {
   addEventListener('beforeunload', ask);
   return () => removeEventListener('beforeunload', ask);
 }
+
+/** Only Safari has `standalone`, which is true for an app opened from the home screen. A Mac has no touch. */
+export const isInIosBrowser: boolean =
+  'standalone' in navigator && navigator.standalone === false && navigator.maxTouchPoints > 0;

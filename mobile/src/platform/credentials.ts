@@ -18,3 +18,7 @@ export async function loadTokens(): Promise<Partial<Tokens>> {
 export function saveTokens(tokens: Partial<Tokens>): Promise<void> {
   return SecureStore.setItemAsync('tokens', JSON.stringify(tokens), options);
 }
+
+/** Whether a session outlived the storage that named its user. An iPhone's keychain outlives the app, and must not sign a new install in. */
+export const hasResumableSession: () => boolean = () => false;
+export const forbidResuming: () => void = () => {};

@@ -1,4 +1,4 @@
-import { COOKIE_SESSION_HEADER, type Tokens } from '@church-directory/core';
+import { COOKIE_SESSION_HEADER, SIGNED_IN_COOKIE, type Tokens } from '@church-directory/core';
 
 export const sessionHeaders: Record<string, string> = { [COOKIE_SESSION_HEADER]: '1' };
 
@@ -11,4 +11,14 @@ export function loadTokens(): Promise<Partial<Tokens>> {
 
 export function saveTokens(): Promise<void> {
   return Promise.resolve();
+}
+
+/** Safari may clear all that a script stored, but it keeps the cookies that the server set. */
+export function hasResumableSession(): boolean {
+  return document.cookie.split('; ').includes(`${SIGNED_IN_COOKIE}=1`);
+}
+
+/** Needs no network, and no storage that could be cleared later. */
+export function forbidResuming(): void {
+  document.cookie = `${SIGNED_IN_COOKIE}=; path=/; max-age=0`;
 }

@@ -17,12 +17,17 @@ interface DeviceSettings {
   language: Language | null;
   /** The user signed out while the server could not be told. */
   owesSignOut: boolean;
+  hasSeenHomeScreenTip: boolean;
+  /** Firefox puts the question to the user, so it is asked once. */
+  hasAskedToKeepStorage: boolean;
 }
 
 export const useDeviceSettings = create<DeviceSettings>(() => ({
   serverAddress: ownServerAddress,
   language: null,
   owesSignOut: false,
+  hasSeenHomeScreenTip: false,
+  hasAskedToKeepStorage: false,
 }));
 
 function apply(changes: Partial<DeviceSettings>): void {
@@ -32,14 +37,10 @@ function apply(changes: Partial<DeviceSettings>): void {
   setLanguage(language ?? chooseLanguage(getLocales().map(({ languageTag }) => languageTag)));
 }
 
-/** Rejects if the device cannot be read, having applied the defaults. */
+/** The defaults hold until the device answers. It rejects if the device cannot be read. */
 export async function restoreDeviceSettings(): Promise<void> {
-  let stored: Partial<DeviceSettings> | null = null;
-  try {
-    stored = await readJson<Partial<DeviceSettings>>(KEY);
-  } finally {
-    apply(stored ?? {});
-  }
+  apply({});
+  apply((await readJson<Partial<DeviceSettings>>(KEY)) ?? {});
 }
 
 /** With storage full, the change holds until the app is closed. */

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { reportLanguage } from '@/api/notifications';
 import { currentLanguage } from '@/i18n';
 import { reportUnexpected } from '@/platform/reportError';
@@ -6,22 +7,23 @@ import { withUserStorage } from './userStorage';
 
 const KEY = 'reported language';
 
-let lastRun: Promise<void> = Promise.resolve();
+const turns = new Mutex();
 
 async function report(): Promise<void> {
-  const viewer = useSync.getState().copy?.viewer;
-  if (!viewer) return;
   const language = currentLanguage();
-  const reported = await withUserStorage((own) => own.get(KEY));
-  if (reported === language) return;
-  if (reported || viewer.preferences.language !== language) await reportLanguage(language);
+  const before = await withUserStorage((own) => own.get(KEY));
+  if (before === language) return;
+  if (before) {
+    if (!useSync.getState().copy) return;
+    await reportLanguage(language);
+  }
   await withUserStorage((own) => own.set(KEY, language));
 }
 
 /**
- * Mail and notices follow the language that a device last changed to. Each reports only its own
- * changes, so two devices in two languages do not undo each other at every sync.
+ * Mail and notices follow the language that the user last changed a device to. The one that a device
+ * has at sign-in is no such choice: the device may be borrowed.
  */
 export function keepServerLanguage(): Promise<void> {
-  return (lastRun = lastRun.then(report).catch(reportUnexpected));
+  return turns.runExclusive(report).catch(reportUnexpected);
 }

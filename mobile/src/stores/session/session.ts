@@ -1,4 +1,5 @@
 import type { Me, Tokens } from '@church-directory/core';
+import { Mutex } from 'async-mutex';
 import { create } from 'zustand';
 import { fetchMe } from '@/api/account';
 import { closeApiSession, openApiSession, type SessionEvents } from '@/api/client';
@@ -6,9 +7,9 @@ import { forgetSpentProof } from '@/api/signIn';
 import { revokeStoredSession, TokenKeeper } from '@/api/tokens';
 import { whenReachabilityKnown } from '@/api/transport';
 import { announceAccountChange } from '@/platform/appWindow';
-import { saveTokens } from '@/platform/credentials';
+import { forbidResuming, hasResumableSession, saveTokens } from '@/platform/credentials';
 import { reportUnexpected } from '@/platform/reportError';
-import { storage } from '@/platform/storage';
+import { askToKeepStorage, storage } from '@/platform/storage';
 import { discardWorkingFiles } from '@/platform/workingFiles';
 import { useConnection } from '@/stores/connection';
 import {
@@ -19,6 +20,8 @@ import {
 import { prunePhotos } from '@/stores/copy/photos';
 import { queryClient } from '@/stores/queryClient';
 import { readJson } from '@/stores/readJson';
+import { forgetRevocation, noteRevocation, restoreRevocation } from './revocation';
+import { keepServerLanguage } from './serverLanguage';
 import { runSignOutTasks } from './signOutTasks';
 import { forgetCopy, restoreCopy, syncNow, useSync } from '@/stores/copy/sync';
 import { openUserStorage, wipeUserStorage } from './userStorage';
@@ -53,13 +56,17 @@ export const meQuery = {
   async queryFn(): Promise<Me> {
     const me = await fetchMe();
     const { account } = useSession.getState();
-    if (me.user.status === 'active' && account?.isMember === false) await enter(me);
+    const isAdmitted = me.user.status === 'active' && account?.isMember === false;
+    if (isAdmitted || (account && account.email !== me.user.email)) await enter(me);
     return me;
   },
 };
 
 const events: SessionEvents = {
-  onRevoked: () => void signOut(),
+  onRevoked({ reason = 'expired' }) {
+    void noteRevocation(reason);
+    void signOut();
+  },
   onForbidden() {
     useSync.setState({ isRoleInDoubt: true });
     if (!useSync.getState().isSyncing) void refreshAccount();
@@ -72,7 +79,8 @@ const events: SessionEvents = {
 /** Rises at each sign-in and sign-out, so that work begun before one can tell. */
 let epoch = 0;
 let restoring: Promise<void> | undefined;
-let revoking: Promise<void> | undefined;
+/** Whatever opens or ends a session on the server takes turns, or it might clear another's tokens. */
+const turns = new Mutex();
 
 async function enter({ user }: Me): Promise<void> {
   const began = epoch;
@@ -82,7 +90,38 @@ async function enter({ user }: Me): Promise<void> {
   await storage.set(ACCOUNT_KEY, JSON.stringify(account)).catch(reportUnexpected);
   if (epoch !== began) return;
   useSession.setState({ account });
+  keepStorage();
+  void keepServerLanguage();
   if (account.isMember) void syncNow();
+}
+
+async function open(tokens?: Tokens): Promise<void> {
+  openApiSession(new TokenKeeper(tokens), events);
+  const me = await fetchMe();
+  forgetSpentProof();
+  queryClient.setQueryData(meQuery.queryKey, me);
+  await Promise.all([forgetRevocation(), enter(me)]);
+  announceAccountChange();
+}
+
+/** With no one signed in: tells the server of a sign-out, or takes up a session whose storage was cleared. */
+function settleWithServer(): Promise<void> {
+  const settle = async () => {
+    if (useSession.getState().account) return;
+    if (useDeviceSettings.getState().owesSignOut) {
+      await revokeStoredSession();
+      await changeDeviceSettings({ owesSignOut: false });
+    } else if (hasResumableSession()) {
+      await open();
+    }
+  };
+  return turns.runExclusive(settle).catch(reportUnexpected);
+}
+
+function keepStorage(): void {
+  if (useDeviceSettings.getState().hasAskedToKeepStorage) return;
+  askToKeepStorage();
+  void changeDeviceSettings({ hasAskedToKeepStorage: true });
 }
 
 function wipeDevice(): Promise<unknown> {
@@ -99,32 +138,31 @@ async function restore(): Promise<void> {
     await restoreCopy();
   } else {
     // Finishes a sign-out that a crash cut short.
-    await wipeDevice();
+    await Promise.all([wipeDevice(), restoreRevocation()]);
+    if (hasResumableSession()) await settleWithServer();
   }
-  useSession.setState({ isRestored: true, isUnreadable: false, account });
+  useSession.setState({ isRestored: true, isUnreadable: false, ...(account && { account }) });
 }
 
-/** Reads only the device, so that the directory shows before any network call. It never rejects. */
+/** With an account on the device it reads only the device, so that the directory shows before any network call. It never rejects. */
 export function restoreSession(): Promise<void> {
-  return (restoring ??= restore().catch(() => {
+  return (restoring ??= restore().catch((error: unknown) => {
+    reportUnexpected(error);
     restoring = undefined;
     useSession.setState({ isRestored: true, isUnreadable: true });
   }));
 }
 
 export async function signIn(tokens: Tokens): Promise<void> {
-  // Either of these, ending later, would clear what is stored below.
-  await Promise.all([restoring, revoking]);
-  epoch++;
-  useSession.setState({ isUnreadable: false });
-  await changeDeviceSettings({ owesSignOut: false });
-  await saveTokens(tokens);
-  openApiSession(new TokenKeeper(tokens), events);
-  const me = await fetchMe();
-  forgetSpentProof();
-  queryClient.setQueryData(meQuery.queryKey, me);
-  await enter(me);
-  announceAccountChange();
+  // Ending later, it would clear what is stored below.
+  await restoring;
+  await turns.runExclusive(async () => {
+    epoch++;
+    useSession.setState({ isUnreadable: false });
+    await changeDeviceSettings({ owesSignOut: false });
+    await saveTokens(tokens);
+    await open(tokens);
+  });
 }
 
 /** Takes effect on the device at once. The server is told now or at the next chance. */
@@ -132,6 +170,7 @@ export async function signOut(): Promise<void> {
   epoch++;
   closeApiSession();
   forgetSpentProof();
+  forbidResuming();
   const wiped = Promise.all([
     storage.remove([ACCOUNT_KEY]).catch(reportUnexpected),
     wipeDevice(),
@@ -148,11 +187,8 @@ export async function signOut(): Promise<void> {
 /** Asks the server whatever is due: a member's changes, an applicant's status, an owed sign-out. */
 export async function refreshAccount(): Promise<void> {
   if (useSession.getState().isUnreadable) await restoreSession();
-  const { account } = useSession.getState();
-  if (account) return account.isMember ? syncNow() : queryClient.prefetchQuery(meQuery);
-  if (!useDeviceSettings.getState().owesSignOut) return;
-  return (revoking ??= revokeStoredSession()
-    .then(() => changeDeviceSettings({ owesSignOut: false }))
-    .catch(reportUnexpected)
-    .finally(() => (revoking = undefined)));
+  const { account, isUnreadable } = useSession.getState();
+  if (!account) return isUnreadable ? undefined : settleWithServer();
+  keepStorage();
+  return account.isMember ? syncNow() : queryClient.prefetchQuery(meQuery);
 }
