@@ -6,7 +6,6 @@ export class ApiError extends Error {
   override readonly name = 'ApiError';
   readonly code: string;
   readonly fields: Record<string, string>;
-  readonly reason: ErrorReply['reason'];
 
   /** `status` is 0 when the server gave no answer. */
   constructor(
@@ -16,7 +15,6 @@ export class ApiError extends Error {
     super(reply.message);
     this.code = reply.code;
     this.fields = reply.fields ?? {};
-    this.reason = reply.reason;
   }
 
   static unreachable(): ApiError {

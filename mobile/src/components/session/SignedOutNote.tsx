@@ -9,7 +9,7 @@ export function SignedOutNote(): ReactElement | null {
   const { revocation } = useRevocation();
   if (!revocation) return null;
   const sentences = [
-    t(`device.signedOut.${revocation.reason}`),
+    revocation.reason,
     revocation.hasLostRequest && t('device.lostRequest'),
     revocation.hasLostFollow && t('device.lostFollow'),
   ];

@@ -1,13 +1,6 @@
 export const en = {
   slowStart:
     'This device is slow to open the directory. Close any other tabs that show it, then try again.',
-  signedOut: {
-    suspended:
-      'You were signed out because your account was suspended. Please ask the church office.',
-    erased: 'You were signed out because your account and details were erased.',
-    revoked: 'An admin signed this device out. Please sign in again.',
-    expired: 'You were signed out because your sign-in expired. Please sign in again.',
-  },
   lostRequest: 'A request was still waiting to be sent from this device, and is lost.',
   lostFollow:
     'A change to your birthday alerts was still waiting to be sent from this device, and is lost.',
@@ -19,13 +12,6 @@ export const en = {
 export const es: typeof en = {
   slowStart:
     'Este dispositivo tarda en abrir el directorio. Cierra las otras pestañas que lo muestren y vuelve a intentarlo.',
-  signedOut: {
-    suspended:
-      'Se cerró tu sesión porque tu cuenta fue suspendida. Consulta en la oficina de la iglesia.',
-    erased: 'Se cerró tu sesión porque tu cuenta y tus datos se borraron.',
-    revoked: 'Un administrador cerró la sesión de este dispositivo. Vuelve a iniciar sesión.',
-    expired: 'Tu sesión caducó. Vuelve a iniciar sesión.',
-  },
   lostRequest: 'Una solicitud seguía pendiente de envío en este dispositivo y se perdió.',
   lostFollow:
     'Un cambio en tus alertas de cumpleaños seguía pendiente de envío en este dispositivo y se perdió.',

@@ -62,7 +62,7 @@ function followedBirthdays({ copy, followed }: AlertSituation, today: CalendarDa
 /** `before` is `null` on a device that has just signed in, to which every notice is old. */
 export function planAlerts(before: AlertRecord | null, situation: AlertSituation): AlertPlan {
   const { copy, waiting, isPermitted, now } = situation;
-  const { church, preferences, hiddenFields } = copy.viewer;
+  const { church, preferences } = copy.viewer;
   const today = churchToday(church, new Date(now));
   const birthdays =
     isPermitted && preferences.birthdayAlerts ? followedBirthdays(situation, today) : [];
@@ -98,9 +98,9 @@ export function planAlerts(before: AlertRecord | null, situation: AlertSituation
     }
   }
 
-  // An id holds its date, so it must leave the device when birthdays do.
+  // An id holds its date, so it must leave the device when that person's birthday does.
   const mayStay = (id: string) =>
-    !(hiddenFields.includes('birthday') && id.startsWith(BIRTHDAY_ID_PREFIX));
+    !id.startsWith(BIRTHDAY_ID_PREFIX) || findById(copy.people, id.split(':')[1])?.birthday;
   return {
     record: { heard: [...heard].filter(mayStay).slice(-HEARD_KEPT), scheduled },
     show,

@@ -1,4 +1,4 @@
-import type { LocalCopy } from '@church-directory/core';
+import { hideableFields, type LocalCopy } from '@church-directory/core';
 import { reportUnexpected } from '@/platform/reportError';
 import {
   peekAtUserStorage,
@@ -6,6 +6,7 @@ import {
   type ReadableStorage,
   type UserStorage,
 } from '@/stores/session/userStorage';
+import { findById } from './lookups';
 
 /** A phone may be updated while offline, so a later format must still read the one in tests/fixtures. */
 const FORMAT = 1;
@@ -111,17 +112,23 @@ async function write(own: UserStorage, { copy, syncedAt }: StoredCopy): Promise<
       chunks[list].push(key);
     }
   }
-  const { stamp, viewer, follows } = copy;
-  const manifest: Manifest = { format: FORMAT, syncedAt, head: { stamp, viewer, follows }, chunks };
+  const head = Object.fromEntries(
+    Object.entries(copy).filter(([name]) => !(name in chunks)),
+  ) as Manifest['head'];
+  const manifest: Manifest = { format: FORMAT, syncedAt, head, chunks };
   await own.set(MANIFEST, JSON.stringify(manifest));
   await removeUnlistedChunks(own, manifest);
 }
 
-function seesLess(now: LocalCopy['viewer'], before: LocalCopy['viewer']): boolean {
-  return (
-    (before.role === 'admin' && now.role !== 'admin') ||
-    now.hiddenFields.some((field) => !before.hiddenFields.includes(field))
-  );
+/** Whether `before` holds a person, or a person's field, that `now` withholds. */
+function showsMore(before: LocalCopy, now: LocalCopy): boolean {
+  if (before.viewer.role === 'admin' && now.viewer.role !== 'admin') return true;
+  if (now.viewer.hiddenFields.some((field) => !before.viewer.hiddenFields.includes(field)))
+    return true;
+  return before.people.some((person) => {
+    const shown = findById(now.people, person.id);
+    return !shown || hideableFields.some((field) => person[field] && shown[field] === undefined);
+  });
 }
 
 /** If the save fails the old copy stays, unless it holds what its viewer may no longer see. */
@@ -130,10 +137,9 @@ export function saveCopy(stored: StoredCopy): Promise<void> {
     try {
       await write(own, stored);
     } catch (error) {
-      const old = await readManifest(own);
-      const mayStay = old !== null && !seesLess(stored.copy.viewer, old.head.viewer);
-      if (!mayStay) await own.remove([MANIFEST]);
-      await removeUnlistedChunks(own, mayStay ? old : null);
+      const old = await read(own).catch(reportUnexpected);
+      if (!old || showsMore(old.copy, stored.copy)) await own.remove([MANIFEST]);
+      await removeUnlistedChunks(own, await readManifest(own));
       throw error;
     }
   });

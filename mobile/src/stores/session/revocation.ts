@@ -1,4 +1,3 @@
-import type { SessionEnd } from '@church-directory/core';
 import { create } from 'zustand';
 import { reportUnexpected } from '@/platform/reportError';
 import { storage } from '@/platform/storage';
@@ -10,7 +9,7 @@ const KEY = 'revocation';
 
 /** Why the server ended the session. It is stored, since a background sync may be the one to hear. */
 export interface Revocation {
-  reason: SessionEnd;
+  reason: string;
   /** What was still waiting to be sent, and was wiped with the rest. */
   hasLostRequest: boolean;
   hasLostFollow: boolean;
@@ -25,13 +24,14 @@ export async function restoreRevocation(): Promise<void> {
 }
 
 /** Call it just before the user's storage is wiped. */
-export async function noteRevocation(reason: SessionEnd): Promise<void> {
+export async function noteRevocation(reason: string): Promise<void> {
   const revocation = { reason, hasLostRequest: false, hasLostFollow: false };
   await withUserStorage(async (own) => {
     // Another window may have heard first, and wiped the queue.
     Object.assign(revocation, await readJson<Revocation>(KEY));
-    for (const { write } of await readEntries(own))
-      revocation[write.kind === 'follow' ? 'hasLostFollow' : 'hasLostRequest'] = true;
+    const kinds = new Set((await readEntries(own)).map(({ write }) => write.kind));
+    revocation.hasLostRequest ||= kinds.has('changeRequest') || kinds.has('application');
+    revocation.hasLostFollow ||= kinds.has('follow');
     await storage.set(KEY, JSON.stringify(revocation));
   }).catch(reportUnexpected);
   useRevocation.setState({ revocation });

@@ -63,8 +63,8 @@ export const meQuery = {
 };
 
 const events: SessionEvents = {
-  onRevoked({ reason = 'expired' }) {
-    void noteRevocation(reason);
+  onRevoked({ message }) {
+    void noteRevocation(message);
     void signOut();
   },
   onForbidden() {
