@@ -28,12 +28,15 @@ test('a private field leaves other devices in a delta, and stays with its owner 
   const { church, ana, other } = await churchWithAna();
   const { stamp } = (await other.get('/sync')).body;
   const reply = await setPrivacy(ana, ana.personId, ['phone', 'email', 'phone']);
-  expect(reply.body).toEqual({ privateFields: ['email', 'phone'], unlisted: false });
+  const { shown, ...privacy } = reply.body;
+  expect(privacy).toEqual({ privateFields: ['email', 'phone'], unlisted: false });
+  expect((await ana.get(`/privacy/${ana.personId}`)).body).toEqual(reply.body);
 
   const delta = (await other.get(`/sync?since=${stamp}`)).body;
   expect(delta).toMatchObject({ full: false, people: [{ id: ana.personId }] });
+  expect(delta.people).toEqual([shown]);
   expect(JSON.stringify(delta.people)).not.toMatch(/phone|private|unlisted/);
-  const whole = { phone: '5550100', ...reply.body };
+  const whole = { phone: '5550100', ...privacy };
   expect((await meOf(ana)).person).toMatchObject(whole);
   expect(personIn((await church.admin.get('/sync')).body, ana.personId)).toMatchObject(whole);
 });
@@ -132,16 +135,19 @@ test('a parent sets the privacy of children who live with them and have no accou
     await church.addPerson(atHome),
     await church.addPerson(atHome),
   ];
-  for (const { id } of [child, movedOut, withAccount]) await relate(church, ana.personId, 'child', id);
+  for (const { id } of [child, movedOut, withAccount])
+    await relate(church, ana.personId, 'child', id);
   await relate(church, ana.personId, 'parent', mother.id);
 
   expect((await setPrivacy(ana, child.id, ['phone'], true)).status).toBe(200);
   expect((await meOf(ana)).children).toEqual([
-    { id: child.id, firstName: 'Leo', lastName: 'Ruiz', privateFields: ['phone'], unlisted: true },
+    { id: child.id, firstName: 'Leo', lastName: 'Ruiz' },
   ]);
   expect((await setPrivacy(ana, child.id)).status).toBe(200);
-  for (const { id } of [movedOut, withAccount, lodger, mother, other.person])
+  for (const { id } of [movedOut, withAccount, lodger, mother, other.person]) {
     expect((await unlist(ana, id)).status).toBe(403);
+    expect((await ana.get(`/privacy/${id}`)).status).toBe(403);
+  }
 });
 
 describe('children', () => {

@@ -5,3 +5,7 @@ import { call } from './client';
 export function requestDeletion(): Promise<DeletionRequest> {
   return call('POST /deletion-requests', { skipSync: true });
 }
+
+export function withdrawDeletionRequest(): Promise<void> {
+  return call('DELETE /deletion-requests');
+}

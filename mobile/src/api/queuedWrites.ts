@@ -2,6 +2,7 @@ import type { NewApplication, NewChangeRequest } from '@church-directory/core';
 import { photoPart } from '@/platform/photoPart';
 import type { PickedPhoto } from '@/platform/pickPhoto';
 import { call } from './client';
+import { withdrawRequest } from './profile';
 
 export interface ChangeRequestWrite extends NewChangeRequest {
   kind: 'changeRequest';
@@ -13,7 +14,9 @@ export interface ChangeRequestWrite extends NewChangeRequest {
 export type QueuedWrite =
   | ChangeRequestWrite
   | ({ kind: 'application' } & NewApplication)
-  | { kind: 'follow'; personId: string; isFollowing: boolean };
+  | { kind: 'follow'; personId: string; isFollowing: boolean }
+  /** Of a change request that was discarded, and may have arrived all the same. */
+  | { kind: 'withdrawal'; requestKey: string };
 
 function photoForm({ changes, baseVersion, photo, familyPhoto }: ChangeRequestWrite): FormData {
   const form = new FormData();
@@ -33,6 +36,8 @@ export function sendWrite(write: QueuedWrite, idempotencyKey: string): Promise<u
         ? call('PUT /follows/:personId', { ids })
         : call('DELETE /follows/:personId', { ids });
     }
+    case 'withdrawal':
+      return withdrawRequest(write.requestKey);
     case 'application': {
       const { kind, ...application } = write;
       return call('POST /applications', { body: application, idempotencyKey });

@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { QueuedWrite } from '@/api/queuedWrites';
 import { followedIds } from '@/stores/queue/follows';
 import { useQueue } from '@/stores/queue/queue';
@@ -16,9 +17,18 @@ export function useQueued<Kind extends QueuedWrite['kind']>(kind: Kind): Queued<
   );
 }
 
+/** Tells the user why what they sent is still on their device. */
+export function useWaitingReason(): string {
+  const { t } = useTranslation();
+  const reason = useQueue(({ delay }) => delay);
+  return reason ? t('queue.delayed', { reason }) : t('queue.willSend');
+}
+
 /** How many writes signing out would lose. */
 export function useUnsentCount(): number {
-  return useQueue(({ entries }) => entries?.length ?? 0);
+  return useQueue(
+    ({ entries }) => entries?.filter(({ write }) => write.kind !== 'withdrawal').length ?? 0,
+  );
 }
 
 export function useFollowedIds(): ReadonlySet<string> {

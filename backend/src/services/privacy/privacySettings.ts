@@ -2,23 +2,24 @@ import {
   differences,
   fullName,
   inFieldOrder,
-  type Child,
+  type Me,
   type Privacy,
+  type PrivacyReply,
 } from '@church-directory/core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/queries';
 import type { Person as PersonRow } from '../../generated/client';
 import { found, Refusal } from '../../refusal';
 import type { Member } from '../auth/caller';
-import { findPerson } from '../directory/personRecords';
-import { appendLog, writeAsMember, type ChurchWrite } from '../write/churchWrite';
+import { viewPerson } from '../directory/personView';
+import { appendLog, writeAsMember } from '../write/churchWrite';
 import { fieldsHiddenFrom } from './seenBy';
 
 /** Those whose privacy a parent sets: their children who live with them and have no account. */
 export async function childrenOf(
   db: Queries,
   parent: Pick<PersonRow, 'id' | 'familyId'> | null,
-): Promise<Child[]> {
+): Promise<Me['children']> {
   if (!parent?.familyId) return [];
   return db.person.findMany({
     where: {
@@ -27,25 +28,45 @@ export async function childrenOf(
       user: null,
       relations: { some: { relatedPersonId: parent.id, kind: 'parent' } },
     },
-    select: { id: true, firstName: true, lastName: true, privateFields: true, unlisted: true },
+    select: { id: true, firstName: true, lastName: true },
     orderBy: [{ firstName: 'asc' }, { id: 'asc' }],
   });
 }
 
-async function refuseUnlessTheirs(
-  { tx, churchId }: ChurchWrite,
-  userId: string,
+/** The role is read again, since a write may have waited for the lock. */
+async function findIfTheirs(
+  db: Queries,
+  { id, churchId }: Member,
   personId: string,
-): Promise<void> {
-  const { role, person } = await tx.user.findUniqueOrThrow({
-    where: { id: userId },
-    select: { role: true, person: true },
-  });
-  if (role === 'admin' || person?.id === personId) return;
-  if ((await childrenOf(tx, person)).some(({ id }) => id === personId)) return;
+): Promise<PersonRow> {
+  const person = found(await db.person.findFirst({ where: { id: personId, churchId } }));
+  const { role, person: own } = found(
+    await db.user.findUnique({ where: { id }, select: { role: true, person: true } }),
+  );
+  if (role === 'admin' || own?.id === personId) return person;
+  if ((await childrenOf(db, own)).some((child) => child.id === personId)) return person;
   // Another answer than "not found" would tell that an unlisted person is there.
-  found(await fieldsHiddenFrom(tx, { churchId, role }, personId));
+  found(await fieldsHiddenFrom(db, { churchId, role }, personId));
   throw new Refusal('not_your_privacy');
+}
+
+async function describePrivacy(db: Queries, person: PersonRow): Promise<PrivacyReply> {
+  const { id, churchId, privateFields, unlisted } = person;
+  const role = 'member';
+  const hiddenFields = await fieldsHiddenFrom(db, { churchId, role }, id);
+  return {
+    privateFields,
+    unlisted,
+    shown: hiddenFields && viewPerson(person, { role, hiddenFields }),
+  };
+}
+
+export async function readPrivacy(
+  { db }: Context,
+  member: Member,
+  personId: string,
+): Promise<PrivacyReply> {
+  return describePrivacy(db, await findIfTheirs(db, member, personId));
 }
 
 function asLogged({ privateFields, unlisted }: Privacy) {
@@ -58,23 +79,24 @@ export function setPrivacy(
   member: Member,
   personId: string,
   { privateFields, unlisted }: Privacy,
-): Promise<Privacy> {
+): Promise<PrivacyReply> {
   const wanted = { privateFields: inFieldOrder(privateFields), unlisted };
   return writeAsMember(context, member, async (write) => {
-    await refuseUnlessTheirs(write, member.id, personId);
-    const person = await findPerson(write, personId);
+    const { tx } = write;
+    const person = await findIfTheirs(tx, member, personId);
     const difference = differences(asLogged(person), asLogged(wanted));
-    if (!difference) return wanted;
-    await write.tx.person.update({ where: { id: personId }, data: wanted });
-    await appendLog(write, member.id, [
-      {
-        action: 'update',
-        entity: 'person',
-        entityId: personId,
-        label: fullName(person),
-        ...difference,
-      },
-    ]);
-    return wanted;
+    if (difference) {
+      await tx.person.update({ where: { id: personId }, data: wanted });
+      await appendLog(write, member.id, [
+        {
+          action: 'update',
+          entity: 'person',
+          entityId: personId,
+          label: fullName(person),
+          ...difference,
+        },
+      ]);
+    }
+    return describePrivacy(tx, { ...person, ...wanted });
   });
 }

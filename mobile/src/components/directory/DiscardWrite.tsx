@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '@/hooks/useAction';
-import { discardWrite } from '@/stores/queue/queue';
+import { takeBackWrite } from '@/stores/queue/queue';
 import type { QueueEntry } from '@/stores/queue/queueStorage';
 import { Button } from '@/components/ui/Button';
 import { askFirst } from '@/components/ui/Confirmations';
@@ -11,8 +11,11 @@ export function DiscardWrite({ entry }: { entry: QueueEntry }): ReactElement {
   const { t } = useTranslation();
   const action = t('queue.discard');
   const discard = useAction(async () => {
-    const question = { title: t('queue.discardTitle'), message: t('queue.discardMessage'), action };
-    if (await askFirst(question)) await discardWrite(entry);
+    const message = t(
+      entry.write.kind === 'application' ? 'queue.discardApplication' : 'queue.discardRequest',
+    );
+    const question = { title: t('queue.discardTitle'), message, action };
+    if (await askFirst(question)) await takeBackWrite(entry);
   });
   return <Button kind="danger" label={action} onPress={discard.run} />;
 }

@@ -1,6 +1,7 @@
 import { newApplication, type Application } from '@church-directory/core';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ApiError } from '@/api/ApiError';
 import { Banner } from '@/components/ui/Banner';
 import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
 import { Text } from '@/components/ui/Text';
@@ -13,9 +14,20 @@ interface JoinFormProps {
   refused: Queued<'application'> | undefined;
   /** One that an admin rejected. */
   earlier: Application | null | undefined;
+  /** From the church's join link. */
+  linkedCode: string | undefined;
 }
 
-export function JoinForm({ refused, earlier }: JoinFormProps): ReactElement {
+const WRONG_CODE = 'unknown_join_code';
+
+/** A refusal of the code goes beside its field, which the form then brings into view. */
+function refuseAtField(error: unknown): never {
+  if (!(error instanceof ApiError && error.code === WRONG_CODE)) throw error;
+  const { status, code, message } = error;
+  throw new ApiError(status, { code, message, fields: { joinCode: message } });
+}
+
+export function JoinForm({ refused, earlier, linkedCode }: JoinFormProps): ReactElement {
   const { t } = useTranslation();
   const draft = refused?.write ?? earlier;
   const form = useSchemaForm({
@@ -26,8 +38,20 @@ export function JoinForm({ refused, earlier }: JoinFormProps): ReactElement {
       phone: draft?.phone ?? '',
       message: draft?.message ?? '',
     },
-    onSubmit: (application) => submitWrite({ kind: 'application', ...application }),
+    onSubmit: (application) =>
+      submitWrite({ kind: 'application', ...application }).catch(refuseAtField),
   });
+
+  const { setError, setValue } = form.fields;
+  const wasCodeWrong = refused?.refusal?.code === WRONG_CODE;
+  // On a phone the link may be opened while the form is showing.
+  useEffect(() => {
+    if (linkedCode) setValue('joinCode', linkedCode);
+  }, [linkedCode, setValue]);
+  useEffect(() => {
+    if (wasCodeWrong) setError('joinCode', { message: t('joining.checkCode') });
+  }, [wasCodeWrong, setError, t]);
+
   return (
     <>
       {refused?.refusal ? (

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation, useRoute, type RouteProp } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
@@ -9,6 +9,7 @@ import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useMe } from '@/hooks/useMe';
 import { useQueued } from '@/hooks/useQueued';
+import type { Routes } from '@/navigation/routes';
 import { useQueue } from '@/stores/queue/queue';
 import { useSession } from '@/stores/session/session';
 import { JoinForm } from './JoinForm';
@@ -18,6 +19,7 @@ import { Rejected, Unsent, Waiting } from './Waiting';
 export function JoinScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { params } = useRoute<RouteProp<Routes, 'Join'>>();
   const email = useSession(({ account }) => account?.email);
   const { data: me, error, isFetched, refetch } = useMe();
   const isQueueRead = useQueue(({ entries }) => entries !== null);
@@ -26,6 +28,11 @@ export function JoinScreen(): ReactElement {
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   const application = me?.application;
+  // An application that was refused on its way was made after the rejection, unless it met that one waiting.
+  const hasAppliedAgain = queued?.refusal && queued.refusal.code !== 'application_pending';
+  if (hasAppliedAgain && application?.status === 'rejected' && application.id !== readRejectionId)
+    setReadRejectionId(application.id);
+
   function currentStep(): { title?: string; content: ReactElement } {
     if (application?.status === 'pending')
       return { title: t('joining.waiting'), content: <Waiting application={application} /> };
@@ -40,7 +47,9 @@ export function JoinScreen(): ReactElement {
         content: <Rejected application={application} onApplyAgain={applyAgain} />,
       };
     }
-    return { content: <JoinForm refused={queued} earlier={application} /> };
+    return {
+      content: <JoinForm refused={queued} earlier={application} linkedCode={params?.code} />,
+    };
   }
   const { title = t('screens.Join'), content } = currentStep();
 

@@ -1,4 +1,4 @@
-import type { Application, NewApplication } from '@church-directory/core';
+import type { Application, Me, NewApplication } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { messageOf } from '@/api/ApiError';
@@ -10,7 +10,7 @@ import { toast } from '@/components/ui/Toasts';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
-import type { Queued } from '@/hooks/useQueued';
+import { useWaitingReason, type Queued } from '@/hooks/useQueued';
 import { formatMoment } from '@/i18n/dates';
 import { sendQueue } from '@/stores/queue/queue';
 
@@ -25,7 +25,11 @@ function Applied({ name, phone, message }: Omit<NewApplication, 'joinCode'>): Re
   );
 }
 
-export function Waiting({ application }: { application: Application }): ReactElement {
+export function Waiting({
+  application,
+}: {
+  application: NonNullable<Me['application']>;
+}): ReactElement {
   const { t } = useTranslation();
   const { error, refetch } = useMe();
   const check = useAction(async () => {
@@ -34,7 +38,7 @@ export function Waiting({ application }: { application: Application }): ReactEle
   });
   return (
     <>
-      <Text>{t('joining.waitingIntro')}</Text>
+      <Text>{t('joining.waitingIntro', { church: application.churchName })}</Text>
       <Applied {...application} />
       <Fact label={t('joining.sentAt')} value={formatMoment(application.createdAt)} />
       {error && <Banner mood="warning" message={messageOf(error)} />}
@@ -51,9 +55,10 @@ export function Waiting({ application }: { application: Application }): ReactEle
 export function Unsent({ entry }: { entry: Queued<'application'> }): ReactElement {
   const { t } = useTranslation();
   const retry = useAction(sendQueue);
+  const waitingReason = useWaitingReason();
   return (
     <>
-      <Banner mood="warning" message={t('queue.willSend')} />
+      <Banner mood="warning" message={waitingReason} />
       <Applied {...entry.write} />
       <Button label={t('common.retry')} isBusy={retry.isBusy} onPress={retry.run} />
       <DiscardWrite entry={entry} />

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { withdrawRequest } from '@/api/profile';
 import { Badge } from '@/components/ui/Badge';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -14,11 +15,12 @@ import { Photo } from '@/components/directory/Photo';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
-import { useQueued, type Queued } from '@/hooks/useQueued';
+import { useQueued, useWaitingReason, type Queued } from '@/hooks/useQueued';
 import { formatMoment } from '@/i18n/dates';
 import { formatDetail } from '@/i18n/personDetail';
 import { sendQueue } from '@/stores/queue/queue';
 import { photoKinds } from './draft';
+import { WithdrawButton } from './WithdrawButton';
 
 function RequestCard({
   title,
@@ -52,6 +54,9 @@ function RequestCard({
             isEmpty={!changes[field]}
           />
         ))}
+      {changes.birthYear === null && (
+        <Fact label={t('profile.birthYear')} value={t('profile.removed')} isEmpty />
+      )}
       {children}
     </Card>
   );
@@ -70,6 +75,7 @@ function UnsentRequest({ entry }: { entry: Queued<'changeRequest'> }): ReactElem
   const { t } = useTranslation();
   const navigation = useNavigation();
   const retry = useAction(sendQueue);
+  const waitingReason = useWaitingReason();
   const { write, refusal } = entry;
   return (
     <RequestCard
@@ -84,10 +90,7 @@ function UnsentRequest({ entry }: { entry: Queued<'changeRequest'> }): ReactElem
             <NewPhoto key={kind} label={t(`profile.${kind}`)} localUri={write[kind]} />
           ),
       )}
-      <Banner
-        mood={refusal ? 'danger' : 'info'}
-        message={refusal?.message ?? t('queue.willSend')}
-      />
+      <Banner mood={refusal ? 'danger' : 'info'} message={refusal?.message ?? waitingReason} />
       <Row wrap>
         {refusal ? (
           <Button
@@ -133,14 +136,19 @@ function SentRequest({ request }: { request: ChangeRequest }): ReactElement {
           time: formatMoment(decidedAt ?? createdAt),
         })}
       </Text>
+      {status === 'pending' && (
+        <Row>
+          <WithdrawButton request="pendingRequest" withdraw={() => withdrawRequest(request.id)} />
+        </Row>
+      )}
     </RequestCard>
   );
 }
 
-/** The request that is on its way or awaits its answer, or else the last one that was answered. */
+/** The request that is on its way, and the one that awaits its answer or was last answered. */
 export function OwnRequest({ me }: { me: Me | undefined }): ReactElement {
   const [queued] = useQueued('changeRequest');
-  const sent = me?.pendingRequest ?? (queued ? null : me?.lastDecidedRequest);
+  const sent = me?.pendingRequest ?? me?.lastDecidedRequest;
   // A request that has just arrived is, for a moment, both queued and pending.
   const unsent = queued?.refusal || !me?.pendingRequest ? queued : undefined;
   return (

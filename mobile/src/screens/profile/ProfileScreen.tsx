@@ -12,12 +12,13 @@ import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { Page } from '@/components/ui/Page';
 import { Photo } from '@/components/directory/Photo';
-import { Placeholder } from '@/components/ui/Placeholder';
 import { Column } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useIsAdmin, useViewer } from '@/hooks/useCopy';
+import { useViewer } from '@/hooks/useCopy';
 import { formatDetail } from '@/i18n/personDetail';
 import { familyTitle } from '../families/familyLabel';
+import { HouseholdPrivacy } from './HouseholdPrivacy';
+import { NoOwnRecord } from './NoOwnRecord';
 import { OwnRequest } from './OwnRequest';
 import { RefusedFollows } from './RefusedFollows';
 import { useOwnRecord } from './useOwnRecord';
@@ -38,6 +39,7 @@ function Portrait({ person, family }: { person: Person; family?: Family }): Reac
           </Text>
         )}
       </Column>
+      {person.unlisted && <Banner message={t('profile.privacy.youAreUnlisted')} />}
       <Button
         icon="edit-2"
         label={t('screens.RequestChange')}
@@ -49,7 +51,7 @@ function Portrait({ person, family }: { person: Person; family?: Family }): Reac
 
 function Details({ person, family }: { person: Person; family?: Family }): ReactElement {
   const { t } = useTranslation();
-  const { hiddenFields } = useViewer();
+  const hiddenFields = [...useViewer().hiddenFields, ...(person.privateFields ?? [])];
   return (
     <Card title={t('profile.details')}>
       {hideableFields.map((field) => {
@@ -77,7 +79,6 @@ function Details({ person, family }: { person: Person; family?: Family }): React
 export function ProfileScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAdmin = useIsAdmin();
   const { person, family, me, isFromCopy, isLoading } = useOwnRecord();
   return (
     <Page title={t('screens.Profile')} isTab>
@@ -88,15 +89,7 @@ export function ProfileScreen(): ReactElement {
         </>
       ) : (
         <Card>
-          <Placeholder
-            icon="user"
-            title={t('profile.noPerson')}
-            message={t(isAdmin ? 'profile.noPersonNextForAdmin' : 'profile.noPersonNext')}
-          >
-            {isAdmin && (
-              <Button label={t('screens.Users')} onPress={() => navigation.navigate('Users')} />
-            )}
-          </Placeholder>
+          <NoOwnRecord />
         </Card>
       )}
       <RefusedFollows />
@@ -114,6 +107,7 @@ export function ProfileScreen(): ReactElement {
       </Card>
       {isFromCopy && !isLoading && <Banner message={t('profile.partialRecord')} />}
       {person && <Details person={person} family={family} />}
+      {person && me && <HouseholdPrivacy person={person} me={me} />}
     </Page>
   );
 }

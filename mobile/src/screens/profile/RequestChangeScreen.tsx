@@ -2,8 +2,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '@/components/ui/Page';
 import { Loading, Placeholder } from '@/components/ui/Placeholder';
+import { useCopy } from '@/hooks/useCopy';
 import { useQueued } from '@/hooks/useQueued';
 import { useQueue } from '@/stores/queue/queue';
+import { NoOwnRecord } from './NoOwnRecord';
 import { RequestForm, type FormStart } from './RequestForm';
 import { useOwnRecord } from './useOwnRecord';
 
@@ -12,7 +14,9 @@ export function RequestChangeScreen(): ReactElement {
   const { person, family, me, isLoading } = useOwnRecord();
   const isQueueRead = useQueue(({ entries }) => entries !== null);
   const [queued] = useQueued('changeRequest');
-  const isBlocked = Boolean(me?.pendingRequest) || (queued !== undefined && !queued.refusal);
+  const wasWaitingAtSync = useCopy(({ hasWaitingRequest }) => hasWaitingRequest);
+  const isWaiting = me ? me.pendingRequest !== null : wasWaitingAtSync;
+  const isBlocked = isWaiting || (queued !== undefined && !queued.refusal);
 
   // Once open, the form keeps what it began with: a refresh must not take away what is being typed.
   const [start, setStart] = useState<FormStart>();
@@ -24,11 +28,7 @@ export function RequestChangeScreen(): ReactElement {
       {start ? (
         <RequestForm {...start} />
       ) : !person ? (
-        <Placeholder
-          icon="user"
-          title={t('profile.noPerson')}
-          message={t('profile.noPersonNext')}
-        />
+        <NoOwnRecord />
       ) : isBlocked ? (
         <Placeholder
           icon="clock"

@@ -45,7 +45,7 @@ export function RequestForm({ person, family, refused }: FormStart): ReactElemen
       photo: refused?.photo ?? '',
       familyPhoto: (family && refused?.familyPhoto) ?? '',
     },
-    moreProblems: (draft) => futureDateProblems(valuesAfter(draft, person), today),
+    moreProblems: (draft) => futureDateProblems(draft, today),
     async onSubmit(draft) {
       const request = requestFor(person, draft);
       if (!request) throw new ApiError(400, { code: 'unchanged', message: t('profile.unchanged') });

@@ -1,11 +1,13 @@
 import {
   differences,
+  hasYear,
   personDetailFields,
   personDetails,
   valuesAfter,
   withoutYear,
   type Person,
   type PersonChanges,
+  type PersonField,
 } from '@church-directory/core';
 import { z } from 'zod';
 import type { ChangeRequestWrite } from '@/api/queuedWrites';
@@ -19,7 +21,7 @@ export type Draft = z.infer<typeof draftSchema>;
 export type DraftValues = z.input<typeof draftSchema>;
 
 /** A hidden field that the record came without is unknown, which is not the same as empty. */
-export function knownFields(person: Person): (keyof PersonChanges)[] {
+export function knownFields(person: Person): PersonField[] {
   return personDetailFields.filter((field) => person[field] !== undefined);
 }
 
@@ -28,8 +30,11 @@ export function requestFor(person: Person, draft: Draft): ChangeRequestWrite | n
   const typed: PersonChanges = Object.fromEntries(
     knownFields(person).map((field) => [field, draft[field]]),
   );
-  const changes = differences<PersonChanges>(person, valuesAfter(typed, person))?.after ?? {};
-  if (changes.birthday) {
+  const changes = differences<PersonChanges>(person, typed)?.after ?? {};
+  if (changes.birthday && !hasYear(changes.birthday)) {
+    // The form showed this year, so it was cleared on purpose.
+    if (person.birthday && hasYear(person.birthday)) changes.birthYear = null;
+  } else if (changes.birthday) {
     // An unchanged year is left to the server, so that the request may wait on the device.
     const birthday = withoutYear(changes.birthday);
     if (valuesAfter({ birthday }, person).birthday === changes.birthday)

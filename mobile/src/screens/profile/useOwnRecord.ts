@@ -1,5 +1,5 @@
 import type { Family, Me, Person } from '@church-directory/core';
-import { useCopy } from '@/hooks/useCopy';
+import { useCopy, useViewer } from '@/hooks/useCopy';
 import { useMe } from '@/hooks/useMe';
 import { useIsOnline } from '@/stores/connection';
 import { findById } from '@/stores/copy/lookups';
@@ -17,10 +17,13 @@ interface OwnRecord {
 export function useOwnRecord(): OwnRecord {
   const { data: me, isFetching } = useMe();
   const isOnline = useIsOnline();
-  const copied = useCopy(({ people, viewer }) => findById(people, viewer.personId));
-  const fetched = me?.person;
-  const isFromCopy = !!copied && !(fetched?.id === copied.id && fetched.version >= copied.version);
-  const person = isFromCopy ? copied : copied && (fetched ?? undefined);
-  const family = useCopy(({ families }) => findById(families, person?.familyId));
+  const { personId } = useViewer();
+  // An unlisted member is in no copy, their own included.
+  const copied = useCopy(({ people }) => findById(people, personId));
+  const fetched = me?.person?.id === personId ? me.person : undefined;
+  const isFromCopy = !!copied && !(fetched && fetched.version >= copied.version);
+  const person = isFromCopy ? copied : fetched;
+  const copiedFamily = useCopy(({ families }) => findById(families, person?.familyId));
+  const family = isFromCopy ? copiedFamily : (me?.family ?? undefined);
   return { person, family, me, isLoading: isFromCopy && isFetching && isOnline, isFromCopy };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { requestDeletion } from '@/api/deletionRequests';
+import { requestDeletion, withdrawDeletionRequest } from '@/api/deletionRequests';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -11,6 +11,7 @@ import { useAction } from '@/hooks/useAction';
 import { useMe } from '@/hooks/useMe';
 import { formatMoment } from '@/i18n/dates';
 import { signOut } from '@/stores/session/session';
+import { WithdrawButton } from '../profile/WithdrawButton';
 
 export function DeletionCard({ isMember }: { isMember: boolean }): ReactElement {
   const { t } = useTranslation();
@@ -37,7 +38,9 @@ export function DeletionCard({ isMember }: { isMember: boolean }): ReactElement 
           message={t('settings.deletionOpen', {
             date: formatMoment(open.createdAt, { day: 'numeric', month: 'long', year: 'numeric' }),
           })}
-        />
+        >
+          <WithdrawButton request="deletionRequest" withdraw={withdrawDeletionRequest} />
+        </Banner>
       ) : (
         <Row>
           <Button

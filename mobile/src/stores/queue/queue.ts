@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { t } from 'i18next';
 import { create } from 'zustand';
 import { ApiError } from '@/api/ApiError';
@@ -18,15 +19,17 @@ interface QueueState {
   entries: QueueEntry[] | null;
   /** The keys of writes whose form still waits for the answer, and will show it itself. */
   inFlight: string[];
+  /** Why the queue waits, if the server has answered and said so. */
+  delay: string | null;
 }
 
-const EMPTY: QueueState = { entries: null, inFlight: [] };
+const EMPTY: QueueState = { entries: null, inFlight: [], delay: null };
 
 export const useQueue = create<QueueState>(() => EMPTY);
 
 /** The last write that was sent without being stored, so that Retry repeats its key. */
 let unstored: { text: string; idempotencyKey: string } | null = null;
-let lastRun: Promise<void> = Promise.resolve();
+const runs = new Mutex();
 
 /** For a form that closes: the same values, typed again later, are a new write and not a retry. */
 export function forgetUnstored(): void {
@@ -65,19 +68,31 @@ function send(userId: string | undefined, write: QueuedWrite, key: string): Prom
   return sendWrite(write, key);
 }
 
+/** What is left of an entry once it has been sent. It throws if the queue must wait. */
+async function attempt(userId: string | undefined, entry: QueueEntry): Promise<QueueEntry | null> {
+  try {
+    await send(userId, entry.write, entry.idempotencyKey);
+    return null;
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.status === 401) throw error;
+    const { status, code, message, fields } = error;
+    // A 500 may be this one write's own, and come at every try.
+    if (error.isTemporary && status !== 500) {
+      useQueue.setState({ delay: status === 0 ? null : message });
+      throw error;
+    }
+    // The request that could not be withdrawn shows as sent.
+    if (entry.write.kind === 'withdrawal') return null;
+    return { ...entry, refusal: { status, code, message, fields } };
+  }
+}
+
 async function sendInOrder(userId: string | undefined): Promise<void> {
   for (;;) {
     const entry = (await update(userId)).find(({ refusal }) => !refusal);
-    if (!entry) return;
-    const refused = await send(userId, entry.write, entry.idempotencyKey).then(
-      () => null,
-      (error: unknown) => {
-        if (!(error instanceof ApiError) || error.isTemporary || error.status === 401) throw error;
-        const { status, code, message, fields } = error;
-        return { ...entry, refusal: { status, code, message, fields } };
-      },
-    );
-    await update(userId, (own) => replaceEntry(own, entry, refused));
+    if (!entry) return useQueue.setState({ delay: null });
+    const left = await attempt(userId, entry);
+    await update(userId, (own) => replaceEntry(own, entry, left));
   }
 }
 
@@ -104,13 +119,13 @@ export function sendQueue(): Promise<void> {
   };
   // Read at once, since another tab may hold the lock for a while.
   update(userId).catch(reportUnexpected);
-  return (lastRun = lastRun.then(run).catch(reportUnexpected));
+  return runs.runExclusive(run).catch(reportUnexpected);
 }
 
 async function append(own: UserStorage, write: QueuedWrite, idempotencyKey: string): Promise<void> {
   const entries = await readEntries(own);
   const earlier = entries.find((entry) => subjectOf(entry.write) === subjectOf(write));
-  if (earlier && !earlier.refusal && write.kind !== 'follow')
+  if (earlier && !earlier.refusal && write.kind !== 'follow' && write.kind !== 'withdrawal')
     throw new ApiError(409, { code: 'request_pending', message: t('queue.alreadyWaiting') });
   const position = (entries[entries.length - 1]?.position ?? 0) + 1;
   await saveEntry(own, { idempotencyKey, position, write });
@@ -170,4 +185,16 @@ export function submitWrite(write: QueuedWrite): Promise<'sent' | 'queued'> {
 
 export async function discardWrite(entry: QueueEntry): Promise<void> {
   await update(currentUser(), (own) => replaceEntry(own, entry, null));
+}
+
+/** For the user's Discard. Unless the server turned a request down, only its reply may have been lost. */
+export async function takeBackWrite(entry: QueueEntry): Promise<void> {
+  const { write, refusal, idempotencyKey: requestKey } = entry;
+  const wasTurnedDown = refusal && refusal.status >= 400 && refusal.status < 500;
+  if (write.kind === 'changeRequest' && !wasTurnedDown)
+    await update(currentUser(), (own) =>
+      append(own, { kind: 'withdrawal', requestKey }, uniqueKey()),
+    );
+  await discardWrite(entry);
+  void sendQueue();
 }

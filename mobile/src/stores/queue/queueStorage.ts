@@ -22,7 +22,8 @@ export interface QueueEntry<Write extends QueuedWrite = QueuedWrite> {
  * keeps a request's photos from being rewritten with every follow.
  */
 export function subjectOf(write: QueuedWrite): string {
-  return write.kind === 'follow' ? `follow/${write.personId}` : write.kind;
+  if (write.kind === 'follow') return `follow/${write.personId}`;
+  return write.kind === 'withdrawal' ? `withdrawal/${write.requestKey}` : write.kind;
 }
 
 function parse(text: string | undefined): QueueEntry[] {

@@ -45,11 +45,11 @@ export const deletionRequestSchema = z.object({
 });
 export type DeletionRequest = z.infer<typeof deletionRequestSchema>;
 
-/** Someone whose privacy their parent sets. Their details stay as hidden as they are to others. */
-export const childSchema = personSchema
-  .pick({ id: true, firstName: true, lastName: true })
-  .extend(privacySchema.shape);
-export type Child = z.infer<typeof childSchema>;
+export const privacyReply = privacySchema.extend({
+  /** The person as other members get them, if they do. */
+  shown: personSchema.nullable(),
+});
+export type PrivacyReply = z.infer<typeof privacyReply>;
 
 export const meReply = z.object({
   user: userSchema,
@@ -58,7 +58,8 @@ export const meReply = z.object({
   person: personSchema.nullable(),
   /** Here too, since a sync leaves it out when all its people are unlisted. */
   family: familySchema.nullable(),
-  children: z.array(childSchema),
+  /** Those whose privacy the user sets as their parent. */
+  children: z.array(personSchema.pick({ id: true, firstName: true, lastName: true })),
   /** The latest one. */
   application: applicationSchema.extend({ churchName: z.string() }).nullable(),
   pendingRequest: changeRequestSchema.nullable(),
@@ -71,5 +72,6 @@ export const meEndpoints = {
   'GET /me': { reply: meReply },
   'POST /deletion-requests': { reply: deletionRequestSchema },
   'DELETE /deletion-requests': {},
-  'PUT /privacy/:personId': { body: privacySchema.strict(), reply: privacySchema },
+  'GET /privacy/:personId': { reply: privacyReply },
+  'PUT /privacy/:personId': { body: privacySchema.strict(), reply: privacyReply },
 } satisfies Endpoints;

@@ -1,0 +1,37 @@
+import type { Me } from '@church-directory/core';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { askFirst } from '@/components/ui/Confirmations';
+import { toast } from '@/components/ui/Toasts';
+import { useAction } from '@/hooks/useAction';
+import { queryClient } from '@/stores/queryClient';
+import { meQuery, refreshAccount } from '@/stores/session/session';
+
+interface WithdrawButtonProps {
+  /** Which of the user's waiting requests it takes back. */
+  request: 'pendingRequest' | 'deletionRequest';
+  withdraw: () => Promise<void>;
+}
+
+export function WithdrawButton({ request, withdraw }: WithdrawButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const { run, isBusy } = useAction(async () => {
+    const agreed = await askFirst({
+      title: t('profile.withdraw.title'),
+      message: t(`profile.withdraw.${request}`),
+      action: t('profile.withdraw.action'),
+    });
+    if (!agreed) return;
+    await withdraw().catch((error: unknown) => {
+      // An admin may have answered it meanwhile.
+      void refreshAccount();
+      throw error;
+    });
+    queryClient.setQueryData<Me>(meQuery.queryKey, (me) => me && { ...me, [request]: null });
+    toast(t('profile.withdraw.done'));
+  });
+  return (
+    <Button kind="secondary" label={t('profile.withdraw.button')} isBusy={isBusy} onPress={run} />
+  );
+}
