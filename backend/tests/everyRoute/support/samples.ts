@@ -52,6 +52,7 @@ export const samples = {
   'POST /change-requests': sending({ changes: { phone: '5550199' }, baseVersion: 1 }),
   // Another member's, so not theirs to withdraw.
   'DELETE /change-requests/:id': (ids) => ({ params: [ids.changeRequest], status: 404 }),
+  'GET /privacy/:personId': on('ownPerson'),
   'PUT /privacy/:personId': sending({ privateFields: ['phone'], unlisted: true }, on('ownPerson')),
   'POST /photos': photoFor(bare),
   'GET /photos/:id': on('photo'),
