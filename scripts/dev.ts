@@ -52,8 +52,8 @@ const { result } = concurrently(
       name: 'app',
       command: `expo start --localhost --port ${appPort}`,
       cwd: 'mobile',
-      // With CI set, Metro does not watch.
-      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', CI: 'false' },
+      // Headless, Expo downloads no debugger and announces nothing. With CI set, it would not watch.
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1', CI: 'false' },
     },
   ],
   { killOthersOn: ['success', 'failure'], prefixColors: ['auto'] },
