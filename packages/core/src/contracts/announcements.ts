@@ -34,6 +34,10 @@ export const announcementSchema = z.object({
 });
 export type Announcement = z.infer<typeof announcementSchema>;
 
+/** Why waiting mail is not going out. `budget` is our own daily limit, `quota` the mail server's. */
+export const mailHoldUp = z.enum(['unavailable', 'quota', 'budget']);
+export type MailHoldUp = z.infer<typeof mailHoldUp>;
+
 export const announcementsReply = z.object({
   /** The latest ones, newest first. */
   announcements: z.array(announcementSchema),
