@@ -12,6 +12,7 @@ export * from './privacy';
 export * from './problems';
 export * from './search';
 export * from './splitName';
+export * from './contracts/accounts';
 export * from './contracts/admin';
 export * from './contracts/announcements';
 export * from './contracts/applications';

@@ -31,8 +31,8 @@ const fieldProblems = {
     es: 'Elige una zona horaria como America/Mexico_City.',
   },
   signInCode: {
-    en: 'Enter the six digits from the e-mail.',
-    es: 'Escribe los seis dígitos del correo.',
+    en: 'Enter all the digits of the code in the e-mail.',
+    es: 'Escribe todos los dígitos del código del correo.',
   },
   joinCode: {
     en: 'A join code has 6 letters and digits.',

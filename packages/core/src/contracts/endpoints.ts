@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { accountEndpoints } from './accounts';
 import { actionLogEndpoints } from './actionLog';
 import { adminEndpoints } from './admin';
 import { announcementEndpoints } from './announcements';
@@ -17,6 +18,7 @@ import { timeZoneEndpoints } from './timeZones';
 
 /** The whole API. The server declares its routes from this table, and the app types its calls by it. */
 export const endpoints = {
+  ...accountEndpoints,
   ...actionLogEndpoints,
   ...adminEndpoints,
   ...announcementEndpoints,
