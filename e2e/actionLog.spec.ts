@@ -89,3 +89,50 @@ test('older entries come a page at a time', async ({ site, device }) => {
   await scrollTo(page.getByText('Added the family No. 1.'));
   await expect(button(page, 'Show older')).toHaveCount(0);
 });
+
+test('a person’s page leads to their history, whose filters survive a reload', async ({
+  site,
+  device,
+}) => {
+  const church = await site.church();
+  const call = (...request) => site.call(church.admin, ...request);
+  const [ana, luis] = [await church.addPerson(), await church.addPerson({ firstName: 'Luis' })];
+  for (const { id } of [ana, luis])
+    await call('PATCH', `/admin/people/${id}`, { version: 1, phone: '5550100' });
+  await call('PUT', `/admin/people/${ana.id}/relations/${luis.id}`, { kind: 'sibling' });
+  await call('DELETE', `/admin/people/${luis.id}`);
+
+  const page = await device(church.admin, { path: `/manage/people/${ana.id}` });
+  await expect(page.getByText('Edited Ana Ruiz')).toBeVisible();
+  await button(page, 'Show history').click();
+  await expect(page.getByRole('article')).toHaveText([
+    /^Added a relative of Ana Ruiz.*Relative\(erased\)/,
+    /^Edited Ana Ruiz/,
+  ]);
+  await button(page, 'What').click();
+  await page.getByRole('radio', { name: 'People' }).click();
+  await expect(page).toHaveURL(/entity=person/);
+  await page.reload();
+  await expect(headlines(page)).toHaveText(['Edited Ana Ruiz']);
+  await expect(page.getByText('About Ana Ruiz')).toBeVisible();
+
+  await page.goto('/manage/log?entity=cake&from=soon');
+  await expect(headlines(page)).toHaveCount(4);
+});
+
+test('an announcement that reached no one is not said to be sent', async ({ site, device }) => {
+  const church = await site.church();
+  const { id } = await site.call(church.admin, 'POST', '/admin/groups', {
+    name: 'Choir',
+    type: 'team',
+  });
+  await site.call(church.admin, 'POST', '/admin/announcements', {
+    title: 'Tea',
+    body: 'At 4',
+    groupId: id,
+  });
+  const page = await device(church.admin, { path: '/manage/log?entity=announcement' });
+  await expect(headlines(page)).toHaveText([
+    'Tried to send the announcement “Tea”, but it reached no one',
+  ]);
+});

@@ -50,6 +50,7 @@ test('from a phone, a group is added, given a leader and removed', async ({ site
   await press(page, 'Add group');
 
   await pick(page, 'Add a member', 'ana');
+  await press(dialog(page), 'Done');
   const leader = page.getByRole('checkbox', { name: 'Leader: Ana Ruiz' });
   await leader.press('Space');
   await expect(leader).toBeChecked();

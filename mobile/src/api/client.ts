@@ -1,16 +1,24 @@
-import type { EndpointName } from '@church-directory/core';
+import type { EndpointName, Parsed, PathIds } from '@church-directory/core';
 import axios, { isAxiosError, type AxiosInstance } from 'axios';
 import { ApiError } from './ApiError';
 import { requestTo, type Arguments, type Reply } from './endpoints';
 import type { TokenKeeper } from './tokens';
 import { send } from './transport';
 
+/** A write that the server has accepted. */
+export interface SavedWrite<Name extends EndpointName> {
+  name: Name;
+  ids: Record<PathIds<Name>, string>;
+  body: Parsed<Name, 'body'>;
+  reply: Reply<Name>;
+}
+
 export interface SessionEvents {
   /** The server refused the refresh token. */
   onRevoked(refusal: ApiError): void;
   onForbidden(): void;
   /** A write's promise waits for this, so its screen finds the local copy up to date. */
-  onWritten(): Promise<void>;
+  onWritten<Name extends EndpointName>(write: SavedWrite<Name>): Promise<void>;
 }
 
 interface CallOptions {
@@ -64,6 +72,7 @@ export async function call<Name extends EndpointName>(
       }
       throw error;
     });
-  if (request.method !== 'GET' && !parts?.skipSync) await own.events.onWritten();
+  if (request.method !== 'GET' && !parts?.skipSync)
+    await own.events.onWritten({ ...parts, name, reply } as SavedWrite<Name>);
   return reply;
 }

@@ -65,6 +65,16 @@ export function addMilestone(
   });
 }
 
+export function editMilestone(
+  { id, personId }: Milestone,
+  details: MilestoneDetails,
+): Promise<Milestone> {
+  return call('PUT /admin/people/:id/milestones/:milestoneId', {
+    ids: { id: personId, milestoneId: id },
+    body: details,
+  });
+}
+
 export function removeMilestone({ id, personId }: Milestone): Promise<void> {
   return call('DELETE /admin/people/:id/milestones/:milestoneId', {
     ids: { id: personId, milestoneId: id },

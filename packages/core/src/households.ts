@@ -1,6 +1,19 @@
-import type { Person, Relation } from './contracts/directory';
+import type { Person, Relation, RelationKind } from './contracts/directory';
 import { groupBy } from './multimap';
 import { foldName } from './search';
+
+const MIRRORED: Record<RelationKind, RelationKind> = {
+  spouse: 'spouse',
+  parent: 'child',
+  child: 'parent',
+  sibling: 'sibling',
+  other: 'other',
+};
+
+/** The same relation, seen from its other person. */
+export function mirroredRelation({ personId, relatedPersonId, kind }: Relation): Relation {
+  return { personId: relatedPersonId, relatedPersonId: personId, kind: MIRRORED[kind] };
+}
 
 type Marriageable = Pick<Person, 'id' | 'familyId' | 'anniversary'>;
 

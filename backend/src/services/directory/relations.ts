@@ -1,18 +1,10 @@
-import { fullName, type RelationKind } from '@church-directory/core';
+import { fullName, mirroredRelation, type RelationKind } from '@church-directory/core';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import type { Member } from '../auth/caller';
 import { writeAsAdmin } from '../write/churchWrite';
 import { actionBetween } from '../write/edits';
 import { findPerson } from './personRecords';
-
-const MIRRORED: Record<RelationKind, RelationKind> = {
-  spouse: 'spouse',
-  parent: 'child',
-  child: 'parent',
-  sibling: 'sibling',
-  other: 'other',
-};
 
 /** Makes the related person the `kind` of the person, or with `null` no relative, in both directions. */
 export function setRelation(
@@ -37,7 +29,7 @@ export function setRelation(
       await tx.relation.createMany({
         data: [
           { churchId, ...forward, kind },
-          { churchId, ...backward, kind: MIRRORED[kind] },
+          { churchId, ...mirroredRelation({ ...forward, kind }) },
         ],
       });
     }

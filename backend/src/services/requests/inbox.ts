@@ -20,7 +20,7 @@ export function readInbox({ db }: Context, { churchId, church }: Member): Promis
       });
       const changeRequests = await tx.changeRequest.findMany({
         where: { churchId, status: { in: UNDECIDED } },
-        include: { person: { include: { family: true } } },
+        include: { person: { include: { family: true } }, family: true },
         orderBy,
       });
       const deletionRequests = await tx.deletionRequest.findMany({
@@ -39,6 +39,7 @@ export function readInbox({ db }: Context, { churchId, church }: Member): Promis
           ...sent(row),
           person: viewPerson(row.person, SEES_EVERYTHING),
           family: row.person.family && viewFamily(row.person.family),
+          photoFamily: row.family && viewFamily(row.family),
         })),
         deletionRequests: deletionRequests.flatMap(({ user, ...row }) =>
           user

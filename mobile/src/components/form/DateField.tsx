@@ -32,6 +32,7 @@ export function DateField({
   label,
   hint,
   error,
+  isPrivate,
   value,
   onChange,
   ref,
@@ -52,7 +53,7 @@ export function DateField({
   }
 
   return (
-    <Field label={label} hint={hint} error={error} noteId={noteId}>
+    <Field label={label} hint={hint} error={error} isPrivate={isPrivate} noteId={noteId}>
       <Row style={styles.boxes}>
         {order.map((box) => (
           <Column key={box} style={box === 'year' ? styles.wide : styles.narrow}>

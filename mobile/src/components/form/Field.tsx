@@ -1,14 +1,18 @@
 import { useId, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { color, radius, space, typography } from '@/constants/theme';
 import { useSpokenError } from '@/platform/spokenError';
-import { Column } from '@/components/ui/Stack';
+import { Badge } from '@/components/ui/Badge';
+import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 
 export interface FieldLabels {
   label: string;
   hint?: string;
   error?: string;
+  /** Marks a value that members do not see. */
+  isPrivate?: boolean;
 }
 
 /** A label above an input, and its hint or error below. */
@@ -16,13 +20,18 @@ export function Field({
   label,
   hint,
   error,
+  isPrivate,
   noteId,
   children,
 }: FieldLabels & { noteId: string; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
   useSpokenError(error && `${label}: ${error}`);
   return (
     <Column gap="xs">
-      <Text look="label">{label}</Text>
+      <Row wrap>
+        <Text look="label">{label}</Text>
+        {isPrivate && <Badge icon="lock" label={t('person.private')} />}
+      </Row>
       {children}
       {error ? (
         <Text
@@ -73,11 +82,12 @@ export function TextField({
   label,
   hint,
   error,
+  isPrivate,
   ...props
 }: FieldLabels & InputProps): ReactElement {
   const noteId = useId();
   return (
-    <Field label={label} hint={hint} error={error} noteId={noteId}>
+    <Field label={label} hint={hint} error={error} isPrivate={isPrivate} noteId={noteId}>
       <Input
         aria-label={label}
         isInvalid={Boolean(error)}

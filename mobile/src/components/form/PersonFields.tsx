@@ -6,7 +6,7 @@ import {
   type Person,
   type PersonDetails,
 } from '@church-directory/core';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import type { Path } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
@@ -32,9 +32,14 @@ const textInputs: Record<Exclude<FieldInput, 'date' | 'birthday'>, InputProps> =
 export function PersonFields<Values extends Partial<PersonDetails>, Parsed>({
   form,
   only = personDetailFields,
+  privateFields = [],
+  below,
 }: {
   form: SchemaForm<Values, Parsed>;
   only?: readonly PersonField[];
+  /** Those to mark as kept from members. */
+  privateFields?: readonly PersonField[];
+  below?: Partial<Record<PersonField, ReactNode>>;
 }): ReactElement {
   const { t } = useTranslation();
   return (
@@ -49,11 +54,17 @@ export function PersonFields<Values extends Partial<PersonDetails>, Parsed>({
           name: field as Path<Values>,
           label: t(`common.field.${field}`),
           hint: hints[field],
+          isPrivate: privateFields.includes(field),
         };
-        return input === 'date' || input === 'birthday' ? (
-          <FormDate key={field} {...bound} />
-        ) : (
-          <FormText key={field} {...bound} autoComplete="off" {...textInputs[input]} />
+        return (
+          <Fragment key={field}>
+            {input === 'date' || input === 'birthday' ? (
+              <FormDate {...bound} />
+            ) : (
+              <FormText {...bound} autoComplete="off" {...textInputs[input]} />
+            )}
+            {below?.[field]}
+          </Fragment>
         );
       })}
     </>

@@ -11,6 +11,13 @@ export const en = {
   now: 'Now',
   requested: 'Requested',
   none: 'None',
+  photoOfFamily: 'Photo of the family {{name}}',
+  leftFamily:
+    'This person has since left the family {{name}}. The photo still goes to that family.',
+  familyRemoved:
+    'The family that this photo was meant for has been removed, so the request can only be rejected.',
+  signInAddressStays:
+    'They still sign in with the same address as before. They can change that in Settings, or you under “Users and roles”.',
   stale: 'Stale',
   staleNext:
     'The profile changed after this was sent. Check it against the values as they are now.',
@@ -26,6 +33,9 @@ export const en = {
     '{{name}} already has an account. If this is the same person with a new e-mail, first unlink the old account under “Users and roles”.',
   same: { name: 'Similar name', email: 'Same e-mail', phone: 'Same phone' },
   link: 'Link and approve',
+  restoreAndLink: 'Restore, link and approve',
+  archived: 'This person is archived. Linking brings them back into the directory.',
+  formerAccount: 'Their old account, {{email}}, stays suspended and is unlinked.',
   findPerson: 'Find a person',
   newPerson: 'Or add a new person',
   create: 'Add and approve',
@@ -50,6 +60,13 @@ export const es: typeof en = {
   now: 'Ahora',
   requested: 'Solicitado',
   none: 'Nada',
+  photoOfFamily: 'Foto de la familia {{name}}',
+  leftFamily:
+    'Esta persona ya no está en la familia {{name}}. La foto será igualmente para esa familia.',
+  familyRemoved:
+    'La familia para la que era esta foto se eliminó, así que la solicitud solo se puede rechazar.',
+  signInAddressStays:
+    'Seguirá entrando con el mismo correo de antes. Puede cambiarlo en Ajustes, o tú en «Usuarios y roles».',
   stale: 'Desactualizada',
   staleNext: 'El perfil cambió después de enviarse. Compárala con los datos actuales.',
   approveChecked: 'Aprobar de todos modos',
@@ -64,6 +81,9 @@ export const es: typeof en = {
     '{{name}} ya tiene una cuenta. Si es la misma persona con otro correo, primero desvincula la cuenta anterior en «Usuarios y roles».',
   same: { name: 'Nombre parecido', email: 'Mismo correo', phone: 'Mismo teléfono' },
   link: 'Vincular y aprobar',
+  restoreAndLink: 'Restaurar, vincular y aprobar',
+  archived: 'Esta persona está archivada. Al vincularla vuelve al directorio.',
+  formerAccount: 'Su cuenta anterior, {{email}}, sigue suspendida y se desvincula.',
   findPerson: 'Buscar a una persona',
   newPerson: 'O añade a una persona nueva',
   create: 'Añadir y aprobar',

@@ -5,7 +5,7 @@ import { ApiError } from '@/api/ApiError';
 import { reportUnexpected } from '@/platform/reportError';
 import { prunePhotos } from './photos';
 import { queryClient } from '@/stores/queryClient';
-import { loadCopy, saveCopy } from './storedCopy';
+import { loadCopy, saveCopy, type StoredCopy } from './storedCopy';
 
 interface SyncState {
   copy: LocalCopy | null;
@@ -43,6 +43,15 @@ export function forgetCopy(): void {
   current = next = null;
 }
 
+async function store(stored: StoredCopy): Promise<void> {
+  const isUnsaved = await saveCopy(stored).then(
+    () => false,
+    () => true,
+  );
+  // The user may have signed out during the save.
+  if (useSync.getState().copy === stored.copy) useSync.setState({ isUnsaved });
+}
+
 async function pull(): Promise<void> {
   const before = useSync.getState().copy;
   const reply = await fetchChanges(before?.stamp);
@@ -54,12 +63,16 @@ async function pull(): Promise<void> {
   if (before && before.stamp !== reply.stamp)
     void queryClient.invalidateQueries(undefined, { cancelRefetch: false });
   if (reply.full) prunePhotos(stored.copy).catch(reportUnexpected);
-  const isUnsaved = await saveCopy(stored).then(
-    () => false,
-    () => true,
-  );
-  // The user may have signed out during the save.
-  if (useSync.getState().copy === stored.copy) useSync.setState({ isUnsaved });
+  await store(stored);
+}
+
+/** Changes the copy ahead of the sync that will confirm it. */
+export async function amendCopy(change: (copy: LocalCopy) => LocalCopy): Promise<void> {
+  const { copy, syncedAt } = useSync.getState();
+  if (!copy || syncedAt === null) return;
+  const stored = { copy: change(copy), syncedAt };
+  useSync.setState(stored);
+  await store(stored);
 }
 
 /**

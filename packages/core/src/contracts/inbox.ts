@@ -19,6 +19,8 @@ export const inboxReply = z.object({
       churchTime,
       person: personSchema,
       family: familySchema.nullable(),
+      /** The family that a family photo was asked for, and that gets it. */
+      photoFamily: familySchema.nullable(),
     }),
   ),
   deletionRequests: z.array(

@@ -1,5 +1,5 @@
 import { fullName, photoIdOf, valuesAfter, type PersonChanges } from '@church-directory/core';
-import type { ChangeRequest, Person } from '../../../generated/client';
+import type { ChangeRequest, Family, Person } from '../../../generated/client';
 import { Refusal } from '../../../refusal';
 import type { ChurchWrite, LogDraft } from '../../write/churchWrite';
 import { moveHousemates } from '../../directory/households';
@@ -12,15 +12,15 @@ type StoredChanges = PersonChanges & { photoUrl?: string; familyPhotoUrl?: strin
 
 async function applyChanges(
   write: ChurchWrite,
-  { id, changes, person }: ChangeRequest & { person: Person },
+  { id, changes, person, family }: ChangeRequest & { person: Person; family: Family | null },
 ): Promise<Pick<LogDraft, 'before' | 'after'>> {
   const { tx, now } = write;
   const { photoUrl, familyPhotoUrl, ...details } = changes as StoredChanges;
   await tx.photo.updateMany({ where: { changeRequestId: id }, data: { changeRequestId: null } });
   if (familyPhotoUrl) {
-    if (!person.familyId) throw new Refusal('no_family_for_photo');
+    if (!family) throw new Refusal('no_family_for_photo');
     await tx.family.update({
-      where: { id: person.familyId },
+      where: { id: family.id },
       data: { photoId: photoIdOf(familyPhotoUrl) },
     });
   }
@@ -35,7 +35,7 @@ async function applyChanges(
     after: {
       ...difference?.after,
       ...(photoUrl && { photo: true }),
-      ...(familyPhotoUrl && { familyPhoto: true }),
+      ...(familyPhotoUrl && { familyPhoto: true, family: family?.name ?? null }),
     },
   };
 }
@@ -44,7 +44,7 @@ export const findChangeRequest: FindUndecided = async (write, id) => {
   const { tx, churchId } = write;
   const request = await tx.changeRequest.findFirst({
     where: { id, churchId },
-    include: { person: true },
+    include: { person: true, family: true },
   });
   if (!request) return null;
   if (!UNDECIDED.includes(request.status)) throw new Refusal('already_decided');
@@ -53,7 +53,7 @@ export const findChangeRequest: FindUndecided = async (write, id) => {
     entity: 'changeRequest' as const,
     entityId: id,
     label: fullName(person),
-    about: [person.id, request.requestedBy],
+    about: [person.id, request.requestedBy].concat(request.familyId ?? []),
   };
 
   return {

@@ -12,7 +12,7 @@ interface RemoveButtonProps {
   /** In a row, where the label is for screen readers only. */
   isIcon?: boolean;
   /** In place of "Remove" and "Removed". */
-  words?: { agree: string; done: string };
+  labels?: { agree: string; done: string };
   remove: () => Promise<unknown>;
 }
 
@@ -22,11 +22,11 @@ export function RemoveButton({
   question,
   consequence,
   isIcon,
-  words,
+  labels,
   remove,
 }: RemoveButtonProps): ReactElement {
   const { t } = useTranslation();
-  const { agree, done } = words ?? { agree: t('editors.remove'), done: t('editors.removed') };
+  const { agree, done } = labels ?? { agree: t('editors.remove'), done: t('editors.removed') };
   const { run, isBusy } = useAction(async () => {
     if (!(await askFirst({ title: question, message: consequence, action: agree }))) return;
     await remove();

@@ -7,7 +7,7 @@ import type { RecordForm } from './useRecordForm';
 interface SaveRecordProps<Values extends object, Parsed> {
   form: RecordForm<Values, Parsed>;
   label: string;
-  /** A field's label and its value, in words. */
+  /** A field's label and its value, as they are read. */
   describe: (field: keyof Values, value: string) => [string, string | null];
 }
 
@@ -20,8 +20,8 @@ export function SaveRecord<Values extends object, Parsed>({
   const { t } = useTranslation();
   const { conflict } = form;
   const theirs = Object.entries(conflict ?? {}).map(([field, value]) => {
-    const [name, words] = describe(field as keyof Values, String(value));
-    return `• ${name}: ${words || t('editors.emptied')}`;
+    const [name, text] = describe(field as keyof Values, String(value));
+    return `• ${name}: ${text || t('editors.emptied')}`;
   });
   return (
     <>

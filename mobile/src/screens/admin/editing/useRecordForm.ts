@@ -8,7 +8,7 @@ import { toast } from '@/components/ui/Toasts';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm, type SchemaForm } from '@/hooks/useSchemaForm';
 import { syncNow, useSync } from '@/stores/copy/sync';
-import { useSendOnce } from '../useSendOnce';
+import { useCreateOnce } from './useCreateOnce';
 
 interface Options<Row, Values, Parsed> {
   /** Without one, the form creates. */
@@ -17,9 +17,12 @@ interface Options<Row, Values, Parsed> {
   schema: z.ZodType<Parsed, Values>;
   valuesOf: (record: Row | undefined) => Values;
   moreProblems?: (values: Parsed) => Problems;
-  create: (values: Parsed, idempotencyKey: string) => Promise<void>;
-  /** `base` is the record that the changes were made to. */
-  save: (changes: Partial<Parsed>, base: Row) => Promise<Row>;
+  /** Whether to go on with what is new about the record: all of it, or the fields that changed. */
+  confirm?: (values: Parsed, changes: Partial<Parsed>) => Promise<boolean>;
+  create: (values: Parsed, idempotencyKey: string) => Promise<Row>;
+  onCreated: (record: Row) => void;
+  /** `base` is the record that the changes were made to. With `null`, the admin backed out. */
+  save: (changes: Partial<Parsed>, base: Row) => Promise<Row | null>;
 }
 
 export interface RecordForm<Values extends object, Parsed> extends SchemaForm<Values, Parsed> {
@@ -36,14 +39,16 @@ export function useRecordForm<Row, Values extends object, Parsed extends object>
   record,
   findIn,
   valuesOf,
+  confirm = () => Promise.resolve(true),
   create,
+  onCreated,
   save,
   ...rules
 }: Options<Row, Values, Parsed>): RecordForm<Values, Parsed> {
   const { t } = useTranslation();
   const [base, setBase] = useState(record);
   const [conflict, setConflict] = useState<Partial<Values> | null>(null);
-  const sendOnce = useSendOnce();
+  const creation = useCreateOnce<Parsed>();
   const form = useSchemaForm({ ...rules, defaults: valuesOf(base), onSubmit });
   useLeaveGuard(form);
 
@@ -59,14 +64,29 @@ export function useRecordForm<Row, Values extends object, Parsed extends object>
     }
   }
 
+  async function add(parsed: Parsed): Promise<void> {
+    // By now a sync may have brought an earlier try's record, which is no duplicate.
+    const isRetry = creation.unanswered().length > 0;
+    if (!isRetry && !(await confirm(parsed, parsed))) return;
+    const created = await creation.send(parsed, {
+      create: (key) => create(parsed, key),
+      amend: async (changes, record) => (await save(changes, record)) ?? record,
+    });
+    onCreated(created);
+  }
+
   async function onSubmit(parsed: Parsed): Promise<void> {
-    if (!base) return sendOnce((key) => create(parsed, key));
+    if (!base) return add(parsed);
     setConflict(null);
     const sent = { ...form.fields.getValues() };
     const typed = typedSince(valuesOf(base));
-    const changes = Object.entries(parsed).filter(([name]) => name in typed);
+    const changes = Object.fromEntries(
+      Object.entries(parsed).filter(([name]) => name in typed),
+    ) as Partial<Parsed>;
+    if (!(await confirm(parsed, changes))) return;
     try {
-      const saved = await save(Object.fromEntries(changes) as Partial<Parsed>, base);
+      const saved = await save(changes, base);
+      if (!saved) return;
       rebase(saved, typedSince(sent));
       toast(t('common.saved'));
     } catch (error) {

@@ -30,8 +30,9 @@ function NameCard({
     findIn: ({ families }) => findById(families, family?.id),
     schema: familyDetails,
     valuesOf: (family) => ({ name: family?.name ?? '' }),
-    async create(details, key) {
-      onCreated(await createFamily(details, key));
+    create: createFamily,
+    onCreated(created) {
+      onCreated(created);
       toast(t('editors.family.added'));
     },
     save: (changes, { id, name }) => editFamily(id, { ...changes, was: { name } }),

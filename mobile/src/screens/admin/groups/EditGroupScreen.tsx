@@ -1,10 +1,8 @@
-import { fullName, type Group, type Person } from '@church-directory/core';
+import { fullName, type Group } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { removeGroup, setMembership } from '@/api/editors';
-import { PersonPicker } from '@/components/directory/pickers/PersonPicker';
+import { removeGroup } from '@/api/editors';
 import { Row } from '@/components/ui/Stack';
-import { toast } from '@/components/ui/Toasts';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import type { ScreenProps } from '@/navigation/routes';
@@ -12,8 +10,8 @@ import { findById, rowsOfGroup } from '@/stores/copy/lookups';
 import { EditorPage, MissingRecord, NEW } from '../editing/EditorPage';
 import { ListCard } from '../editing/ListCard';
 import { MembershipRow } from '../editing/MembershipRow';
-import { PickButton } from '../editing/PickButton';
 import { RemoveButton } from '../editing/RemoveButton';
+import { AddMembersButton } from './AddMembersButton';
 import { GroupDetailsCard } from './GroupDetailsCard';
 
 function RosterCard({
@@ -33,10 +31,6 @@ function RosterCard({
   const members = [true, false].flatMap((leads) =>
     byName.filter(({ id }) => leaderIds.has(id) === leads),
   );
-  async function add(person: Person): Promise<void> {
-    await setMembership(group.id, person.id);
-    toast(t('editors.membership.added', { name: fullName(person) }));
-  }
   return (
     <ListCard
       title={t('editors.members')}
@@ -52,12 +46,7 @@ function RosterCard({
         />
       )}
     >
-      <PickButton
-        label={t('editors.addMember')}
-        picker={PersonPicker}
-        exclude={members.map(({ id }) => id)}
-        onPick={add}
-      />
+      <AddMembersButton groupId={group.id} memberIds={members.map(({ id }) => id)} />
     </ListCard>
   );
 }

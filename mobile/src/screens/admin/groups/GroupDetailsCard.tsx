@@ -8,6 +8,7 @@ import { Choice } from '@/components/form/Choice';
 import { FormText } from '@/components/form/FormFields';
 import { toast } from '@/components/ui/Toasts';
 import { findById } from '@/stores/copy/lookups';
+import { confirmGroupName } from '../editing/duplicates';
 import { SaveRecord } from '../editing/SaveRecord';
 import { useRecordForm } from '../editing/useRecordForm';
 
@@ -29,20 +30,22 @@ export function GroupDetailsCard({
     findIn: ({ groups }) => findById(groups, group?.id),
     schema: groupDetails,
     valuesOf,
-    async create(details, key) {
-      onCreated(await createGroup(details, key));
+    confirm: async (_details, { name }) => !name || confirmGroupName(name, group?.id),
+    create: createGroup,
+    onCreated(created) {
+      onCreated(created);
       toast(t('editors.group.added'));
     },
     save: (changes, base) => editGroup(base.id, { ...changes, was: valuesOf(base) }),
   });
   const type = useController({ control: form.fields.control, name: 'type' }).field;
-  const typeInWords = (value: GroupType) => t(`common.groupType.${value}`);
+  const typeName = (value: GroupType) => t(`common.groupType.${value}`);
   return (
     <Card title={t('editors.details')}>
       <FormText form={form} name="name" label={t('editors.group.name')} />
       <Choice
         label={t('editors.group.type')}
-        options={groupTypes.map((value) => ({ value, label: typeInWords(value) }))}
+        options={groupTypes.map((value) => ({ value, label: typeName(value) }))}
         value={type.value}
         onChange={type.onChange}
       />
@@ -58,7 +61,7 @@ export function GroupDetailsCard({
         label={t(group ? 'common.save' : 'editors.group.add')}
         describe={(field, value) => [
           t(`editors.group.${field}`),
-          field === 'type' ? typeInWords(value as GroupType) : value,
+          field === 'type' ? typeName(value as GroupType) : value,
         ]}
       />
     </Card>

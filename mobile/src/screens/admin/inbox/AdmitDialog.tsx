@@ -18,6 +18,8 @@ import { Text } from '@/components/ui/Text';
 import { color, radius, space } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { findActivePerson } from '@/stores/copy/rosters';
+import { confirmNamesake } from '../editing/duplicates';
 import { linkedPeople, useAccounts } from '../users/useAccounts';
 import { approve, type Pending } from './decide';
 import { suggestPeople, type Suggestion } from './suggestions';
@@ -25,10 +27,12 @@ import { suggestPeople, type Suggestion } from './suggestions';
 function Candidate({
   person,
   same,
+  formerEmail,
   onLink,
-}: Suggestion & { onLink: () => Promise<void> }): ReactElement {
+}: Suggestion & { formerEmail: string | undefined; onLink: () => Promise<void> }): ReactElement {
   const { t } = useTranslation();
   const linking = useMutation({ mutationFn: onLink, networkMode: 'always' });
+  const isArchived = person.status === 'archived';
   const likeness = same.map((like) => t(`inbox.same.${like}`)).join(' · ');
   return (
     <Column gap="sm" role="group" aria-label={fullName(person)} style={styles.candidate}>
@@ -37,10 +41,14 @@ function Candidate({
         detail={[person.email, person.phone, likeness].filter(Boolean).join('\n')}
         start={<Avatar person={person} />}
       />
+      {isArchived && <Text tone="quiet">{t('inbox.archived')}</Text>}
+      {formerEmail ? (
+        <Text tone="quiet">{t('inbox.formerAccount', { email: formerEmail })}</Text>
+      ) : null}
       {linking.error && <Banner mood="danger" message={messageOf(linking.error)} />}
       <Button
         icon="link"
-        label={t('inbox.link')}
+        label={t(isArchived ? 'inbox.restoreAndLink' : 'inbox.link')}
         isBusy={linking.isPending}
         onPress={() => linking.mutate()}
       />
@@ -59,7 +67,11 @@ export function AdmitDialog({
   const { t } = useTranslation();
   const people = useCopy((copy) => copy.people);
   const accounts = useAccounts();
-  const linkedIds = useMemo(() => linkedPeople(accounts.data), [accounts.data]);
+  // An archived person's account is suspended, and gives way when they are restored.
+  const linkedIds = useMemo(
+    () => linkedPeople(accounts.data).filter((id) => findActivePerson(people, id)),
+    [accounts.data, people],
+  );
   const { linkable, namesake } = useMemo(
     () => suggestPeople(application, people, linkedIds),
     [application, people, linkedIds],
@@ -69,13 +81,18 @@ export function AdmitDialog({
   const form = useSchemaForm({
     schema: confirmedName,
     defaults: splitName(application.name),
-    onSubmit: (name) => approve(application.id, name).then(onClose),
+    async onSubmit(name) {
+      if (!(await confirmNamesake({ ...name, email: application.email }))) return;
+      await approve(application.id, name);
+      onClose();
+    },
   });
 
   if (isPicking) {
     return (
       <PersonPicker
         title={t('inbox.findPerson')}
+        includesArchived
         exclude={linkedIds}
         onClose={() => setPicking(false)}
         onPick={(person) => {
@@ -101,12 +118,17 @@ export function AdmitDialog({
             <Text tone="quiet">
               {t(candidates.length > 0 ? 'inbox.linkHint' : 'inbox.noMatch')}
             </Text>
-            {candidates.map((candidate) => (
+            {candidates.map(({ person, same }) => (
               <Candidate
-                key={candidate.person.id}
-                {...candidate}
+                key={person.id}
+                person={person}
+                same={same}
+                formerEmail={accounts.data?.find(({ personId }) => personId === person.id)?.email}
                 onLink={() =>
-                  approve(application.id, { personId: candidate.person.id }).then(onClose)
+                  approve(application.id, {
+                    personId: person.id,
+                    restore: person.status === 'archived',
+                  }).then(onClose)
                 }
               />
             ))}

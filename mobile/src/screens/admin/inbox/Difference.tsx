@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Photo } from '@/components/directory/Photo';
+import { Banner } from '@/components/ui/Banner';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { color, radius, space } from '@/constants/theme';
@@ -37,17 +38,21 @@ function SideBySide({
 /** Each field of a request, as it is now and as approving would leave it. */
 export function Difference({ request }: { request: Pending<'changeRequests'> }): ReactElement {
   const { t } = useTranslation();
-  const { person, family, changes } = request;
+  const { person, photoFamily, changes } = request;
   const values = { now: person, requested: valuesAfter(changes, person) };
   const photos = [
     { label: t('profile.photo'), now: person.photoUrl, requested: changes.photoUrl },
-    { label: t('profile.familyPhoto'), now: family?.photoUrl, requested: changes.familyPhotoUrl },
+    {
+      label: photoFamily ? t('inbox.photoOfFamily', photoFamily) : t('profile.familyPhoto'),
+      now: photoFamily?.photoUrl,
+      requested: changes.familyPhotoUrl,
+    },
   ];
   const empty = <Text tone="quiet">{t('inbox.none')}</Text>;
   return (
     <>
       {personDetailFields
-        .filter((field) => field in changes)
+        .filter((field) => field in values.requested)
         .map((field) => (
           <SideBySide
             key={field}
@@ -73,6 +78,12 @@ export function Difference({ request }: { request: Pending<'changeRequests'> }):
             }
           />
         ))}
+      {changes.familyPhotoUrl && photoFamily?.id !== person.familyId ? (
+        <Banner
+          mood="warning"
+          message={photoFamily ? t('inbox.leftFamily', photoFamily) : t('inbox.familyRemoved')}
+        />
+      ) : null}
     </>
   );
 }

@@ -9,7 +9,8 @@ import { Fact } from '@/components/ui/Fact';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
-import { formatMoment } from '@/i18n/dates';
+import { formatChurchTime } from '../churchTime';
+import { useHousemateQuestion } from '../editing/useHousemateQuestion';
 import { approve, type Pending } from './decide';
 import { Difference } from './Difference';
 
@@ -26,7 +27,7 @@ function PendingCard({
   badge,
   approveButton,
   children,
-}: CardProps<{ createdAt: string }> & {
+}: CardProps<{ churchTime: string }> & {
   badge?: ReactNode;
   approveButton: ReactNode;
   children: ReactNode;
@@ -39,7 +40,7 @@ function PendingCard({
           <Text look="title" level={3}>
             {name}
           </Text>
-          <Text look="caption">{formatMoment(request.createdAt)}</Text>
+          <Text look="caption">{formatChurchTime(request.churchTime)}</Text>
         </Column>
         {badge}
       </Row>
@@ -72,9 +73,14 @@ export function ApplicationCard({
 
 export function ChangeRequestCard(props: CardProps<Pending<'changeRequests'>>): ReactElement {
   const { t } = useTranslation();
-  const { id, status, person } = props.request;
+  const { id, status, person, changes } = props.request;
   const isStale = status === 'stale';
-  const approval = useAction(() => approve(id, isStale ? { version: person.version } : {}));
+  const { askWhoMoves, housematesDialog } = useHousemateQuestion();
+  const approval = useAction(async () => {
+    const housemateIds = await askWhoMoves(person, changes.address);
+    if (housemateIds)
+      await approve(id, { housemateIds, version: isStale ? person.version : undefined });
+  });
   return (
     <PendingCard
       {...props}
@@ -90,6 +96,8 @@ export function ChangeRequestCard(props: CardProps<Pending<'changeRequests'>>): 
     >
       {isStale && <Banner mood="warning" message={t('inbox.staleNext')} />}
       <Difference request={props.request} />
+      {'email' in changes && <Text tone="quiet">{t('inbox.signInAddressStays')}</Text>}
+      {housematesDialog}
     </PendingCard>
   );
 }

@@ -32,7 +32,7 @@ export function suggestPeople(
   const hasWordOf = (name: string) => wordsOf(name).some((word) => words.has(word));
   const isSame: Record<Likeness, (person: Person) => boolean> = {
     name: (person) =>
-      (hasWordOf(person.lastName) && hasWordOf(person.firstName)) ||
+      [person.firstName, person.lastName, person.otherNames ?? ''].filter(hasWordOf).length >= 2 ||
       foldName(fullName(person)) === whole,
     email: ({ email }) => email === applicant.email,
     phone: ({ phone }) => lastDigits(phone ?? '') === digits,
@@ -40,7 +40,6 @@ export function suggestPeople(
   const likenesses = Object.keys(weights) as Likeness[];
   const score = ({ same }: Suggestion) => same.reduce((sum, like) => sum + weights[like], 0);
   const alike = people
-    .filter(({ status }) => status === 'active')
     .map((person) => ({ person, same: likenesses.filter((like) => isSame[like](person)) }))
     .filter(({ same }) => same.length > 0)
     .sort((a, b) => score(b) - score(a));

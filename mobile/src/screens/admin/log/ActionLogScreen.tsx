@@ -1,5 +1,5 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { fetchLog } from '@/api/admin';
@@ -10,14 +10,15 @@ import { Page } from '@/components/ui/Page';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { space } from '@/constants/theme';
 import { useAction } from '@/hooks/useAction';
+import type { ScreenProps } from '@/navigation/routes';
 import { EntryCard } from './EntryCard';
-import { isFiltering, LogFilters, type LogFilter } from './LogFilters';
+import { filterIn, isFiltering, paramsOf, type LogFilter } from './logFilter';
+import { LogFilters } from './LogFilters';
 
-function useLog({ actor, ...rest }: LogFilter) {
-  const wanted = { ...rest, userId: actor?.id };
+function useLog(filter: LogFilter) {
   return useInfiniteQuery({
-    queryKey: ['admin', 'log', wanted],
-    queryFn: ({ pageParam }) => fetchLog({ ...wanted, cursor: pageParam }),
+    queryKey: ['admin', 'log', filter],
+    queryFn: ({ pageParam }) => fetchLog({ ...filter, cursor: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: ({ next }) => next,
     // Otherwise the next visit would fetch again every page that this one opened.
@@ -71,13 +72,13 @@ function Entries({
   );
 }
 
-export function ActionLogScreen(): ReactElement {
+export function ActionLogScreen({ route, navigation }: ScreenProps<'ActionLog'>): ReactElement {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<LogFilter>({});
+  const filter = filterIn(route.params);
   const query = useLog(filter);
   return (
     <Page title={t('screens.ActionLog')} holdsList needsConnection={query.data !== undefined}>
-      <LogFilters filter={filter} onChange={setFilter} />
+      <LogFilters filter={filter} onChange={(changed) => navigation.setParams(paramsOf(changed))} />
       <Entries query={query} isFiltered={isFiltering(filter)} />
     </Page>
   );

@@ -7,7 +7,7 @@ import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { color, space } from '@/constants/theme';
 import { useTextShare } from '../useTextShare';
-import { actorOf, fieldsOf, headlineOf, timeOf } from './entryInWords';
+import { bylineOf, fieldsOf, headlineOf } from './entryText';
 
 export function EntryCard({ entry }: { entry: LogEntry }): ReactElement {
   const { t } = useTranslation();
@@ -19,7 +19,7 @@ export function EntryCard({ entry }: { entry: LogEntry }): ReactElement {
         <Text look="title" level={2}>
           {headlineOf(entry)}
         </Text>
-        <Text look="caption">{`${actorOf(entry)} · ${timeOf(entry)}`}</Text>
+        <Text look="caption">{bylineOf(entry)}</Text>
       </Column>
       {fieldsOf(entry).map(({ field, before, value }) => (
         <Row key={field} wrap style={styles.field}>

@@ -1,8 +1,8 @@
 import {
+  fullName,
   logDays,
   logEntities,
   type Account,
-  type LogEntity,
   type LogQuery,
 } from '@church-directory/core';
 import { t } from 'i18next';
@@ -16,18 +16,17 @@ import { Fetched } from '@/components/ui/Fetched';
 import { FormDate, FormSubmit } from '@/components/form/FormFields';
 import { ListRow } from '@/components/ui/ListRow';
 import { Picker, type PickerProps } from '@/components/directory/pickers/Picker';
+import { PersonPicker } from '@/components/directory/pickers/PersonPicker';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
+import { useCopy } from '@/hooks/useCopy';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { formatDate } from '@/i18n/dates';
+import { findById } from '@/stores/copy/lookups';
 import { useAccounts, useAccountSearch, type NamedAccount } from '../users/useAccounts';
+import { isFiltering, type LogFilter } from './logFilter';
 
 type Days = Pick<LogQuery, 'from' | 'to'>;
-
-export interface LogFilter extends Days {
-  actor?: { id: string; name: string };
-  entity?: LogEntity;
-}
 
 interface DialogProps {
   filter: LogFilter;
@@ -63,15 +62,22 @@ function WhoDialog({ onPick, onClose }: DialogProps): ReactElement {
   const query = useAccounts();
   const frame = { title: t('actionLog.who'), onClose };
   return query.data ? (
-    <ActorPicker
-      {...frame}
-      accounts={query.data}
-      onPick={({ id, name }) => onPick({ actor: { id, name } })}
-    />
+    <ActorPicker {...frame} accounts={query.data} onPick={({ id }) => onPick({ userId: id })} />
   ) : (
     <Dialog {...frame}>
       <Fetched query={query}>{() => null}</Fetched>
     </Dialog>
+  );
+}
+
+function AboutDialog({ onPick, onClose }: DialogProps): ReactElement {
+  return (
+    <PersonPicker
+      title={t('actionLog.about')}
+      includesArchived
+      onPick={({ id }) => onPick({ personId: id })}
+      onClose={onClose}
+    />
   );
 }
 
@@ -109,7 +115,7 @@ function WhenDialog({ filter, onPick, onClose }: DialogProps): ReactElement {
   );
 }
 
-function daysInWords(days: Days): string | undefined {
+function daysText(days: Days): string | undefined {
   const [from, to] = [days.from, days.to].map(
     (day) => day && formatDate(day, { day: 'numeric', month: 'short', year: 'numeric' }),
   );
@@ -118,8 +124,10 @@ function daysInWords(days: Days): string | undefined {
   return to ? t('actionLog.until', { to }) : undefined;
 }
 
-export function isFiltering({ actor, entity, from, to }: LogFilter): boolean {
-  return Boolean(actor ?? entity ?? from ?? to);
+function useActorName(userId: string | undefined): string | undefined {
+  const account = useAccounts().data?.find(({ id }) => id === userId);
+  const person = useCopy(({ people }) => findById(people, account?.personId));
+  return person ? fullName(person) : account?.email;
 }
 
 export function LogFilters({
@@ -131,11 +139,18 @@ export function LogFilters({
 }): ReactElement {
   const { t } = useTranslation();
   const [open, setOpen] = useState<string | null>(null);
+  const actor = useActorName(filter.userId);
+  const person = useCopy(({ people }) => findById(people, filter.personId));
   const what = filter.entity && t(`actionLog.entity.${filter.entity}`);
   const chips = [
-    { name: 'who', chosen: filter.actor?.name, Ask: WhoDialog },
+    { name: 'who', chosen: actor, Ask: WhoDialog },
+    {
+      name: 'about',
+      chosen: person && t('actionLog.aboutName', { name: fullName(person) }),
+      Ask: AboutDialog,
+    },
     { name: 'what', chosen: what, Ask: WhatDialog },
-    { name: 'when', chosen: daysInWords(filter), Ask: WhenDialog },
+    { name: 'when', chosen: daysText(filter), Ask: WhenDialog },
   ] as const;
   const Ask = chips.find(({ name }) => name === open)?.Ask;
   return (

@@ -9,8 +9,11 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/hooks/useCopy';
 import { formatDetail } from '@/i18n/personDetail';
 import { findById } from '@/stores/copy/lookups';
+import { confirmNamesake } from '../editing/duplicates';
 import { SaveRecord } from '../editing/SaveRecord';
+import { useHousemateQuestion } from '../editing/useHousemateQuestion';
 import { useRecordForm } from '../editing/useRecordForm';
+import { FormerNameOffer } from './FormerNameOffer';
 
 export function DetailsCard({
   person,
@@ -21,27 +24,41 @@ export function DetailsCard({
 }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
+  const { askWhoMoves, housematesDialog } = useHousemateQuestion();
   const form = useRecordForm({
     record: person,
     findIn: ({ people }) => findById(people, person?.id),
     schema: personDetails,
     valuesOf: personFormValues,
     moreProblems: (details) => futureDateProblems(details, today),
-    async create(details, key) {
-      onCreated(await createPerson(details, key));
+    confirm: async (details, { firstName, lastName }) =>
+      !(firstName ?? lastName) || confirmNamesake(details, person?.id),
+    create: createPerson,
+    onCreated(created) {
+      onCreated(created);
       toast(t('editors.person.added'));
     },
-    save: (changes, { id, version }) => editPerson(id, { ...changes, version }),
+    async save(changes, base) {
+      const housemateIds = await askWhoMoves(base, changes.address);
+      return (
+        housemateIds && editPerson(base.id, { ...changes, version: base.version, housemateIds })
+      );
+    },
   });
   return (
     <Card title={t('editors.details')}>
       {!person && <Text tone="quiet">{t('editors.person.newHint')}</Text>}
-      <PersonFields form={form} />
+      <PersonFields
+        form={form}
+        privateFields={person?.privateFields}
+        below={{ lastName: person && <FormerNameOffer person={person} form={form} /> }}
+      />
       <SaveRecord
         form={form}
         label={t(person ? 'common.save' : 'editors.person.add')}
         describe={(field, value) => [t(`common.field.${field}`), formatDetail(field, value)]}
       />
+      {housematesDialog}
     </Card>
   );
 }

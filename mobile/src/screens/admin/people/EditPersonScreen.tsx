@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Stack';
 import { useCopy } from '@/hooks/useCopy';
 import type { ScreenProps } from '@/navigation/routes';
+import { PrivacyCard } from '@/screens/profile/PrivacyCard';
 import { findById } from '@/stores/copy/lookups';
 import { EditorPage, MissingRecord, NEW } from '../editing/EditorPage';
 import { PhotoButtons } from '../editing/PhotoButtons';
@@ -13,6 +14,7 @@ import { ArchivedNote } from './ArchivedNote';
 import { DetailsCard } from './DetailsCard';
 import { FamilyCard } from './FamilyCard';
 import { GroupsCard } from './GroupsCard';
+import { HistoryCard } from './HistoryCard';
 import { LeavingCard } from './LeavingCard';
 import { MilestonesCard } from './MilestonesCard';
 import { RelativesCard } from './RelativesCard';
@@ -43,10 +45,12 @@ export function EditPersonScreen({ route, navigation }: ScreenProps<'EditPerson'
                 </Column>
               </Row>
             </Card>
+            <PrivacyCard person={person} />
             <FamilyCard person={person} onOpen={(id) => navigation.push('EditFamily', { id })} />
             <RelativesCard person={person} onOpen={(id) => navigation.push('EditPerson', { id })} />
             <GroupsCard person={person} onOpen={(id) => navigation.push('EditGroup', { id })} />
             <MilestonesCard person={person} />
+            <HistoryCard personId={person.id} />
             <LeavingCard person={person} onErased={toList} />
           </>
         )

@@ -1,7 +1,13 @@
-import { familyDetails, fullName, type Family, type Person } from '@church-directory/core';
+import {
+  familyDetails,
+  fullName,
+  type Family,
+  type FamilyEdit,
+  type Person,
+} from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createFamily, joinFamily, leaveFamily } from '@/api/editors';
+import { createFamily, editFamily, joinFamily, leaveFamily } from '@/api/editors';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FamilyRow } from '@/components/directory/FamilyRow';
@@ -14,7 +20,7 @@ import { findById } from '@/stores/copy/lookups';
 import { ListCard } from '../editing/ListCard';
 import { PickButton } from '../editing/PickButton';
 import { RemoveButton } from '../editing/RemoveButton';
-import { useSendOnce } from '../useSendOnce';
+import { useCreateOnce } from '../editing/useCreateOnce';
 
 function NewFamilyDialog({
   person,
@@ -24,12 +30,17 @@ function NewFamilyDialog({
   onClose: () => void;
 }): ReactElement {
   const { t } = useTranslation();
-  const sendOnce = useSendOnce();
+  const creation = useCreateOnce<FamilyEdit>();
   const form = useSchemaForm({
     schema: familyDetails,
     defaults: { name: person.lastName },
-    onSubmit: ({ name }) =>
-      sendOnce((key) => createFamily({ name, personId: person.id }, key)).then(onClose),
+    async onSubmit(details) {
+      await creation.send(details, {
+        create: (key) => createFamily({ ...details, personId: person.id }, key),
+        amend: (changes, { id }) => editFamily(id, changes),
+      });
+      onClose();
+    },
   });
   return (
     <Dialog title={t('editors.family.new')} onClose={onClose}>

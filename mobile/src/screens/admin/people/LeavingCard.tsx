@@ -1,4 +1,4 @@
-import { fullName, type Person } from '@church-directory/core';
+import { fullName, partnerOf, type Person } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { archivePerson, erasePerson } from '@/api/editors';
@@ -12,8 +12,6 @@ import { Toggle } from '@/components/ui/Toggle';
 import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useCopy, useViewer } from '@/hooks/useCopy';
-import { rowsOfPerson } from '@/stores/copy/lookups';
-import { findActivePerson } from '@/stores/copy/rosters';
 import { RemoveButton } from '../editing/RemoveButton';
 
 interface ArchiveDialogProps {
@@ -26,24 +24,19 @@ interface ArchiveDialogProps {
 function ArchiveDialog({ person, warning, onArchive, onClose }: ArchiveDialogProps): ReactElement {
   const { t } = useTranslation();
   const [clears, setClears] = useState(false);
-  const spouse = useCopy(({ people, relations }) =>
-    rowsOfPerson(relations, person.id)
-      .filter(({ kind }) => kind === 'spouse')
-      .map(({ relatedPersonId }) => findActivePerson(people, relatedPersonId))
-      .find((spouse) => spouse?.anniversary),
-  );
+  const spouse = useCopy((copy) => partnerOf(person.id, copy));
   return (
     <Dialog title={t('editors.archive.question', { name: fullName(person) })} onClose={onClose}>
       <Text>{t('editors.archive.consequence')}</Text>
       {warning ? <Banner mood="warning" message={warning} /> : null}
-      {spouse && (
+      {spouse?.anniversary ? (
         <Toggle
           label={t('editors.archive.clearAnniversary', { name: fullName(spouse) })}
           detail={t('editors.archive.clearAnniversaryHint')}
           isOn={clears}
           onChange={setClears}
         />
-      )}
+      ) : null}
       <Row wrap>
         <Button
           kind="danger"
@@ -89,7 +82,7 @@ export function LeavingCard({
           label={t('editors.erase.action')}
           question={t('editors.erase.question', { name })}
           consequence={[t('editors.erase.consequence'), warning].filter(Boolean).join('\n\n')}
-          words={{ agree: t('editors.erase.agree'), done: t('editors.erase.done') }}
+          labels={{ agree: t('editors.erase.agree'), done: t('editors.erase.done') }}
           remove={() => erasePerson(person.id).then(onErased)}
         />
       </Row>

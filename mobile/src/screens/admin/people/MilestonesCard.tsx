@@ -1,7 +1,13 @@
-import { milestoneDetails, milestoneProblems, type Person } from '@church-directory/core';
+import {
+  differences,
+  milestoneDetails,
+  milestoneProblems,
+  type MilestoneDetails,
+  type Person,
+} from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { addMilestone, removeMilestone } from '@/api/editors';
+import { addMilestone, editMilestone, removeMilestone } from '@/api/editors';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormDate, FormSubmit, FormText } from '@/components/form/FormFields';
@@ -12,25 +18,39 @@ import { formatDate } from '@/i18n/dates';
 import { rowsOfPerson } from '@/stores/copy/lookups';
 import { ListCard } from '../editing/ListCard';
 import { RemoveButton } from '../editing/RemoveButton';
-import { useSendOnce } from '../useSendOnce';
+import { useCreateOnce } from '../editing/useCreateOnce';
 
 export function MilestonesCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const milestones = useCopy((copy) => rowsOfPerson(copy.milestones, person.id));
   const [isAdding, setAdding] = useState(false);
-  const sendOnce = useSendOnce();
+  const creation = useCreateOnce<MilestoneDetails>();
   // Held outside the dialog, so that closing it by mistake loses nothing.
   const form = useSchemaForm({
     schema: milestoneDetails,
     defaults: { label: '', date: '' },
     moreProblems: (details) => milestoneProblems(details, today),
     async onSubmit(details): Promise<void> {
-      await sendOnce((key) => addMilestone(person.id, details, key));
+      await creation.send(details, {
+        create: (key) => addMilestone(person.id, details, key),
+        amend: (_changes, milestone) => editMilestone(milestone, details),
+      });
       setAdding(false);
       form.fields.reset();
     },
   });
+
+  function open() {
+    // A try whose reply was lost is in the list by now, so this is another milestone.
+    const hasArrived = (tried: MilestoneDetails) =>
+      milestones.some((milestone) => !differences(milestone, tried));
+    if (creation.unanswered().some(hasArrived)) {
+      creation.forget();
+      form.fields.reset();
+    }
+    setAdding(true);
+  }
 
   return (
     <ListCard
@@ -54,12 +74,7 @@ export function MilestonesCard({ person }: { person: Person }): ReactElement {
         />
       )}
     >
-      <Button
-        kind="secondary"
-        icon="plus"
-        label={t('editors.milestones.add')}
-        onPress={() => setAdding(true)}
-      />
+      <Button kind="secondary" icon="plus" label={t('editors.milestones.add')} onPress={open} />
       {isAdding && (
         <Dialog title={t('editors.milestones.add')} onClose={() => setAdding(false)}>
           <FormText

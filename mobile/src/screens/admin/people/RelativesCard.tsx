@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { useCopy } from '@/hooks/useCopy';
 import { findById, rowsOfPerson } from '@/stores/copy/lookups';
+import { confirmSpouses } from '../editing/duplicates';
 import { ListCard } from '../editing/ListCard';
 import { PickButton } from '../editing/PickButton';
 import { RemoveButton } from '../editing/RemoveButton';
@@ -27,9 +28,10 @@ export function RelativesCard({
   const people = useCopy((copy) => copy.people);
   const relations = useCopy((copy) => rowsOfPerson(copy.relations, person.id));
   const [chosen, setChosen] = useState<Person | null>(null);
-  const relate = useAction((relatedPersonId: string, kind: RelationKind) => {
+  const relate = useAction(async (relative: Person, kind: RelationKind) => {
     setChosen(null);
-    return setRelation({ personId: person.id, relatedPersonId, kind });
+    if (kind === 'spouse' && !(await confirmSpouses(person, relative))) return;
+    await setRelation({ personId: person.id, relatedPersonId: relative.id, kind });
   });
   const name = fullName(person);
   const relatives = relationKinds.flatMap((kind) =>
@@ -91,7 +93,7 @@ export function RelativesCard({
               label: t(`common.relation.${value}`),
             }))}
             value={relations.find(({ relatedPersonId }) => relatedPersonId === chosen.id)?.kind}
-            onChange={(kind) => relate.run(chosen.id, kind)}
+            onChange={(kind) => relate.run(chosen, kind)}
           />
           <Text tone="quiet">{t('editors.relatives.bothWays')}</Text>
         </Dialog>
