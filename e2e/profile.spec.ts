@@ -96,3 +96,26 @@ test('a user with no person is told so, and still reaches Settings', async ({ si
   await button(page, 'Ajustes').click();
   await expect(page).toHaveURL('/settings');
 });
+
+test('a member clears their birth year, and withdraws requests that wait', async ({
+  site,
+  device,
+}) => {
+  const { church, ana } = await churchWithAna(site);
+  const page = await device(ana, { path: '/profile/change' });
+  const withdraw = async () => {
+    await button(page, 'Withdraw request').click();
+    await button(page.getByRole('dialog'), 'Withdraw').click();
+    await expect(button(page, 'Withdraw request')).toBeHidden();
+  };
+  await box(page, 'Birthday: Year').clear();
+  await button(page, 'Send request').click();
+  await expect(card(page, 'Your request')).toContainText('Birth yearLeft empty');
+  await withdraw();
+
+  await site.call(ana, 'POST', '/deletion-requests');
+  await page.goto('/settings');
+  await withdraw();
+  const inbox = () => site.call(church.admin, 'GET', '/admin/inbox');
+  await expect.poll(inbox).toMatchObject({ changeRequests: [], deletionRequests: [] });
+});

@@ -112,7 +112,7 @@ test('a queued request that is refused shows why, and can be sent again', async 
 
   await site.call(church.admin, 'POST', `/admin/requests/${id}/approve`, {});
   await bringToFront(page);
-  await expect(pending(page)).toBeHidden();
+  await expect(card(page, 'Your last request')).toContainText('Approved');
   await button(page, 'Edit and send again').click();
   await expect(box(page, 'Phone')).toHaveValue('5550199');
   await button(page, 'Send request').click();
@@ -140,4 +140,36 @@ test('a hidden field or a birth year needs a connection, and is never stored', a
     address: '7 Medlar Road',
     birthday: '1951-04-23',
   });
+});
+
+test('a request that arrived without its reply is withdrawn by Discard', async ({
+  site,
+  device,
+}) => {
+  const { church, ana } = await churchWithAna(site);
+  const page = await device(ana, { path: '/profile', serviceWorkers: 'block' });
+  await expect(page.getByText('12 Quince Lane')).toBeVisible();
+  await page.route('**/change-requests', async (route) => {
+    await route.fetch();
+    await page.context().setOffline(true);
+    await route.abort();
+  });
+  await requestPhone(page, '5550199');
+  expect(await requestsOf(site, church)).toHaveLength(1);
+  await button(page, 'Discard').click();
+  await button(page.getByRole('dialog'), 'Discard').click();
+  await expect(unsent(page)).toBeHidden();
+
+  await page.context().setOffline(false);
+  await expect.poll(() => requestsOf(site, church)).toEqual([]);
+  await expect(pending(page)).toBeHidden();
+});
+
+test('with a request waiting, another is blocked offline too', async ({ site, device }) => {
+  const { ana, requestPhone: requestElsewhere } = await churchWithAna(site);
+  await requestElsewhere('5550111');
+  const page = await offlineDevice(device, ana);
+  await button(page, 'Request change').click();
+  await expect(page.getByText('You already have a request waiting')).toBeVisible();
+  expect(await storedText(page)).not.toContain('5550111');
 });

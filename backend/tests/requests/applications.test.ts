@@ -71,6 +71,14 @@ test('ten misses, even sent together, hold back that user alone for an hour', as
   expect((await apply(user, joinCode)).status).toBe(200);
 });
 
+test('erasing one’s own account does not reset the misses', async () => {
+  const user = await server.applicant();
+  for (let miss = 0; miss < 10; miss++) await apply(user, 'ZZZZZZ');
+  expect((await user.post('/deletion-requests')).body.status).toBe('done');
+  const anew = await server.signIn(await server.db.user.create({ data: { email: user.email } }));
+  expect((await apply(anew, 'ZZZZZZ')).status).toBe(429);
+});
+
 test('a right code is not counted as a miss', async () => {
   const { church, user } = await applied();
   for (let repeat = 0; repeat < 11; repeat++)

@@ -127,6 +127,17 @@ test.each([
 });
 
 test.each([
+  [{ birthYear: null }, '--04-23'],
+  [{ birthYear: null, birthday: '--04-23' }, '--04-23'],
+  [{ birthYear: null, birthday: '--05-01' }, '--05-01'],
+  [{ birthYear: null, birthday: null }, null],
+])('%o removes the year', async (changes, expected) => {
+  const { church, ana } = await churchWithAna({ birthday: '1950-04-23' });
+  await approve(church.admin, (await request(ana, changes)).body.id);
+  expect((await meOf(ana)).person.birthday).toBe(expected);
+});
+
+test.each([
   { phone: '12' },
   { email: 'ana@' },
   { firstName: '' },

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { AxiosError } from 'axios';
 import '@/i18n';
-import { forgetUnstored, sendQueue, submitWrite, useQueue } from '@/stores/queue/queue';
+import {
+  forgetUnstored,
+  sendQueue,
+  submitWrite,
+  takeBackWrite,
+  useQueue,
+} from '@/stores/queue/queue';
 import { signOut } from '@/stores/session/session';
 import { syncNow } from '@/stores/copy/sync';
 import format1 from '../fixtures/queueFormat1.json';
@@ -47,7 +53,7 @@ test('a queue stored in format 1 opens, and each user sends only their own', asy
   await sendQueue();
   expect(server.writes).toMatchObject([
     { call: 'POST /photos', key: 'key-2', as: 'user-1' },
-    { call: 'DELETE /follows/person-1', key: 'key-3', as: 'user-1' },
+    { call: 'DELETE /follows/person-1', as: 'user-1' },
     { call: 'POST /applications', key: 'key-4', as: 'user-2', body: { joinCode: 'ACDEFG' } },
   ]);
 });
@@ -91,6 +97,41 @@ test.each([
   expect(calls()).toEqual(['POST /change-requests', 'POST /change-requests', 'PUT /follows/a']);
   expect(server.writes[1].key).toBe(server.writes[0].key);
 });
+
+test('a write that the server fails on shows the cause, and later writes go on', async () => {
+  await queueOffline(request({ phone: '5550199' }), follow('a'));
+  server.answer = ({ call }) => (call.includes('change') ? refusal(500, 'It broke.') : null);
+  await sendQueue();
+  expect(calls()).toEqual(['POST /change-requests', 'PUT /follows/a']);
+  expect(entries()).toMatchObject([{ refusal: { message: 'It broke.' } }]);
+});
+
+test('while the server is down, the queue holds its reason', async () => {
+  server.answer = () => refusal(503, 'Later.');
+  expect(await submitWrite(request({ phone: '5550199' }))).toBe('queued');
+  expect(useQueue.getState().delay).toBe('Later.');
+  setReachable(false);
+  await sendQueue();
+  expect(useQueue.getState().delay).toBeNull();
+});
+
+test.each([204, 404, 409])(
+  'a discarded request is withdrawn before the next is sent, and a %i settles that',
+  async (status) => {
+    await queueOffline(request({ phone: '5550199' }));
+    const [discarded] = entries();
+    setReachable(false);
+    await takeBackWrite(discarded);
+    await queueOffline(request({ phone: '5550188' }));
+    server.answer = ({ call }) => (call.startsWith('DELETE') ? refusal(status, '') : null);
+    await sendQueue();
+    expect(calls()).toEqual([
+      `DELETE /change-requests/${discarded.idempotencyKey}`,
+      'POST /change-requests',
+    ]);
+    expect(entries()).toEqual([]);
+  },
+);
 
 test('a refusal that comes at once is thrown, and nothing is kept', async () => {
   server.answer = () => refusal(409, 'One at a time.');

@@ -62,11 +62,14 @@ export async function signInAs(role, userId = 'user-1') {
   server.me = {
     user: { id: userId, email: 'ana@example.org', status: isApplicant ? 'applicant' : 'active' },
     person: isApplicant ? null : { ...ana, address: '12 Quince Lane', birthday: '1950-04-23' },
+    family: null,
+    children: [],
     application: null,
     pendingRequest: null,
     lastDecidedRequest: null,
     deletionRequest: null,
   };
+  server.reads[`/privacy/${ana.id}`] = { privateFields: [], unlisted: false, shown: ana };
   await signIn({ accessToken: userId, refreshToken: 'refresh' });
   if (!isApplicant) await syncNow();
 }

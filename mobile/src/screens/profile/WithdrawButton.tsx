@@ -1,12 +1,11 @@
-import type { Me } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { askFirst } from '@/components/ui/Confirmations';
 import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
-import { queryClient } from '@/stores/queryClient';
-import { meQuery, refreshAccount } from '@/stores/session/session';
+import { amendMe } from '@/hooks/useMe';
+import { refreshAccount } from '@/stores/session/session';
 
 interface WithdrawButtonProps {
   /** Which of the user's waiting requests it takes back. */
@@ -28,7 +27,7 @@ export function WithdrawButton({ request, withdraw }: WithdrawButtonProps): Reac
       void refreshAccount();
       throw error;
     });
-    queryClient.setQueryData<Me>(meQuery.queryKey, (me) => me && { ...me, [request]: null });
+    amendMe({ [request]: null });
     toast(t('profile.withdraw.done'));
   });
   return (
