@@ -12,12 +12,12 @@ import { Column } from '@/components/ui/Stack';
 import { toast } from '@/components/ui/Toasts';
 import { Toggle } from '@/components/ui/Toggle';
 
-/** Shows nothing unless the viewer can see the person's birthday. */
+/** Shows where the viewer can see the person's birthday, or still follows one that was cleared. */
 export function FollowToggle({ person }: { person: Person }): ReactElement | null {
   const { t } = useTranslation();
   const { birthdayAlerts } = useViewer().preferences;
   const isFollowed = useFollowedIds().has(person.id);
-  if (!person.birthday || person.status !== 'active') return null;
+  if (!(person.birthday || isFollowed) || person.status !== 'active') return null;
 
   function change(isFollowing: boolean) {
     Promise.all([
@@ -30,6 +30,7 @@ export function FollowToggle({ person }: { person: Person }): ReactElement | nul
     <Column gap="sm">
       <Toggle label={t('celebrations.follow')} isOn={isFollowed} onChange={change} />
       {isFollowed &&
+        Boolean(person.birthday) &&
         (birthdayAlerts ? <AlertsNote /> : <Banner message={t('notices.birthdayAlertsOff')} />)}
     </Column>
   );

@@ -2,17 +2,22 @@ import type { RelationKind } from '@church-directory/core';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { EditButton } from '@/components/directory/EditButton';
 import { Gone } from '@/components/ui/Gone';
 import { Page } from '@/components/ui/Page';
-import { PersonRow } from '@/components/directory/PersonRow';
-import { Photo } from '@/components/directory/Photo';
+import { Text } from '@/components/ui/Text';
 import { useCopy } from '@/hooks/useCopy';
 import type { ScreenProps } from '@/navigation/routes';
 import { findById } from '@/stores/copy/lookups';
+import { IconFact } from '../person/IconFact';
+import { isPrivate } from '../person/PrivateMark';
 import { familyTitle } from './familyLabel';
+import { FamilyMember } from './FamilyMember';
+import { FamilyPhoto } from './FamilyPhoto';
 import { householdOf, relativesAtHome, type Relative } from './kinship';
+import { peopleAtSharedAddress } from './sharedAddress';
 
 const TOLD_IN_ORDER: RelationKind[] = ['spouse', 'child', 'parent', 'sibling', 'other'];
 
@@ -40,24 +45,39 @@ export function FamilyScreen({ route, navigation }: ScreenProps<'Family'>): Reac
       </Page>
     );
   const household = householdOf(copy, family.id);
+  const atHome = peopleAtSharedAddress(household);
   return (
     <Page
       title={familyTitle(family, t)}
       actions={<EditButton editor="EditFamily" id={family.id} />}
     >
-      {family.photoUrl ? (
-        <Photo label={t('directory.familyPhoto')} photoUrl={family.photoUrl} />
-      ) : null}
+      <FamilyPhoto family={family} style={styles.photo} />
+      {atHome[0] && (
+        <Card>
+          <IconFact
+            icon="map-pin"
+            label={t('common.field.address')}
+            value={atHome[0].address}
+            isPrivate={atHome.every((person) => isPrivate(person, 'address'))}
+          />
+        </Card>
+      )}
       <Card title={t('directory.people', { count: household.length })}>
         {household.map((person) => (
-          <PersonRow
+          <FamilyMember
             key={person.id}
             person={person}
             detail={placeInFamily(relativesAtHome(copy, person), t)}
-            onPress={() => navigation.push('Person', { id: person.id })}
+            livesApart={!atHome.includes(person)}
+            onOpen={() => navigation.push('Person', { id: person.id })}
           />
         ))}
+        {copy.viewer.hiddenFields.includes('phone') && (
+          <Text tone="quiet">{t('person.churchHides.phone')}</Text>
+        )}
       </Card>
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ photo: { width: '100%', maxWidth: 420, alignSelf: 'center' } });

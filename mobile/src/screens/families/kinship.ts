@@ -1,4 +1,10 @@
-import { foldName, type LocalCopy, type Person, type RelationKind } from '@church-directory/core';
+import {
+  foldName,
+  householdRank,
+  type LocalCopy,
+  type Person,
+  type RelationKind,
+} from '@church-directory/core';
 import { rowsOfPerson } from '@/stores/copy/lookups';
 import { findActivePerson, peopleOfFamily } from '@/stores/copy/rosters';
 
@@ -23,13 +29,10 @@ export function relativesAtHome(kin: Kin, { id, familyId }: Person): Relative[] 
 
 /** Couples and parents first, then their children, then anyone else; by first name within each. */
 export function householdOf(kin: Kin, familyId: string): Person[] {
-  const standing = (person: Person) => {
-    const kinds = relativesAtHome(kin, person).map(({ kind }) => kind);
-    if (kinds.includes('spouse') || kinds.includes('child')) return 0;
-    return kinds.includes('parent') ? 1 : 2;
-  };
+  const rank = (person: Person) =>
+    householdRank(relativesAtHome(kin, person).map(({ kind }) => kind));
   return peopleOfFamily(kin.people, familyId)
-    .map((person) => ({ person, order: `${standing(person)}${foldName(person.firstName)}` }))
+    .map((person) => ({ person, order: `${rank(person)}${foldName(person.firstName)}` }))
     .sort((left, right) => (left.order < right.order ? -1 : 1))
     .map(({ person }) => person);
 }

@@ -1,4 +1,4 @@
-import { ageOn, type Person } from '@church-directory/core';
+import { ageOn, type HideableField, type Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -7,56 +7,84 @@ import { Card } from '@/components/ui/Card';
 import { FollowToggle } from '@/components/directory/FollowToggle';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { useIsAdmin, useToday } from '@/hooks/useCopy';
+import { useCopy, useIsAdmin, useToday, useViewer } from '@/hooks/useCopy';
 import { formatDate } from '@/i18n/dates';
-import { ContactButton } from './ContactButton';
+import { formatDetail } from '@/i18n/personDetail';
+import { findById } from '@/stores/copy/lookups';
+import { FamilyPhoto } from '../families/FamilyPhoto';
+import { ContactButton, PhoneButtons } from './ContactButtons';
 import { IconFact } from './IconFact';
+import { missingContact } from './missingContact';
+import { isPrivate, PrivateMark } from './PrivateMark';
+
+const PHOTO_HEIGHT = 144;
+
+/** Their own photo, or else their family's, or else their initials. */
+function Likeness({ person }: { person: Person }): ReactElement {
+  const family = useCopy(({ families }) => findById(families, person.familyId));
+  return person.photoUrl ? (
+    <Avatar person={person} size={PHOTO_HEIGHT} />
+  ) : (
+    <FamilyPhoto
+      family={family}
+      style={styles.familyPhoto}
+      fallback={<Avatar person={person} size={88} />}
+    />
+  );
+}
 
 export function ContactCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const isAdmin = useIsAdmin();
-  const { phone, email, address, birthday, anniversary } = person;
+  const { phone, email, birthday, otherNames } = person;
   const age = isAdmin && birthday ? ageOn(birthday, today) : null;
-  const born = birthday && formatDate(birthday);
+  const missing = missingContact(person, useViewer().hiddenFields, t);
+  const fact = (field: HideableField) => ({
+    label: t(`common.field.${field}`),
+    value: formatDetail(field, person[field]),
+    isPrivate: isPrivate(person, field),
+  });
   return (
     <Card>
       <Column gap="md" style={styles.top}>
-        <Avatar person={person} size={person.photoUrl ? 144 : 88} />
+        {person.unlisted && <PrivateMark isWholePerson />}
+        <Likeness person={person} />
+        {otherNames ? (
+          <Text centered selectable>
+            {t('person.otherNames', { names: otherNames })}
+          </Text>
+        ) : null}
         {phone ? (
           <Column style={styles.phone}>
-            <Text look="caption" centered>
-              {t('common.field.phone')}
-            </Text>
+            <Text look="caption">{t('common.field.phone')}</Text>
             <Text look="pageTitle" tone="ink" centered selectable>
               {phone}
             </Text>
+            {isPrivate(person, 'phone') && <PrivateMark />}
           </Column>
-        ) : (
-          !email && (
-            <Text tone="quiet" centered>
-              {t('directory.noContact')}
-            </Text>
-          )
+        ) : null}
+        {phone || email ? (
+          <Row wrap style={styles.buttons}>
+            {phone ? <PhoneButtons address={phone} style={styles.button} /> : null}
+            {email ? <ContactButton way="email" address={email} style={styles.button} /> : null}
+          </Row>
+        ) : null}
+        {missing !== null && (
+          <Text tone="quiet" centered>
+            {missing}
+          </Text>
         )}
-        <Row wrap style={styles.buttons}>
-          {phone ? <ContactButton way="call" address={phone} /> : null}
-          {phone ? <ContactButton way="text" address={phone} /> : null}
-          {email ? <ContactButton way="email" address={email} /> : null}
-        </Row>
       </Column>
-      <IconFact icon="mail" label={t('common.field.email')} value={email} />
-      <IconFact icon="map-pin" label={t('common.field.address')} value={address} />
+      <IconFact icon="mail" {...fact('email')} />
+      <IconFact icon="map-pin" {...fact('address')} />
       <IconFact
         icon="gift"
-        label={t('common.field.birthday')}
-        value={age === null ? born : t('directory.withAge', { date: born, age })}
+        {...fact('birthday')}
+        {...(birthday &&
+          age !== null && { value: t('directory.withAge', { date: formatDate(birthday), age }) })}
       />
-      <IconFact
-        icon="heart"
-        label={t('common.field.anniversary')}
-        value={anniversary && formatDate(anniversary)}
-      />
+      <IconFact icon="heart" {...fact('anniversary')} />
       <FollowToggle person={person} />
     </Card>
   );
@@ -64,6 +92,8 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
 
 const styles = StyleSheet.create({
   top: { alignItems: 'center' },
-  phone: { alignSelf: 'stretch' },
+  familyPhoto: { height: PHOTO_HEIGHT },
+  phone: { alignSelf: 'stretch', alignItems: 'center' },
   buttons: { justifyContent: 'center', alignSelf: 'stretch' },
+  button: { minHeight: 52 },
 });

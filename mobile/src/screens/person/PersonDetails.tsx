@@ -14,6 +14,7 @@ import { familyTitle } from '../families/familyLabel';
 import { householdOf, relativesOf } from '../families/kinship';
 import { ContactCard } from './ContactCard';
 import { IconFact } from './IconFact';
+import { isPrivate } from './PrivateMark';
 
 interface PersonDetailsProps {
   person: Person;
@@ -35,7 +36,9 @@ function Kin({ person, onOpenPerson }: PersonDetailsProps): ReactElement {
       <PersonRow
         key={other.id}
         person={other}
-        detail={kind && t(`common.relation.${kind}`)}
+        detail={[kind && t(`common.relation.${kind}`), other.unlisted && t('person.unlisted')]
+          .filter(Boolean)
+          .join(' · ')}
         onPress={() => onOpenPerson(other.id)}
       />
     );
@@ -91,13 +94,20 @@ function Milestones({ person }: { person: Person }): ReactElement | null {
   const recorded = useCopy(({ milestones }) => rowsOfPerson(milestones, person.id));
   const derived = (['baptismDate', 'joinDate'] as const).flatMap((id) => {
     const date = person[id];
-    return date ? [{ id, date, label: t(`directory.milestone.${id}`) }] : [];
+    const label = t(`directory.milestone.${id}`);
+    return date ? [{ id, date, label, isPrivate: isPrivate(person, id) }] : [];
   });
   const all = [...derived, ...recorded].sort((left, right) => left.date.localeCompare(right.date));
   return all.length === 0 ? null : (
     <Card title={t('directory.milestones')}>
-      {all.map(({ id, label, date }) => (
-        <IconFact key={id} icon="flag" label={label} value={formatDate(date)} />
+      {all.map((milestone) => (
+        <IconFact
+          key={milestone.id}
+          icon="flag"
+          label={milestone.label}
+          value={formatDate(milestone.date)}
+          isPrivate={'isPrivate' in milestone && milestone.isPrivate}
+        />
       ))}
     </Card>
   );
