@@ -3,13 +3,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/directory/Avatar';
-import { Badge } from '@/components/ui/Badge';
-import { Column, Row } from '@/components/ui/Stack';
+import { Icon } from '@/components/ui/Icon';
+import { Column } from '@/components/ui/Stack';
 import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
-import { color, faintShadow, radius, space } from '@/constants/theme';
+import { color, radius, space } from '@/constants/theme';
 import { formatDate } from '@/i18n/dates';
 
 function namesOf({ people: [one, other] }: Celebration, t: TFunction): string {
@@ -29,56 +29,64 @@ function dayOf({ date }: Celebration, today: CalendarDate, t: TFunction): string
   return formatDate(date, { weekday: 'long', day: 'numeric', month: 'long' });
 }
 
+interface CelebrationRowProps {
+  celebration: Celebration;
+  today: CalendarDate;
+  isFollowed: boolean;
+  /** A week's rows make one card. */
+  opensWeek: boolean;
+  closesWeek: boolean;
+}
+
 export function CelebrationRow({
   celebration,
   today,
   isFollowed,
-}: {
-  celebration: Celebration;
-  today: CalendarDate;
-  isFollowed: boolean;
-}): ReactElement {
+  opensWeek,
+  closesWeek,
+}: CelebrationRowProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { kind, date, people } = celebration;
+  const names = namesOf(celebration, t);
+  const event = `${dayOf(celebration, today, t)} · ${occasionOf(celebration, t)}`;
   return (
-    <View style={styles.slot}>
-      <Pressable
-        style={[styles.card, date === today && styles.today]}
-        onPress={() => navigation.navigate('Person', { id: people[0].id })}
-      >
-        <Avatar person={people[0]} />
-        <Column grow gap="xs">
-          <Column>
-            <Text look="title">{namesOf(celebration, t)}</Text>
-            <Text>{dayOf(celebration, today, t)}</Text>
-          </Column>
-          <Row wrap gap="xs">
-            <Badge
-              mood="warning"
-              icon={kind === 'birthday' ? 'gift' : 'heart'}
-              label={occasionOf(celebration, t)}
-            />
-            {isFollowed && <Badge icon="bell" label={t('celebrations.following')} />}
-          </Row>
-        </Column>
-      </Pressable>
-    </View>
+    <Pressable
+      aria-label={isFollowed ? [names, event, t('celebrations.following')].join(', ') : undefined}
+      style={[
+        styles.row,
+        opensWeek ? styles.opening : styles.following,
+        closesWeek && styles.closing,
+        date === today && styles.today,
+      ]}
+      onPress={() => navigation.navigate('Person', { id: people[0].id })}
+    >
+      <Avatar person={people[0]} size={40} />
+      <Column grow>
+        <Text look="title">{names}</Text>
+        <Text look="caption" tone={date === today ? 'onAmber' : 'prose'}>
+          {event}
+        </Text>
+      </Column>
+      <Column gap="xs">
+        <Icon name={kind === 'birthday' ? 'gift' : 'heart'} size={16} tone="onAmber" />
+        {isFollowed && <Icon name="bell" size={16} />}
+      </Column>
+    </Pressable>
   );
 }
 
 const styles = StyleSheet.create({
-  slot: { paddingBottom: space.sm },
-  card: {
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.md,
-    padding: space.md,
-    borderWidth: 2,
-    borderColor: color.card,
-    borderRadius: radius.card,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
     backgroundColor: color.card,
-    boxShadow: faintShadow,
   },
-  today: { borderColor: color.amber },
+  opening: { borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
+  following: { borderTopWidth: 1, borderTopColor: color.ground },
+  closing: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
+  today: { backgroundColor: color.paleAmber },
 });

@@ -118,11 +118,17 @@ export function CelebrationsScreen(): ReactElement {
         data={items}
         keyExtractor={(item) => (typeof item === 'string' ? item : item.kind + item.people[0].id)}
         contentContainerStyle={styles.list}
-        renderItem={({ item }) =>
+        renderItem={({ item, index }) =>
           typeof item === 'string' ? (
             <WeekHeading week={item} today={today} />
           ) : (
-            <CelebrationRow celebration={item} today={today} isFollowed={isFollowed(item)} />
+            <CelebrationRow
+              celebration={item}
+              today={today}
+              isFollowed={isFollowed(item)}
+              opensWeek={typeof items[index - 1] !== 'object'}
+              closesWeek={typeof items[index + 1] !== 'object'}
+            />
           )
         }
         ListEmptyComponent={
