@@ -1,21 +1,16 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { color } from '@/constants/theme';
 import { useIsAdmin } from '@/hooks/useCopy';
-import { useLayout } from '@/hooks/useLayout';
 import { coveredScreens } from '@/platform/coveredScreens';
-import { addresses } from './addresses';
+import { addresses, takeWantedState, type Standing } from './addresses';
+import { Frame } from './Frame';
 import type { Routes } from './routes';
 import { withinBoundary } from './ScreenBoundary';
 import { isTab, screens, screensOpenTo } from './screens';
-import { SideBar } from './SideBar';
 import { Tabs } from './Tabs';
-
-const homes = { stranger: 'SignIn', applicant: 'Join', member: 'Tabs' } as const;
-export type Standing = keyof typeof homes;
 
 const Stack = createNativeStackNavigator<Routes>();
 const theme = {
@@ -27,24 +22,26 @@ const theme = {
 export function Navigator({ standing }: { standing: Standing }): ReactElement {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
-  const { hasSideBar } = useLayout();
-  const linking = useMemo(() => addresses(homes[standing]), [standing]);
+  const linking = useMemo(() => addresses(standing), [standing]);
+  const [wantedState] = useState(() => takeWantedState(standing));
   // Titles end up in the browser's history, so they name the screen and never a person.
   const formatter = (_options: unknown, route?: { name: string }) =>
     `${t(`screens.${(route?.name ?? 'Tabs') as keyof Routes}`)} · ${t('common.appName')}`;
 
   return (
-    <NavigationContainer theme={theme} linking={linking} documentTitle={{ formatter }}>
+    <NavigationContainer
+      theme={theme}
+      linking={linking}
+      initialState={wantedState}
+      documentTitle={{ formatter }}
+    >
       <Stack.Navigator
         screenOptions={{ headerShown: false, presentation: coveredScreens.presentation }}
         screenLayout={withinBoundary}
         layout={({ children, state, navigation }) => (
-          <View style={styles.frame}>
-            {standing === 'member' && hasSideBar && (
-              <SideBar state={state} navigation={navigation} />
-            )}
-            <View style={styles.screens}>{children}</View>
-          </View>
+          <Frame state={state} navigation={navigation} isMember={standing === 'member'}>
+            {children}
+          </Frame>
         )}
       >
         {standing === 'member' && <Stack.Screen name="Tabs" component={Tabs} />}
@@ -61,8 +58,3 @@ export function Navigator({ standing }: { standing: Standing }): ReactElement {
     </NavigationContainer>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { flex: 1, flexDirection: 'row' },
-  screens: { flex: 1 },
-});

@@ -1,10 +1,3 @@
-import {
-  CommonActions,
-  getFocusedRouteNameFromRoute,
-  type NavigationHelpers,
-  type NavigationState,
-  type ParamListBase,
-} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -16,37 +9,22 @@ import { color, SIDE_BAR_WIDTH, space } from '@/constants/theme';
 import { useIsAdmin, useViewer } from '@/hooks/useCopy';
 import { useInboxCount } from '@/hooks/useInboxCount';
 import { MenuItem } from './MenuItem';
-import type { ScreenName } from './routes';
-import { isTab, menuOf, screens } from './screens';
+import { currentPlace, useGoToPlace, type RootStack } from './places';
+import { menuOf } from './screens';
 
-/** Takes the tabs' place on wide screens, and stays while a detail is open. */
-export function SideBar({
-  state,
-  navigation,
-}: {
-  state: NavigationState;
-  navigation: NavigationHelpers<ParamListBase>;
-}): ReactElement {
+/** Takes the tabs' place on wide screens. An admin's pages are listed under Admin, which comes last. */
+export function SideBar(stack: RootStack): ReactElement {
   const { t } = useTranslation();
   const { church } = useViewer();
   const isAdmin = useIsAdmin();
+  const goToPlace = useGoToPlace(stack);
   const waiting = useInboxCount();
   const { top } = useSafeAreaInsets();
 
-  const places = menuOf('sideBar', isAdmin ? 'admin' : 'member');
-  const opened = state.routes.map((route) =>
-    route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Directory') : route.name,
-  ) as ScreenName[];
-  const current = opened
-    .map((name) => screens[name].under ?? name)
-    .reverse()
-    .find((name) => places.some((place) => place.name === name));
-
-  function open(route: ScreenName) {
-    if (isTab(route))
-      navigation.dispatch(CommonActions.navigate('Tabs', { screen: route }, { pop: true }));
-    else navigation.dispatch(CommonActions.navigate(route, undefined, { pop: true }));
-  }
+  const visitor = isAdmin ? 'admin' : 'member';
+  const adminPages = menuOf('admin', visitor);
+  const places = [...menuOf('sideBar', visitor), ...adminPages];
+  const current = currentPlace(stack.state, places);
 
   return (
     <View
@@ -61,17 +39,18 @@ export function SideBar({
             <Text look="title">{church.name}</Text>
           </Column>
         </Row>
-        <Column role="tablist" gap="xs">
-          {places.map(({ name: route, icon }) => (
-            <MenuItem
-              key={route}
-              place="sideBar"
-              label={t(`screens.${route}`)}
-              icon={icon}
-              isCurrent={route === current}
-              count={route === 'Admin' ? waiting : 0}
-              onPress={() => open(route)}
-            />
+        <Column role="tablist">
+          {places.map((place) => (
+            <View key={place.name} style={adminPages.includes(place) && styles.adminPage}>
+              <MenuItem
+                place="sideBar"
+                label={t(`screens.${place.name}`)}
+                icon={place.icon}
+                isCurrent={place.name === current}
+                count={place.name === 'Inbox' ? waiting : 0}
+                onPress={() => goToPlace(place.name)}
+              />
+            </View>
           ))}
         </Column>
       </ScrollView>
@@ -87,5 +66,11 @@ const styles = StyleSheet.create({
     backgroundColor: color.card,
   },
   content: { gap: space.lg, padding: space.md },
+  adminPage: {
+    marginLeft: space.xl - 2,
+    paddingLeft: space.xs,
+    borderLeftWidth: 1,
+    borderLeftColor: color.divider,
+  },
   church: { padding: space.sm },
 });

@@ -1,53 +1,19 @@
-import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { color } from '@/constants/theme';
 import { useIsAdmin } from '@/hooks/useCopy';
-import { useInboxCount } from '@/hooks/useInboxCount';
-import { useLayout } from '@/hooks/useLayout';
-import { MenuItem } from './MenuItem';
 import type { TabRoutes } from './routes';
 import { withinBoundary } from './ScreenBoundary';
 import { menuOf, screens } from './screens';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
-const useTabs = () => menuOf('tabBar', useIsAdmin() ? 'admin' : 'member');
-
-function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
-  const waiting = useInboxCount();
-  const tabs = useTabs();
-  return (
-    <View
-      role="navigation"
-      aria-label={t('common.mainMenu')}
-      style={[styles.bar, { paddingBottom: insets.bottom }]}
-    >
-      <View role="tablist" style={styles.tabs}>
-        {tabs.map(({ name, icon }) => (
-          <MenuItem
-            key={name}
-            place="tabBar"
-            label={t(`screens.${name}`)}
-            icon={icon}
-            isCurrent={name === state.routes[state.index]?.name}
-            count={name === 'Admin' ? waiting : 0}
-            onPress={() => navigation.navigate(name as keyof TabRoutes)}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
-
+/** Their bar is drawn by the `Frame`, so that it stays under the screens that open over them. */
 export function Tabs(): ReactElement {
-  const { hasSideBar } = useLayout();
-  const tabs = useTabs();
+  const tabs = menuOf('tabBar', useIsAdmin() ? 'admin' : 'member');
   return (
     <Tab.Navigator
-      tabBar={(props) => (hasSideBar ? null : <TabBar {...props} />)}
+      tabBar={() => null}
+      backBehavior="fullHistory"
       screenOptions={{ headerShown: false }}
       screenLayout={withinBoundary}
     >
@@ -61,8 +27,3 @@ export function Tabs(): ReactElement {
     </Tab.Navigator>
   );
 }
-
-const styles = StyleSheet.create({
-  bar: { borderTopWidth: 1, borderTopColor: color.divider, backgroundColor: color.card },
-  tabs: { flexDirection: 'row' },
-});

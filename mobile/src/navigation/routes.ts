@@ -26,6 +26,7 @@ export type AdminRoutes = {
   Visibility: undefined;
   Church: undefined;
   Csv: undefined;
+  PaperDirectory: undefined;
   Announce: undefined;
   Dashboard: undefined;
   /** The log's filters. They come from the address, so the screen checks them. */

@@ -29,6 +29,8 @@ export interface Screen {
   menu?: { icon: IconName; listedIn: Menu[] };
   /** The menu entry that stays marked while this screen is open. */
   under?: ScreenName;
+  /** The tab bar stays under it. A form takes that room for its keyboard. */
+  keepsTabs?: true;
 }
 
 const members: Visitor[] = ['member', 'admin'];
@@ -37,7 +39,7 @@ const sideBar = (icon: IconName): Screen['menu'] => ({ icon, listedIn: ['sideBar
 
 function admin(path: string, component: Screen['component'], icon?: IconName): Screen {
   const menu: Screen['menu'] = icon && { icon, listedIn: ['admin'] };
-  return { path: `manage/${path}`, openTo: ['admin'], component, menu, under: 'Admin' };
+  return { path: `manage/${path}`, openTo: ['admin'], component, menu };
 }
 
 const AdminHome = adminScreen('AdminHomeScreen')();
@@ -53,18 +55,20 @@ export const screens: Record<ScreenName, Screen> = {
   Join: { path: 'join', openTo: ['applicant'], component: () => JoinScreen },
 
   Directory: { path: '', openTo: members, component: () => DirectoryScreen, menu: tab('search') },
-  Person: { path: 'people/:id', openTo: members, component: () => PersonScreen },
+  Person: { path: 'people/:id', openTo: members, component: () => PersonScreen, keepsTabs: true },
   Families: {
     path: 'families',
     openTo: members,
     component: () => FamiliesScreen,
     menu: sideBar('home'),
+    keepsTabs: true,
   },
   Family: {
     path: 'families/:id',
     openTo: members,
     component: () => FamilyScreen,
     under: 'Families',
+    keepsTabs: true,
   },
   Celebrations: {
     path: 'celebrations',
@@ -73,12 +77,19 @@ export const screens: Record<ScreenName, Screen> = {
     menu: tab('gift'),
   },
   Groups: { path: 'groups', openTo: members, component: () => GroupsScreen, menu: tab('users') },
-  Group: { path: 'groups/:id', openTo: members, component: () => GroupScreen, under: 'Groups' },
+  Group: {
+    path: 'groups/:id',
+    openTo: members,
+    component: () => GroupScreen,
+    under: 'Groups',
+    keepsTabs: true,
+  },
   Notices: {
     path: 'notices',
     openTo: members,
     component: () => NoticesScreen,
     menu: sideBar('bell'),
+    keepsTabs: true,
   },
   Profile: { path: 'profile', openTo: members, component: () => ProfileScreen, menu: tab('user') },
   RequestChange: {
@@ -92,19 +103,24 @@ export const screens: Record<ScreenName, Screen> = {
     openTo: ['applicant', ...members],
     component: () => SettingsScreen,
     menu: sideBar('settings'),
+    keepsTabs: true,
   },
 
   Admin: { path: 'manage', openTo: ['admin'], component: () => AdminTab, menu: tab('shield') },
   Inbox: admin('inbox', adminScreen('InboxScreen'), 'inbox'),
   Dashboard: admin('dashboard', adminScreen('DashboardScreen'), 'bar-chart-2'),
   ManagePeople: admin('people', adminScreen('ManagePeopleScreen'), 'user'),
-  EditPerson: admin('people/:id', adminScreen('EditPersonScreen')),
+  EditPerson: { ...admin('people/:id', adminScreen('EditPersonScreen')), under: 'ManagePeople' },
   ManageFamilies: admin('families', adminScreen('ManageFamiliesScreen'), 'home'),
-  EditFamily: admin('families/:id', adminScreen('EditFamilyScreen')),
+  EditFamily: {
+    ...admin('families/:id', adminScreen('EditFamilyScreen')),
+    under: 'ManageFamilies',
+  },
   ManageGroups: admin('groups', adminScreen('ManageGroupsScreen'), 'users'),
-  EditGroup: admin('groups/:id', adminScreen('EditGroupScreen')),
+  EditGroup: { ...admin('groups/:id', adminScreen('EditGroupScreen')), under: 'ManageGroups' },
   Announce: admin('announce', adminScreen('AnnounceScreen'), 'send'),
   Csv: admin('csv', adminScreen('CsvScreen'), 'file-text'),
+  PaperDirectory: admin('paper', adminScreen('PaperDirectoryScreen'), 'printer'),
   Users: admin('users', adminScreen('UsersScreen'), 'key'),
   Visibility: admin('visibility', adminScreen('VisibilityScreen'), 'eye'),
   Church: admin('church', adminScreen('ChurchScreen'), 'map-pin'),

@@ -13,6 +13,8 @@ interface Question {
   /** The label of the button that goes ahead. */
   action: string;
   isHarmless?: boolean;
+  /** It may be asked while the browser is undoing a Back, so whoever asks also hears the next one. */
+  isAboutLeaving?: boolean;
 }
 
 const useQuestion = create<{ open: (Question & { resolve: (agreed: boolean) => void }) | null }>(
@@ -24,11 +26,16 @@ function answer(agreed: boolean): void {
   useQuestion.setState({ open: null });
 }
 
-whenSignedOut(() => answer(false));
+/** Closes the open question, if there is one, as a no. */
+export function withdrawQuestion(): void {
+  answer(false);
+}
+
+whenSignedOut(withdrawQuestion);
 
 /** Whether the user agrees. `Alert.alert` does nothing on the web. */
 export function askFirst(question: Question): Promise<boolean> {
-  answer(false);
+  withdrawQuestion();
   return new Promise((resolve) => useQuestion.setState({ open: { ...question, resolve } }));
 }
 
@@ -37,7 +44,7 @@ export function Confirmations(): ReactElement | null {
   const { open } = useQuestion();
   return (
     open && (
-      <Dialog title={open.title} onClose={() => answer(false)}>
+      <Dialog title={open.title} onClose={withdrawQuestion} passesBackOn={open.isAboutLeaving}>
         <Text>{open.message}</Text>
         <Row wrap>
           <Button
@@ -45,7 +52,7 @@ export function Confirmations(): ReactElement | null {
             label={open.action}
             onPress={() => answer(true)}
           />
-          <Button kind="secondary" label={t('common.cancel')} onPress={() => answer(false)} />
+          <Button kind="secondary" label={t('common.cancel')} onPress={withdrawQuestion} />
         </Row>
       </Dialog>
     )

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/constants/theme';
+import { useClosedByBack } from '@/platform/dialogHistory';
 import { useDialogTurn } from '@/platform/dialogTurn';
 import { IconButton } from './Button';
 import { Card } from './Card';
@@ -14,14 +15,23 @@ interface DialogProps {
   onClose: () => void;
   /** For content that scrolls by itself: the dialog takes all the height it may. */
   holdsList?: boolean;
+  /** The browser's Back goes to the screen behind, which has a use for it. */
+  passesBackOn?: boolean;
   children: ReactNode;
 }
 
-/** Open for as long as it is rendered. Escape and Android's back button close it. */
-export function Dialog({ title, onClose, holdsList, children }: DialogProps): ReactElement {
+/** Open for as long as it is rendered. Escape and Back close it. */
+export function Dialog({
+  title,
+  onClose,
+  holdsList,
+  passesBackOn,
+  children,
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const hasTurn = useDialogTurn();
+  useClosedByBack(passesBackOn ? undefined : onClose);
   return (
     <Modal
       visible={hasTurn}

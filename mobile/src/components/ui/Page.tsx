@@ -1,10 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, space } from '@/constants/theme';
+import { useLayout } from '@/hooks/useLayout';
 import { useIsOnline } from '@/stores/connection';
+import { useSync } from '@/stores/copy/sync';
 import { refreshAccount } from '@/stores/session/session';
 import { Badge } from './Badge';
 import { Banner } from './Banner';
@@ -13,6 +15,9 @@ import { Column, Row } from './Stack';
 import { Text } from './Text';
 
 const widths = { text: 760, wide: 1200 };
+
+/** The tab bar then keeps the page clear of the home bar. */
+export const IsAboveTabBar = createContext(false);
 
 interface PageProps {
   title: string;
@@ -45,8 +50,13 @@ export function Page({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isOnline = useIsOnline();
+  const { hasSideBar } = useLayout();
+  const churchName = useSync(({ copy }) => copy?.viewer.church.name);
   const column = [styles.column, { maxWidth: widths[width] }];
-  const bottom = isTab ? 0 : insets.bottom;
+  const bottom = use(IsAboveTabBar) ? 0 : insets.bottom;
+  const offlineBadge = !isOnline && (
+    <Badge mood="warning" icon="wifi-off" label={t('common.offline')} />
+  );
   const offlineNote = needsConnection && !isOnline && (
     <Banner mood="warning" message={t('common.needsConnection')}>
       <Button kind="secondary" label={t('common.retry')} onPress={() => void refreshAccount()} />
@@ -64,7 +74,7 @@ export function Page({
         >
           {title}
         </Text>
-        {!isOnline && <Badge mood="warning" icon="wifi-off" label={t('common.offline')} />}
+        {hasSideBar && offlineBadge}
       </Row>
       {actions}
     </Row>
@@ -82,15 +92,29 @@ export function Page({
       <Column
         style={[column, styles.head, holdsList && styles.aboveList, isHeadHidden && styles.hidden]}
       >
-        {!isTab && (
-          <Button
-            kind="plain"
-            icon="arrow-left"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-            style={styles.back}
-          />
-        )}
+        <Row wrap style={!hasSideBar && styles.topLine}>
+          {!isTab && (
+            <Button
+              kind="plain"
+              icon="arrow-left"
+              label={t('common.back')}
+              onPress={() => navigation.goBack()}
+              style={styles.back}
+            />
+          )}
+          {!hasSideBar && (
+            <>
+              <Text
+                look="caption"
+                numberOfLines={1}
+                style={[styles.church, !isTab && styles.besideBack]}
+              >
+                {churchName}
+              </Text>
+              {offlineBadge}
+            </>
+          )}
+        </Row>
         {holdsList && titleRow}
       </Column>
       {holdsList ? (
@@ -123,7 +147,10 @@ const styles = StyleSheet.create({
   head: { paddingTop: space.sm },
   aboveList: { paddingBottom: space.sm },
   hidden: { display: 'none' },
-  back: { alignSelf: 'flex-start', marginLeft: -space.sm },
+  topLine: { minHeight: 24 },
+  church: { flex: 1 },
+  besideBack: { textAlign: 'right' },
+  back: { marginLeft: -space.sm },
   titleRow: { minHeight: 48, alignContent: 'center' },
   scrollingTitle: { marginBottom: -space.xs },
   title: { flexGrow: 1, flexShrink: 1 },

@@ -8,7 +8,9 @@ import { Page } from '@/components/ui/Page';
 import { space } from '@/constants/theme';
 import { useIsCramped } from '@/hooks/useIsCramped';
 import { useLayout } from '@/hooks/useLayout';
+import { pushParams } from '@/navigation/pushParams';
 import type { TabRoutes } from '@/navigation/routes';
+import { useTabBarRoom } from '@/navigation/tabBarRoom';
 import { useSearch } from '@/stores/copy/search';
 import { PersonPane } from '../person/PersonPane';
 import { SearchPane } from './SearchPane';
@@ -22,12 +24,13 @@ export function DirectoryScreen({
   const { hasTwoPanes, hasSideBar } = useLayout();
   const isCramped = useIsCramped();
   const needsRoom = useSearch(({ text }) => text !== '' && isCramped);
+  useTabBarRoom(needsRoom);
   const isFocused = useIsFocused();
   const openId = route.params?.personId;
 
   const open = useCallback(
     (id: string) => {
-      if (hasTwoPanes) return tab.setParams({ personId: id });
+      if (hasTwoPanes) return pushParams(tab, { personId: id });
       Keyboard.dismiss();
       navigation.navigate('Person', { id });
     },
