@@ -5,6 +5,7 @@ import multipart from '@fastify/multipart';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { LogController, type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { Context } from './context';
+import { saveAccessChangesBeforeReplying } from './plugins/accessChanges';
 import { refuseConnection, replyWithError, useErrorFormat } from './plugins/errors';
 import { useSchemas } from './plugins/schemas';
 import { useSecurityHeaders } from './plugins/security';
@@ -38,6 +39,7 @@ export async function createApp(
     brotliOptions: { params: { [constants.BROTLI_PARAM_QUALITY]: 2 } },
     zlibOptions: { level: 2 },
   });
+  saveAccessChangesBeforeReplying(app, context);
   await registerRoutes(app, context);
   await serveWebApp(app);
   return app;

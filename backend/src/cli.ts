@@ -1,4 +1,3 @@
-#!/usr/bin/env node
 import { resolve } from 'node:path';
 import { setFlagsFromString } from 'node:v8';
 import { program } from 'commander';

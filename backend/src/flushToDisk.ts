@@ -1,4 +1,5 @@
-import { open, rename } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import { open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname } from 'node:path';
 
 export async function flushToDisk(path: string, kind: 'file' | 'folder'): Promise<void> {
@@ -12,4 +13,21 @@ export async function flushToDisk(path: string, kind: 'file' | 'folder'): Promis
 export async function moveIntoPlace(unfinished: string, place: string): Promise<void> {
   await rename(unfinished, place);
   await flushToDisk(dirname(place), 'folder');
+}
+
+export const UNFINISHED_SUFFIX = '.unfinished';
+
+/** The file appears whole or not at all, for its owner's eyes only. */
+export async function writeWholeFile(
+  file: string,
+  parts: Iterable<string> | AsyncIterable<Buffer>,
+): Promise<void> {
+  const unfinished = `${file}.${randomBytes(4).toString('hex')}${UNFINISHED_SUFFIX}`;
+  try {
+    await writeFile(unfinished, parts, { flag: 'wx', mode: 0o600 });
+    await flushToDisk(unfinished, 'file');
+    await moveIntoPlace(unfinished, file);
+  } finally {
+    await rm(unfinished, { force: true });
+  }
 }

@@ -4,7 +4,9 @@ import { createGunzip } from 'node:zlib';
 import type { z } from 'zod';
 import { OperatorError, reasonOf } from '../operatorError';
 import { envelope, FORMAT_VERSION, header, tableHeading, type Header } from './format';
-import { BATCH_BYTES } from './tables';
+
+/** How much of a table moves at a time. Prisma holds on to its last hundred queries. */
+const BATCH_BYTES = 250_000;
 
 /** Far more than the largest row, a photo. */
 const LONGEST_LINE = 32_000_000;

@@ -1,66 +1,59 @@
-import { randomBytes } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { rm } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
+import { promisify } from 'node:util';
+import { constants, gzip } from 'node:zlib';
 import type { Context } from '../context';
-import type { Queries } from '../database/queries';
-import { migrationsOf, NO_TIMEOUT } from '../database/migrate';
-import { flushToDisk, moveIntoPlace } from '../flushToDisk';
+import { VERSION_TABLE } from '../database/migrate';
+import { inOneTransaction, type Snapshot, type WithSnapshot } from '../database/snapshot';
+import { writeWholeFile } from '../flushToDisk';
+import { checkTables } from './checkTables';
 import { FORMAT, FORMAT_VERSION, type Header, type TableHeading } from './format';
-import { BACKED_UP_TABLES, BATCH_BYTES, lockTables } from './tables';
+import { recordBackup } from './lastBackup';
+import { BACKED_UP_TABLES } from './tables';
 
-export const UNFINISHED_SUFFIX = '.unfinished';
+/** About what the embedded database reads in the time that it takes for one photo. */
+const SLICE_BYTES = 40_000;
 
 const line = (value: Header | TableHeading) => `${JSON.stringify(value)}\n`;
 
-async function* dumpTable(tx: Queries, table: string): AsyncGenerator<string> {
-  const [{ rows, bytes }] = await tx.$queryRawUnsafe<[{ rows: number; bytes: number }]>(
-    `SELECT count(*)::int AS rows, pg_table_size('"${table}"')::float8 AS bytes FROM "${table}"`,
-  );
-  yield line({ table, rows });
-
-  const perBatch = Math.ceil((rows * BATCH_BYTES) / Math.max(bytes, BATCH_BYTES));
-  await tx.$executeRawUnsafe(
-    `DECLARE dump NO SCROLL CURSOR FOR SELECT row_to_json(item.*)::text AS json FROM "${table}" item`,
-  );
-  for (let written = 0; written < rows; written += perBatch) {
-    const batch = await tx.$queryRawUnsafe<{ json: string }[]>(`FETCH ${perBatch} FROM dump`);
-    // A line break can only be white space inside a `json` column.
-    yield batch.map(({ json }) => `${json.replaceAll('\n', ' ')}\n`).join('');
-  }
-  await tx.$executeRawUnsafe('CLOSE dump');
+/** Gzip members in a row are one gzip file. Photos hold no repeats, and looking for some takes most of the time. */
+function pack(text: string, table?: string): Promise<Buffer> {
+  const strategy = table === 'Photo' ? constants.Z_HUFFMAN_ONLY : constants.Z_DEFAULT_STRATEGY;
+  return promisify(gzip)(text, { level: 1, strategy, chunkSize: 4 * SLICE_BYTES });
 }
 
-async function* dump(tx: Queries, now: Date): AsyncGenerator<string> {
-  // Before the snapshot, to which the tables of a restore under way would look empty. Writes go on.
-  await lockTables(tx, 'SHARE');
-  yield line({
-    format: FORMAT,
-    version: FORMAT_VERSION,
-    schema: await migrationsOf(tx).getDatabaseVersion(),
-    createdAt: now.toISOString(),
-    tables: BACKED_UP_TABLES.length,
+async function* dump(snapshot: Snapshot, madeAt: Date): AsyncGenerator<Buffer> {
+  const [migrated] = await snapshot.ask<{ version: number }>(
+    `SELECT max(version)::int AS version FROM ${VERSION_TABLE}`,
+  );
+  yield pack(
+    line({
+      format: FORMAT,
+      version: FORMAT_VERSION,
+      schema: migrated!.version,
+      createdAt: madeAt.toISOString(),
+      tables: snapshot.tables.length,
+    }),
+  );
+  for (const { name, bytes, places } of snapshot.tables) {
+    yield pack(line({ table: name, rows: places.length }));
+    const perSlice = Math.ceil((places.length * SLICE_BYTES) / Math.max(bytes, SLICE_BYTES));
+    for (let first = 0; first < places.length; first += perSlice) {
+      const rows = await snapshot.rowsAt(name, places.slice(first, first + perSlice));
+      // A line break can only be white space inside a `json` column.
+      yield pack(rows.map((row) => `${row.replaceAll('\n', ' ')}\n`).join(''), name);
+    }
+  }
+}
+
+/** Every church as of one moment. The file appears only if a restore would take it. */
+export async function writeBackup(
+  { db, clock }: Context,
+  file: string,
+  withSnapshot: WithSnapshot = inOneTransaction,
+): Promise<void> {
+  const madeAt = clock();
+  await withSnapshot(db, BACKED_UP_TABLES, async (snapshot) => {
+    await checkTables(snapshot);
+    await writeWholeFile(file, dump(snapshot, madeAt));
   });
-  for (const table of BACKED_UP_TABLES) yield* dumpTable(tx, table);
-}
-
-/** Every church as of one moment. The file appears whole or not at all, for its owner's eyes only. */
-export async function writeBackup({ db, clock }: Context, file: string): Promise<void> {
-  const unfinished = `${file}.${randomBytes(4).toString('hex')}${UNFINISHED_SUFFIX}`;
-  try {
-    await db.$transaction(
-      (tx) =>
-        pipeline(
-          dump(tx, clock()),
-          createGzip({ level: 1, chunkSize: BATCH_BYTES }),
-          createWriteStream(unfinished, { flags: 'wx', mode: 0o600 }),
-        ),
-      { ...NO_TIMEOUT, isolationLevel: 'RepeatableRead' },
-    );
-    await flushToDisk(unfinished, 'file');
-    await moveIntoPlace(unfinished, file);
-  } finally {
-    await rm(unfinished, { force: true });
-  }
+  await recordBackup(db, madeAt);
 }

@@ -1,11 +1,12 @@
 import cron from 'node-cron';
 import type { Context } from '../context';
+import { accessChangesJob } from './accessChanges';
 import { cleanUpJob, upkeepJob } from './housekeeping';
 import type { Job } from './job';
 import { nightlyBackupJob } from './nightlyBackup';
 import { noticeJobs } from './notices';
 
-const everyServer = [...noticeJobs, cleanUpJob];
+const everyServer = [...noticeJobs, cleanUpJob, accessChangesJob];
 /** A PostgreSQL server tends itself, and its backups are its operator's to schedule. */
 const embeddedOnly = [upkeepJob, nightlyBackupJob];
 
@@ -20,24 +21,20 @@ export function startJobs(
   const jobs = context.config.databaseUrl ? everyServer : [...everyServer, ...embeddedOnly];
   const running = new Map<Job, Promise<void>>();
   const stopping = new AbortController();
-  const tasks = jobs.map((job) =>
-    cron.schedule(
-      job.schedule,
-      () => {
-        if (running.has(job)) return;
-        running.set(
-          job,
-          job
-            .run(context, stopping.signal)
-            .catch((error: unknown) => {
-              if (!stopping.signal.aborted) onFailure(job, error);
-            })
-            .finally(() => running.delete(job)),
-        );
-      },
-      PATIENT,
-    ),
-  );
+
+  function start(job: Job): void {
+    if (running.has(job)) return;
+    const run = job
+      .run(context, stopping.signal)
+      .catch((error: unknown) => {
+        if (!stopping.signal.aborted) onFailure(job, error);
+      })
+      .finally(() => running.delete(job));
+    running.set(job, run);
+  }
+
+  const tasks = jobs.map((job) => cron.schedule(job.schedule, () => start(job), PATIENT));
+  jobs.filter((job) => job.runsAtStart).forEach(start);
   return async () => {
     stopping.abort();
     for (const task of tasks) await task.destroy();

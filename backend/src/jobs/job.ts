@@ -5,6 +5,7 @@ export interface Job {
   name: string;
   /** A cron expression, in the server's own time. */
   schedule: string;
+  runsAtStart?: boolean;
   /** The server waits for its jobs before it stops, so a long one gives up when `stopping` fires. */
   run(context: Context, stopping?: AbortSignal): Promise<void>;
 }

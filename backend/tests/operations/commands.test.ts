@@ -1,4 +1,4 @@
-import { existsSync, readdirSync } from 'node:fs';
+import { existsSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test, vi } from 'vitest';
 import { newFolder, newSettings, runCommand, serve } from './support/program';
@@ -15,7 +15,9 @@ test('a church moves by backup and restore from the embedded database to another
   expect((await runCommand(addChurch('UTC'), embedded)).output).toContain('Added Hope.');
 
   expect(await runCommand(['backup', there], embedded)).toMatchObject({ code: 0 });
-  expect((await runCommand(['restore', there], other)).output).toContain('Churches: 1');
+  expect((await runCommand(['restore', there], other)).output).toMatch(
+    /Churches: 1\n.*\nNothing was carried over/,
+  );
   expect(await runCommand(['backup', back], other)).toMatchObject({ code: 0 });
   expect(await runCommand(['backup', back], other)).toEqual({
     code: 1,
@@ -36,6 +38,27 @@ test('a church moves by backup and restore from the embedded database to another
 
   const server = await serve(other);
   expect((await server.anonymous.get('/auth/options')).body.hasChurch).toBe(true);
+});
+
+test('after a crash and the loss of the database, restore says what it carried over', async () => {
+  const settings = await newSettings();
+  const file = join(newFolder(), 'church.backup');
+  let server = await serve(settings);
+  const tokens = await server.setUp();
+  await server.signal('SIGTERM');
+  await runCommand(['backup', file], settings);
+
+  server = await serve(settings);
+  await server
+    .as(tokens)
+    .put('/admin/visibility', { field: 'phone', role: 'member', visible: false });
+  await server.signal('SIGKILL');
+  rmSync(join(settings.DATA_DIR, 'database'), { recursive: true, force: true });
+
+  const anew = { ...(await newSettings()), DATA_DIR: settings.DATA_DIR };
+  expect((await runCommand(['restore', file], anew)).output).toMatch(
+    /Carried over from after the backup:\n {2}Fields hidden from members: 1$/,
+  );
 });
 
 test('where there is no church, backup says so and writes nothing', async () => {
