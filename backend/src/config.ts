@@ -4,6 +4,10 @@ import { OperatorError } from './operatorError';
 
 const port = { error: 'must be a number from 0 to 65535' };
 
+const mailCount = z.coerce
+  .number({ error: 'must be a whole number from 1 up' })
+  .refine((count) => Number.isInteger(count) && count > 0, 'must be a whole number from 1 up');
+
 /** Trusting every address (`/0`) would let any caller choose their own. */
 const proxy = z
   .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.enum(['loopback', 'uniquelocal'])])
@@ -28,7 +32,7 @@ const settings = z
       .refine((list) => list.split(',').every((item) => proxy.safeParse(item.trim()).success), {
         error: "must list the proxies' addresses, such as 127.0.0.1 or 10.0.0.0/8, with commas",
       })
-      .optional(),
+      .default('loopback'),
     LOG_LEVEL: z
       .enum(logLevels, { error: `must be one of ${logLevels.join(', ')}` })
       .default('warn'),
@@ -43,6 +47,9 @@ const settings = z
       .url({ protocol: /^smtps?$/, error: 'must look like smtps://user:password@host:465' })
       .optional(),
     MAIL_FROM: z.string().includes('@', { error: 'must hold an e-mail address' }).optional(),
+    // The defaults fit a Gmail account's day and a Microsoft 365 account's minute.
+    MAIL_PER_DAY: mailCount.default(500),
+    MAIL_PER_MINUTE: mailCount.default(30),
     OIDC_ISSUER: z
       .url({ protocol: /^https?$/, error: 'must look like https://accounts.example.org' })
       .optional(),
@@ -72,12 +79,14 @@ export interface Config {
   /** An origin, with no slash at the end. */
   publicUrl: string;
   /** The reverse proxies whose forwarded client addresses are believed. */
-  trustProxy: string | undefined;
+  trustProxy: string;
   logLevel: (typeof logLevels)[number];
   dataDir: string;
   databaseUrl: string | undefined;
   smtpUrl: string | undefined;
   mailFrom: string;
+  mailPerDay: number;
+  mailPerMinute: number;
   oidc:
     | { issuer: string; clientId: string; clientSecret: string | undefined; name: string }
     | undefined;
@@ -105,6 +114,8 @@ export function readConfig(environment: Record<string, string | undefined>): Con
     databaseUrl: env.DATABASE_URL,
     smtpUrl: env.SMTP_URL,
     mailFrom: env.MAIL_FROM ?? 'Church Directory <directory@localhost>',
+    mailPerDay: env.MAIL_PER_DAY,
+    mailPerMinute: env.MAIL_PER_MINUTE,
     oidc:
       env.OIDC_ISSUER && env.OIDC_CLIENT_ID
         ? {

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setTimeout } from 'node:timers/promises';
 import { createTransport, type SendMailOptions } from 'nodemailer';
 import type { Config } from './config';
+
+const CLOSING_MS = 5000;
 
 export interface Mail {
   to: string;
@@ -12,6 +15,8 @@ export interface Mail {
 
 export interface Mailer {
   send(mail: Mail): Promise<void>;
+  /** Gives mail that is under way a moment to leave, then hangs up. */
+  close(): Promise<void>;
 }
 
 export function outboxFolder(config: Config): string {
@@ -23,18 +28,30 @@ function message(config: Config, { to, subject, text }: Mail): SendMailOptions {
 }
 
 function smtpMailer(config: Config, url: string): Mailer {
-  // Together under the app's own 15 s, so that the user hears the reason.
   const transport = createTransport({
     url,
     // Otherwise whoever hides the server's offer of STARTTLS is sent the password in the clear.
     requireTLS: new URL(url).password !== '',
+    pool: true,
+    // The most that Microsoft 365 allows. The queue uses one, which leaves two for codes.
+    maxConnections: 3,
+    maxRequeues: 1,
+    // Short, so that whoever asked for a code hears of a server that is away.
     connectionTimeout: 4000,
-    greetingTimeout: 4000,
-    socketTimeout: 6000,
+    greetingTimeout: 8000,
+    // Long, since hanging up on a server that is slow to acknowledge does not stop the mail.
+    socketTimeout: 120_000,
   });
+  const underWay = new Set<Promise<unknown>>();
   return {
     async send(mail) {
-      await transport.sendMail(message(config, mail));
+      const sending = transport.sendMail(message(config, mail));
+      underWay.add(sending);
+      await sending.finally(() => underWay.delete(sending));
+    },
+    async close() {
+      await Promise.race([Promise.allSettled(underWay), setTimeout(CLOSING_MS, 0, { ref: false })]);
+      transport.close({ force: true });
     },
   };
 }
@@ -52,6 +69,7 @@ function outboxMailer(config: Config): Mailer {
       await writeFile(file, written.message, { mode: 0o600 });
       await rename(file, `${file}.eml`);
     },
+    close: () => Promise.resolve(),
   };
 }
 

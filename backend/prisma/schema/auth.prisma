@@ -17,18 +17,35 @@ model SocialIdentity {
   @@id([issuer, subject])
 }
 
+enum SessionEnd {
+  suspended
+  erased
+  revoked
+}
+
+/// What a device is told when it comes back with this token. It names no user.
+model EndedSession {
+  tokenHash  String     @id
+  reason     SessionEnd
+  lastUsedAt DateTime
+}
+
+/// Kept for a day, used or not, since it counts towards its address's limits.
 model SignInCode {
-  emailHash String   @id
+  id        BigInt   @id @default(autoincrement())
+  emailHash String
   codeHash  String
-  tries     Int      @default(0)
+  isLong    Boolean  @default(false)
+  isUsed    Boolean  @default(false)
+  sentAt    DateTime
   expiresAt DateTime
 }
 
-/// One use of something that is limited per hour.
+/// One use of something that is limited. It counts until it expires.
 model Attempt {
-  id      String   @id @default(uuid())
-  keyHash String
-  at      DateTime
+  id        String   @id @default(uuid())
+  keyHash   String
+  expiresAt DateTime
 }
 
 model Secret {

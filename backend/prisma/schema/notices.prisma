@@ -34,6 +34,7 @@ model Announcement {
   failureReason  String?
   recipients     Int            @default(0)
   withoutAccount Int            @default(0)
+  suspended      Int            @default(0)
 }
 
 model Notice {
@@ -45,8 +46,6 @@ model Notice {
   title     String
   body      String
   personId  String?
-  /// While set, the notice is still to be sent by e-mail, from this time on.
-  mailDueAt DateTime?
   createdAt DateTime   @default(now())
   stamp     DateTime   @default(now())
 

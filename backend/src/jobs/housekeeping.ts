@@ -1,15 +1,18 @@
 import type { Context } from '../context';
-import { ATTEMPT_WINDOW_MS } from '../services/auth/attempts';
+import { DAY_MS, timeAfter } from '../durations';
+import { CODES_KEPT_MS } from '../services/auth/codes';
 import { SESSION_IDLE_MS } from '../services/auth/sessions';
 import type { Job } from './job';
 
-const PREVIEW_LIFE_MS = 86_400_000;
+const PREVIEW_LIFE_MS = DAY_MS;
 
 async function deleteExpired({ db, clock }: Context): Promise<void> {
-  const ago = (milliseconds: number) => ({ lte: new Date(clock().getTime() - milliseconds) });
-  await db.signInCode.deleteMany({ where: { expiresAt: ago(0) } });
-  await db.attempt.deleteMany({ where: { at: ago(ATTEMPT_WINDOW_MS) } });
+  const ago = (milliseconds: number) => ({ lte: timeAfter(clock(), -milliseconds) });
+  await db.signInCode.deleteMany({ where: { sentAt: ago(CODES_KEPT_MS), expiresAt: ago(0) } });
+  await db.attempt.deleteMany({ where: { expiresAt: ago(0) } });
+  await db.accountMove.deleteMany({ where: { expiresAt: ago(0) } });
   await db.session.deleteMany({ where: { lastUsedAt: ago(SESSION_IDLE_MS) } });
+  await db.endedSession.deleteMany({ where: { lastUsedAt: ago(SESSION_IDLE_MS) } });
   await db.importPreview.deleteMany({ where: { createdAt: ago(PREVIEW_LIFE_MS) } });
 }
 

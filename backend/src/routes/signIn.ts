@@ -1,12 +1,19 @@
+import type { FastifyRequest } from 'fastify';
 import { languageOf } from '../plugins/language';
 import { dropCookie, handOver, refreshTokenOf } from '../plugins/sessionCookie';
 import { describeSignIn, setUpFirstChurch } from '../services/church/churches';
 import { endSession, refreshSession } from '../services/auth/sessions';
-import { sendSignInCode, signInWithCode } from '../services/auth/signInCodes';
+import { sendSignInCode } from '../services/auth/codeMail';
+import { signInWithCode } from '../services/auth/signIn';
 import type { Routes } from './routes';
 
+/** Behind a proxy that forwards no address, every caller looks like this, and one would block all. */
+const isThisMachine = ({ ip }: FastifyRequest) => /^(::1$|(::ffff:)?127\.)/.test(ip);
+
 /** Per address and route, with room for a whole congregation on one Wi-Fi. */
-export const signInLimit = { config: { rateLimit: { max: 1000, timeWindow: '10 minutes' } } };
+export const signInLimit = {
+  config: { rateLimit: { max: 1000, timeWindow: '1 minute', allowList: isThisMachine } },
+};
 
 export const signInRoutes: Routes = (route, context) => {
   route('GET /auth/options', () => describeSignIn(context));
@@ -24,10 +31,12 @@ export const signInRoutes: Routes = (route, context) => {
 
   route(
     'POST /auth/otp/request',
-    async (request) => {
-      await sendSignInCode(context, request.body.email, languageOf(request));
-      return { sent: true } as const;
-    },
+    (request) =>
+      sendSignInCode(
+        context,
+        { email: request.body.email, ip: request.ip, language: languageOf(request) },
+        (err) => request.log.error({ err }, 'A sign-in code could not be mailed'),
+      ),
     signInLimit,
   );
 

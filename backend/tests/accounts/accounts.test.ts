@@ -37,6 +37,7 @@ test('a promotion takes effect at once, is logged, and lets the first admin step
   expect((await change(church.admin, member, { role: 'admin' })).body).toEqual({
     id: member.id,
     email: member.email,
+    newEmail: null,
     personId: member.personId,
     role: 'admin',
     status: 'active',

@@ -12,6 +12,7 @@ test('a preference changes alone, and reaches the next sync', async () => {
     birthdayAlerts: false,
     announcementAlerts: true,
     announcementEmails: true,
+    requestEmails: true,
   };
   expect((await member.patch('/me', { birthdayAlerts: false })).body).toEqual(expected);
   expect((await member.get(`/sync?since=${stamp}`)).body.viewer.preferences).toEqual(expected);

@@ -16,7 +16,6 @@ const answer = (email, code, headers?) =>
 const me = (accessToken) =>
   anonymous.get('/me', undefined, { authorization: `Bearer ${accessToken}` });
 const refresh = (refreshToken) => anonymous.post('/auth/refresh', { refreshToken });
-const otherThan = (code) => (code === '000000' ? '000001' : '000000');
 
 async function signInByMail(email = newEmail(), headers?) {
   await askForCode(email);
@@ -54,6 +53,14 @@ describe('set-up', () => {
     ).toBe(400);
     expect(await setupLink(server.context)).toBeNull();
   });
+
+  test('Sign in names the church only while the server has no other', async () => {
+    const named = async () => (await anonymous.get('/auth/options')).body.churchName;
+    if ((await server.db.church.count()) === 0) await server.church({ name: 'Grace' });
+    expect(await named()).toBe('Grace');
+    await server.church();
+    expect(await named()).toBeNull();
+  });
 });
 
 describe('e-mail codes', () => {
@@ -89,31 +96,11 @@ describe('e-mail codes', () => {
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 400]);
   });
 
-  test.each([
-    [4, 200],
-    [5, 400],
-  ])('after %i wrong tries the right code gets %i', async (tries, status) => {
-    const email = newEmail();
-    await askForCode(email);
-    await Promise.all(
-      Array.from({ length: tries }, () => answer(email, otherThan(smtp.codeFor(email)))),
-    );
-    expect((await answer(email, smtp.codeFor(email))).status).toBe(status);
-  });
-
   test('a code runs out after 15 minutes', async () => {
     const email = newEmail();
     await askForCode(email);
     server.passTime(15 * MINUTE);
     expect((await answer(email, smtp.codeFor(email))).status).toBe(400);
-  });
-
-  test('an address gets five codes an hour', async () => {
-    const email = newEmail();
-    const replies = await Promise.all(Array.from({ length: 7 }, () => askForCode(email)));
-    expect(replies.filter(({ status }) => status === 429)).toHaveLength(2);
-    server.passTime(60 * MINUTE);
-    expect((await askForCode(email)).status).toBe(200);
   });
 
   test('while mail cannot be sent the caller is told, and loses no sends', async () => {

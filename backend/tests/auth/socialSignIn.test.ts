@@ -1,8 +1,10 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
-import { afterAll, expect, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
+import { createApp } from '../../src/app';
+import { describeForLog } from '../../src/errorLog';
 import { startOpenId } from '../support/openId';
-import { newEmail, START, startTestServer } from '../support/server';
+import { apiClient, newEmail, START, startTestServer } from '../support/server';
 
 const NOW = Date.parse(START) / 1000;
 const provider = await startOpenId();
@@ -104,6 +106,28 @@ test('a provider that fails gives a 503', async () => {
     status: 503,
     body: { code: 'provider_unavailable' },
   });
+});
+
+test('an invited address that the provider has verified goes straight in', async () => {
+  const church = await server.church();
+  const { id, email } = await church.addPerson({ email: newEmail() });
+  await church.admin.post('/admin/invitations', { personIds: [id] });
+  expect(await userOf(await signIn(claimsOf({ email })))).toMatchObject({ personId: id });
+});
+
+test("the provider's reason for a refusal is logged, without the address that it quotes", async () => {
+  let log = '';
+  const app = await createApp(server.context, {
+    level: 'warn',
+    serializers: { err: describeForLog },
+    stream: { write: (line) => (log += line) },
+  });
+  onTestFinished(() => app.close());
+  const logged = apiClient(app);
+  await logged.get('/auth/social/return?error=denied&error_description=ana@example.org+is+blocked');
+  await logged.post('/auth/social', { code: 'c', codeVerifier: 'v'.repeat(64), nonce: 'n' });
+  expect(log).toContain('denied (address) is blocked');
+  expect(log).toContain('invalid_request code_challenge required');
 });
 
 test('the return address leads only to the web app or the phone app', async () => {

@@ -1,33 +1,15 @@
-import { once } from 'node:events';
-import { SMTPServer } from 'smtp-server';
-import { afterAll, beforeEach, expect, test } from 'vitest';
-import { createMailer } from '../../src/mailer';
-import { MAILS_PER_RUN } from '../../src/services/notices/noticeMail';
-import { newEmail, START, startTestServer } from '../support/server';
-import { startSmtp } from '../support/smtp';
+import { expect, test } from 'vitest';
+import { startMailingServer } from '../support/mailingServer';
+import { START } from '../support/server';
 import { addGroup, noticesOf, runJob } from './support';
 
-const smtp = await startSmtp();
-const server = await startTestServer(smtp.settings);
-const { db, context } = server;
-afterAll(() => smtp.stop());
-beforeEach(async () => {
-  Object.assign(smtp, { mails: [], refusing: false });
-  await db.notice.deleteMany();
-});
+const server = await startMailingServer();
+const { db, context, smtp, sendMail, mailed } = server;
 
-const MINUTE = 60_000;
 const lunch = { title: 'Lunch', body: 'Bring a dish.' };
 const announce = async (church, values = {}, headers = {}) =>
   (await church.admin.post('/admin/announcements', { ...lunch, ...values }, headers)).body;
-const sendMail = (own = context) => runJob('announcement mail', own);
-const mailed = () => smtp.mails.flatMap(({ to }) => to).sort();
 const emailsOf = (...users) => users.map(({ email }) => email).sort();
-const mailWaiting = () => db.notice.count({ where: { mailDueAt: { not: null } } });
-const mailingThrough = (port) => ({
-  ...context,
-  mailer: createMailer({ ...context.config, smtpUrl: `smtp://127.0.0.1:${port}` }),
-});
 
 test('acceptance check 11: only the group’s members receive an announcement, and it shows sent', async () => {
   const church = await server.church();
@@ -36,7 +18,7 @@ test('acceptance check 11: only the group’s members receive an announcement, a
   const choir = await addGroup(church, [singer.person, await church.addPerson(), archived]);
   await db.person.update({ where: { id: archived.id }, data: { status: 'archived' } });
 
-  const reach = { recipients: 1, withoutAccount: 1 };
+  const reach = { recipients: 1, withoutAccount: 1, suspended: 0 };
   expect((await church.admin.get(`/admin/announcements/reach?groupId=${choir.id}`)).body).toEqual(
     reach,
   );
@@ -48,10 +30,12 @@ test('acceptance check 11: only the group’s members receive an announcement, a
     groupName: 'Choir',
     sentBy: church.admin.id,
     sentAt: START,
+    mail: { waiting: 1, failed: 0 },
   });
   expect((await church.admin.get('/admin/announcements')).body).toEqual({
     announcements: [sent],
     mailIsSetUp: true,
+    mailHoldUp: null,
   });
   expect(await noticesOf(singer)).toMatchObject([{ ...lunch, kind: 'announcement' }]);
   expect([await noticesOf(other), await noticesOf(church.admin)]).toEqual([[], []]);
@@ -79,7 +63,7 @@ test('"everyone" is this church’s active users, and mail goes to those who wan
   await noMail.patch('/me', { announcementEmails: false });
   await church.admin.patch(`/admin/users/${suspended.id}`, { status: 'suspended' });
 
-  expect(await announce(church)).toMatchObject({ recipients: 3, withoutAccount: 1 });
+  expect(await announce(church)).toMatchObject({ recipients: 3, withoutAccount: 0, suspended: 1 });
   await sendMail();
   expect(await noticesOf(noMail)).toHaveLength(1);
   expect(await noticesOf(foreign.admin)).toEqual([]);
@@ -152,26 +136,6 @@ test('an admin’s words stay text in the mail', async () => {
   expect(smtp.mails[0].raw).toMatch(/text\/plain[^]*^\{\{church\}\} <b>\$&<\/b>/m);
 });
 
-test('mail waits out a server that is down or refusing, however long, and then goes once', async () => {
-  const church = await server.church();
-  const member = await church.addMember();
-  const stopped = await startSmtp();
-  await stopped.stop();
-  expect((await announce(church)).deliveryStatus).toBe('sent');
-  await expect(sendMail(mailingThrough(stopped.port))).rejects.toThrow('ECONNREFUSED');
-  // Paused, so that the log is not filled every few seconds.
-  await sendMail(mailingThrough(stopped.port));
-
-  server.passTime(10 * 24 * 60 * MINUTE);
-  smtp.refusing = true;
-  await expect(sendMail()).rejects.toThrow('Not now');
-  server.passTime(10 * MINUTE);
-  smtp.refusing = false;
-  await sendMail();
-  expect(mailed()).toEqual(emailsOf(church.admin, member));
-  expect(await mailWaiting()).toBe(0);
-});
-
 test('mail that waited is not sent to someone who has since turned it off or been suspended', async () => {
   const church = await server.church();
   const [unwilling, suspended] = [await church.addMember(), await church.addMember()];
@@ -180,64 +144,5 @@ test('mail that waited is not sent to someone who has since turned it off or bee
   await church.admin.patch(`/admin/users/${suspended.id}`, { status: 'suspended' });
   await sendMail();
   expect(mailed()).toEqual([church.admin.email]);
-  expect(await mailWaiting()).toBe(0);
-});
-
-test('two servers share the mail, and each goes once', async () => {
-  const church = await server.church();
-  const users = Array.from({ length: MAILS_PER_RUN + 5 }, () => ({
-    email: newEmail(),
-    churchId: church.id,
-    status: 'active',
-  }));
-  await db.user.createMany({ data: users });
-  await announce(church);
-  await Promise.all([sendMail(), sendMail(mailingThrough(smtp.port))]);
-  expect(mailed()).toEqual(emailsOf(church.admin, ...users));
-});
-
-test('mail that a crashed server had claimed is sent by another', async () => {
-  const church = await server.church();
-  await announce(church);
-  await new Promise((claimed) =>
-    sendMail({ ...context, mailer: { send: () => new Promise(claimed) } }),
-  );
-  await sendMail();
-  expect(mailed()).toEqual([]);
-  server.passTime(10 * MINUTE);
-  await sendMail();
-  expect(mailed()).toEqual([church.admin.email]);
-});
-
-test('a refused address holds up no one, and is given up after some days', async () => {
-  const church = await server.church();
-  const members = [await church.addMember(), await church.addMember()];
-  const asked = [];
-  const picky = new SMTPServer({
-    authOptional: true,
-    disabledCommands: ['STARTTLS'],
-    disableReverseLookup: true,
-    onRcptTo({ address }, _session, done) {
-      asked.push(address);
-      done(address === asked[0] ? new Error('No such user') : null);
-    },
-    onData: (stream, _session, done) => stream.on('end', done).resume(),
-  });
-  await once(picky.listen(0, '127.0.0.1'), 'listening');
-  const own = mailingThrough(picky.server.address().port);
-  try {
-    await announce(church);
-    await expect(sendMail(own)).rejects.toThrow('refused');
-    expect([...asked].sort()).toEqual(emailsOf(church.admin, ...members));
-    expect(await mailWaiting()).toBe(1);
-
-    for (let day = 0; day < 5; day++) {
-      server.passTime(24 * 60 * MINUTE);
-      await sendMail(own).catch(() => {});
-    }
-    expect(asked.slice(3)).toEqual([asked[0], asked[0], asked[0]]);
-    expect(await mailWaiting()).toBe(0);
-  } finally {
-    await new Promise((resolve) => picky.close(resolve));
-  }
+  expect(await db.queuedMail.count()).toBe(0);
 });

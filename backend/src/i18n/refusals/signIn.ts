@@ -6,10 +6,10 @@ export const signInRefusals = {
     en: 'That code is wrong or has run out. Check the newest e-mail, or send a new code.',
     es: 'El código no es correcto o ya caducó. Revisa el correo más reciente o pide un código nuevo.',
   },
-  too_many_codes: {
-    status: 429,
-    en: 'Five codes were already sent to this address. Use the newest one, or try again in an hour.',
-    es: 'Ya se enviaron cinco códigos a este correo. Usa el más reciente o inténtalo en una hora.',
+  long_code_needed: {
+    status: 400,
+    en: 'Many wrong codes were tried for this address, so it now needs a longer one. Send a new code.',
+    es: 'Se probaron muchos códigos incorrectos con este correo, así que ahora necesita uno más largo. Pide un código nuevo.',
   },
   mail_unavailable: {
     status: 503,
@@ -45,5 +45,20 @@ export const signInRefusals = {
     status: 409,
     en: 'That e-mail address already belongs to a church.',
     es: 'Ese correo ya pertenece a una iglesia.',
+  },
+  email_in_use: {
+    status: 409,
+    en: 'An account of this church already has that address.',
+    es: 'Una cuenta de esta iglesia ya tiene ese correo.',
+  },
+  invitation_gone: {
+    status: 404,
+    en: 'That invitation no longer stands. Please ask the church office.',
+    es: 'Esa invitación ya no es válida. Consulta en la oficina de la iglesia.',
+  },
+  invitation_taken: {
+    status: 409,
+    en: '{{name}} has already joined. To take that back, suspend the account under Users.',
+    es: '{{name}} ya entró. Para deshacerlo, suspende su cuenta en Usuarios.',
   },
 } satisfies RefusalWording;

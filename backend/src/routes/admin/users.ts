@@ -1,5 +1,6 @@
 import { memberOf } from '../../plugins/access';
 import { changeAccount, listAccounts, signOutEverywhere } from '../../services/accounts/accounts';
+import { setNewEmail } from '../../services/accounts/moving';
 import type { Routes } from '../routes';
 
 export const userRoutes: Routes = (route, context) => {
@@ -13,5 +14,13 @@ export const userRoutes: Routes = (route, context) => {
 
   route('DELETE /admin/users/:id/sessions', (request) =>
     signOutEverywhere(context, memberOf(request), request.params.id),
+  );
+
+  route('PUT /admin/users/:id/new-email', (request) =>
+    setNewEmail(context, memberOf(request), request.params.id, request.body.email),
+  );
+
+  route('DELETE /admin/users/:id/new-email', (request) =>
+    setNewEmail(context, memberOf(request), request.params.id, null),
   );
 };

@@ -6,7 +6,7 @@ import {
   type LoggedValues,
 } from '@church-directory/core';
 import type { Context } from '../../context';
-import type { Person as PersonRow, User as UserRow } from '../../generated/client';
+import type { AccountMove, Person as PersonRow, User as UserRow } from '../../generated/client';
 import { found, Refusal } from '../../refusal';
 import type { Member } from '../auth/caller';
 import { writeAsAdmin, type ChurchWrite, type LogDraft } from '../write/churchWrite';
@@ -16,27 +16,42 @@ import { UNDECIDED } from '../requests/requestViews';
 import { dropHiddenBirthdays } from '../church/visibility';
 import { signOutDevices } from '../auth/sessions';
 
-type LinkedUser = UserRow & { person: PersonRow | null };
+type LinkedUser = UserRow & { person: PersonRow | null; move: AccountMove | null };
 
-function viewAccount({ id, email, personId, role, status }: UserRow): Account {
-  return { id, email, personId, role, status: status === 'suspended' ? status : 'active' };
+/** With the move that an admin began, unless it has run out. */
+const linked = (now: Date) => ({ person: true, move: { where: { expiresAt: { gt: now } } } });
+
+function viewAccount({ id, email, personId, role, status, move }: LinkedUser): Account {
+  const newEmail = move?.email ?? null;
+  return {
+    id,
+    email,
+    newEmail,
+    personId,
+    role,
+    status: status === 'suspended' ? status : 'active',
+  };
 }
 
 /** Admins first, then by address. */
-export async function listAccounts({ db }: Context, admin: Member): Promise<Account[]> {
+export async function listAccounts({ db, clock }: Context, admin: Member): Promise<Account[]> {
   const [row] = await db.$queryRaw<{ accounts: Account[] }[]>`
     SELECT json_agg(account) AS "accounts" FROM (
-      SELECT "id", "email", "personId", "role", "status" FROM "User"
-      WHERE "churchId" = ${admin.churchId} ORDER BY "role" DESC, "email"
+      SELECT "id", u."email", m."email" AS "newEmail", "personId", "role", "status"
+      FROM "User" u LEFT JOIN "AccountMove" m ON m."userId" = u."id" AND m."expiresAt" > ${clock()}
+      WHERE u."churchId" = ${admin.churchId} ORDER BY "role" DESC, u."email"
     ) account`;
   return found(row).accounts;
 }
 
-async function findUser({ tx, churchId }: ChurchWrite, id: string): Promise<LinkedUser> {
-  return found(await tx.user.findFirst({ where: { id, churchId }, include: { person: true } }));
+export async function findUser(
+  { tx, churchId, now }: ChurchWrite,
+  id: string,
+): Promise<LinkedUser> {
+  return found(await tx.user.findFirst({ where: { id, churchId }, include: linked(now) }));
 }
 
-function entryAbout(
+export function entryAbout(
   { id, email, person }: LinkedUser,
   formerPersonId?: string | null,
 ): Omit<LogDraft, 'action'> {
@@ -78,7 +93,7 @@ export function changeAccount(
     const user = await write.tx.user.update({
       where: { id: userId },
       data: changed,
-      include: { person: true },
+      include: linked(write.now),
     });
     if (changed.status === 'active') refuseArchived(user.person);
     await keepAnAdmin(write);

@@ -1,5 +1,6 @@
 import type { SocialProof, SocialProvider } from '@church-directory/core';
 import { createRemoteJWKSet, errors, jwtVerify, type JWTPayload, type JWTVerifyGetKey } from 'jose';
+import * as openId from 'openid-client';
 import { z } from 'zod';
 import type { Config } from '../../config';
 import type { Context } from '../../context';
@@ -7,51 +8,72 @@ import { OperatorError } from '../../operatorError';
 import { found, Refusal } from '../../refusal';
 
 type Settings = NonNullable<Config['oidc']>;
+type CodeProof = Extract<SocialProof, { code: string }>;
 
-const TIMEOUT_MS = 4000;
+const TIMEOUT_SECONDS = 4;
+const CLOCK_TOLERANCE_SECONDS = 60;
 
-const discoveryDocument = z.object({
-  issuer: z.string(),
+const neededAddresses = z.object({
   authorization_endpoint: z.url({ protocol: /^https?$/ }),
-  token_endpoint: z.url(),
   jwks_uri: z.url(),
-  token_endpoint_auth_methods_supported: z.array(z.string()).default(['client_secret_basic']),
 });
 
-type Discovery = z.infer<typeof discoveryDocument> & { keys: JWTVerifyGetKey };
-
-const discovered = new WeakMap<Settings, Discovery>();
-
-async function ask(url: string, init?: RequestInit): Promise<unknown> {
-  try {
-    const reply = await fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
-    if (reply.status >= 500)
-      throw new OperatorError(`The OpenID provider answered ${reply.status}`);
-    return await reply.json();
-  } catch (cause) {
-    throw new Refusal('provider_unavailable', { cause });
-  }
+interface Provider {
+  metadata: openId.ServerMetadata;
+  authorizationEndpoint: string;
+  keys: JWTVerifyGetKey;
 }
 
+const discovered = new WeakMap<Settings, Provider>();
+
+/** The user is told `code`, and the operator's log gets `reason`. */
+export function providerRefusal(
+  code: 'social_refused' | 'email_unverified' | 'provider_unavailable',
+  reason: string,
+): Refusal {
+  return new Refusal(code, { cause: new OperatorError(`OpenID: ${reason}`) });
+}
+
+/** A provider's own words, short and without the addresses that some quote. */
+export function reasonGiven(error: string, description = ''): string {
+  return `${error} ${description}`
+    .slice(0, 300)
+    .replace(/\S*@\S*/g, '(address)')
+    .trim();
+}
+
+/** Plain HTTP only where the operator named such an issuer. */
+const transportOf = ({ issuer }: Settings) =>
+  issuer.startsWith('http:') ? [openId.allowInsecureRequests] : [];
+
 /** Asked at first use rather than at start, so that e-mail sign-in never waits for the provider. */
-async function discover(settings: Settings): Promise<Discovery> {
+async function discover(settings: Settings): Promise<Provider> {
   const known = discovered.get(settings);
   if (known) return known;
+  // The library would refuse an issuer that differs from the setting by a closing slash.
   const bare = (url: string) => url.replace(/\/$/, '');
-  const { data } = discoveryDocument.safeParse(
-    await ask(`${bare(settings.issuer)}/.well-known/openid-configuration`),
-  );
-  if (!data || bare(data.issuer) !== bare(settings.issuer)) {
-    throw new Refusal('provider_unavailable', {
-      cause: new OperatorError('OIDC_ISSUER does not lead to an OpenID provider of that name'),
+  const document = new URL(`${bare(settings.issuer)}/.well-known/openid-configuration`);
+  const options = { timeout: TIMEOUT_SECONDS, execute: transportOf(settings) };
+  const metadata = await openId
+    .discovery(document, settings.clientId, undefined, undefined, options)
+    .then((configuration) => configuration.serverMetadata())
+    .catch((cause: unknown) => {
+      throw new Refusal('provider_unavailable', { cause });
     });
+  const addresses = neededAddresses.safeParse(metadata).data;
+  if (!addresses || bare(metadata.issuer) !== bare(settings.issuer)) {
+    const reason = `OIDC_ISSUER does not lead to a provider of that name, but to ${metadata.issuer}`;
+    throw providerRefusal('provider_unavailable', reason);
   }
-  const discovery = {
-    ...data,
-    keys: createRemoteJWKSet(new URL(data.jwks_uri), { timeoutDuration: TIMEOUT_MS }),
+  const provider = {
+    metadata,
+    authorizationEndpoint: addresses.authorization_endpoint,
+    keys: createRemoteJWKSet(new URL(addresses.jwks_uri), {
+      timeoutDuration: TIMEOUT_SECONDS * 1000,
+    }),
   };
-  discovered.set(settings, discovery);
-  return discovery;
+  discovered.set(settings, provider);
+  return provider;
 }
 
 /** One address for browsers and phones alike, since many providers accept no app scheme. */
@@ -61,69 +83,74 @@ function redirectUri(config: Config): string {
 
 export async function describeProvider({ config }: Context): Promise<SocialProvider> {
   const settings = found(config.oidc);
-  const { authorization_endpoint: authorizationEndpoint } = await discover(settings);
+  const { authorizationEndpoint } = await discover(settings);
   return { authorizationEndpoint, clientId: settings.clientId, redirectUri: redirectUri(config) };
 }
 
-async function redeem(
-  config: Config,
-  provider: Discovery,
-  proof: { code: string; codeVerifier: string },
-): Promise<string> {
-  const { clientId, clientSecret } = found(config.oidc);
-  const headers = new Headers();
-  const body = new URLSearchParams({
-    grant_type: 'authorization_code',
-    code: proof.code,
-    code_verifier: proof.codeVerifier,
-    redirect_uri: redirectUri(config),
-    client_id: clientId,
-  });
-  if (
-    clientSecret &&
-    provider.token_endpoint_auth_methods_supported.includes('client_secret_post')
-  ) {
-    body.set('client_secret', clientSecret);
-  } else if (clientSecret) {
-    headers.set(
-      'authorization',
-      `Basic ${btoa([clientId, clientSecret].map(encodeURIComponent).join(':'))}`,
-    );
+function clientOf({ config, clock }: Context, { metadata }: Provider): openId.Configuration {
+  const settings = found(config.oidc);
+  const { clientId, clientSecret } = settings;
+  const withSecret = metadata.token_endpoint_auth_methods_supported?.includes('client_secret_post')
+    ? openId.ClientSecretPost
+    : openId.ClientSecretBasic;
+  const timing = {
+    [openId.clockSkew]: Math.round((clock().getTime() - Date.now()) / 1000),
+    [openId.clockTolerance]: CLOCK_TOLERANCE_SECONDS,
+  };
+  const authentication = clientSecret ? withSecret(clientSecret) : openId.None();
+  const client = new openId.Configuration(metadata, clientId, timing, authentication);
+  client.timeout = TIMEOUT_SECONDS;
+  for (const allow of transportOf(settings)) allow(client);
+  return client;
+}
+
+function refusalOfExchange(cause: unknown): Refusal {
+  const wrongClient = (reason: string) =>
+    providerRefusal('provider_unavailable', `check OIDC_CLIENT_ID and its secret: ${reason}`);
+  if (cause instanceof openId.WWWAuthenticateChallengeError) return wrongClient('invalid_client');
+  if (cause instanceof openId.ResponseBodyError) {
+    const reason = reasonGiven(cause.error, cause.error_description);
+    return cause.error === 'invalid_client'
+      ? wrongClient(reason)
+      : providerRefusal('social_refused', reason);
   }
-  const reply = await ask(provider.token_endpoint, { method: 'POST', headers, body });
-  const { data } = z
-    .object({ id_token: z.string().optional(), error: z.string().optional() })
-    .safeParse(reply);
-  if (data?.error === 'invalid_client') {
-    throw new Refusal('provider_unavailable', {
-      cause: new OperatorError('The OpenID provider refuses OIDC_CLIENT_ID or OIDC_CLIENT_SECRET'),
+  // The library's own checks of the ID token. Their messages name a claim, never its value.
+  const check = cause instanceof openId.ClientError && cause.cause instanceof Error && cause.cause;
+  return check && 'code' in check && String(check.code).startsWith('OAUTH_')
+    ? providerRefusal('social_refused', check.message)
+    : new Refusal('provider_unavailable', { cause });
+}
+
+async function redeem(context: Context, provider: Provider, proof: CodeProof): Promise<string> {
+  // The app passes on the code alone. With one provider, no other can have issued it.
+  const answer = new URLSearchParams({ code: proof.code, iss: provider.metadata.issuer });
+  const tokens = await openId
+    .authorizationCodeGrant(
+      clientOf(context, provider),
+      new URL(`${redirectUri(context.config)}?${answer.toString()}`),
+      { pkceCodeVerifier: proof.codeVerifier, expectedNonce: proof.nonce },
+    )
+    .catch((cause: unknown) => {
+      throw refusalOfExchange(cause);
     });
-  }
-  if (!data?.id_token) throw new Refusal('social_refused');
-  return data.id_token;
+  return tokens.id_token ?? '';
 }
 
 /** What the provider says of the user, once signature, issuer, audience, expiry and nonce hold. */
-export async function verifiedClaims(
-  { config, clock }: Context,
-  proof: SocialProof,
-): Promise<JWTPayload> {
-  const settings = found(config.oidc);
+export async function verifiedClaims(context: Context, proof: SocialProof): Promise<JWTPayload> {
+  const settings = found(context.config.oidc);
   const provider = await discover(settings);
-  const idToken = 'code' in proof ? await redeem(config, provider, proof) : proof.idToken;
+  const idToken = 'code' in proof ? await redeem(context, provider, proof) : proof.idToken;
   const { payload } = await jwtVerify(idToken, provider.keys, {
-    issuer: provider.issuer,
+    issuer: provider.metadata.issuer,
     audience: settings.clientId,
     requiredClaims: ['sub', 'exp'],
-    currentDate: clock(),
-    clockTolerance: 60,
+    currentDate: context.clock(),
+    clockTolerance: CLOCK_TOLERANCE_SECONDS,
   }).catch((cause: unknown) => {
-    const isTokenAtFault =
-      cause instanceof errors.JOSEError && !(cause instanceof errors.JWKSTimeout);
-    throw isTokenAtFault
-      ? new Refusal('social_refused')
+    throw cause instanceof errors.JOSEError && !(cause instanceof errors.JWKSTimeout)
+      ? providerRefusal('social_refused', cause.message)
       : new Refusal('provider_unavailable', { cause });
   });
-  if ('code' in proof && payload.nonce !== proof.nonce) throw new Refusal('social_refused');
   return payload;
 }

@@ -1,12 +1,20 @@
-import type { Language, Tokens } from '@church-directory/core';
+import {
+  fillIn,
+  type ErrorReply,
+  type Language,
+  type SessionEnd,
+  type Tokens,
+} from '@church-directory/core';
 import { errors, jwtVerify, SignJWT } from 'jose';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/queries';
+import { DAY_MS, timeAfter } from '../../durations';
+import { sessionEnds } from '../../i18n/sessionEnds';
 import { Refusal } from '../../refusal';
 import { randomToken } from './secret';
 
 const ACCESS_TOKEN_SECONDS = 15 * 60;
-export const SESSION_IDLE_MS = 90 * 86_400_000;
+export const SESSION_IDLE_MS = 90 * DAY_MS;
 
 /** It names a session and nothing else: role and church are read afresh on every request. */
 function issueAccessToken({ clock, secret }: Context, sessionId: string): Promise<string> {
@@ -49,36 +57,45 @@ export async function startSession(
   return { accessToken: await issueAccessToken(context, session.id), refreshToken };
 }
 
-/** The user behind an address that has just been proved. A new one is an applicant. */
-export async function userWithEmail(
-  { db, clock }: Context,
-  email: string,
-  language: Language,
-): Promise<{ id: string; status: string }> {
-  await db.user.createMany({ data: { email, language, createdAt: clock() }, skipDuplicates: true });
-  return db.user.findUniqueOrThrow({ where: { email } });
+class SessionOver extends Refusal {
+  constructor(private readonly reason: SessionEnd) {
+    super('signed_out');
+  }
+
+  override reply(language: Language): ErrorReply {
+    const { code, reason } = this;
+    return { code, message: fillIn(sessionEnds[reason], language), reason };
+  }
 }
 
 export async function refreshSession(context: Context, refreshToken: string): Promise<string> {
-  const now = context.clock();
-  const [session] = await context.db.session.updateManyAndReturn({
+  if (!refreshToken) throw new SessionOver('expired');
+  const { db, clock, secret } = context;
+  const tokenHash = secret.hash('session', refreshToken);
+  const [session] = await db.session.updateManyAndReturn({
     where: {
-      tokenHash: context.secret.hash('session', refreshToken),
-      lastUsedAt: { gt: new Date(now.getTime() - SESSION_IDLE_MS) },
+      tokenHash,
+      lastUsedAt: { gt: timeAfter(clock(), -SESSION_IDLE_MS) },
       user: { status: { not: 'suspended' } },
     },
-    data: { lastUsedAt: now },
+    data: { lastUsedAt: clock() },
   });
-  if (!session) throw new Refusal('signed_out');
-  return issueAccessToken(context, session.id);
+  if (session) return issueAccessToken(context, session.id);
+  const ended = await db.endedSession.findUnique({ where: { tokenHash } });
+  throw new SessionOver(ended?.reason ?? 'expired');
 }
 
 export async function endSession({ db, secret }: Context, refreshToken: string): Promise<void> {
   await db.session.deleteMany({ where: { tokenHash: secret.hash('session', refreshToken) } });
 }
 
+/** Call it after a suspension, not before, so that the devices are told of it. */
 export async function signOutDevices(tx: Queries, userIds: string[]): Promise<void> {
-  const theirs = { where: { userId: { in: userIds } } };
-  await tx.session.deleteMany(theirs);
-  await tx.deviceToken.deleteMany(theirs);
+  await tx.$executeRaw`
+    WITH ended AS (DELETE FROM "Session" WHERE "userId" = ANY (${userIds}) RETURNING *)
+    INSERT INTO "EndedSession" ("tokenHash", "lastUsedAt", "reason")
+    SELECT "tokenHash", "lastUsedAt",
+      CASE u."status" WHEN 'suspended' THEN 'suspended' ELSE 'revoked' END::"SessionEnd"
+    FROM ended JOIN "User" u ON u."id" = ended."userId"`;
+  await tx.deviceToken.deleteMany({ where: { userId: { in: userIds } } });
 }

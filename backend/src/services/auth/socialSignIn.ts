@@ -1,8 +1,7 @@
 import { emailField, type Language, type SocialProof, type Tokens } from '@church-directory/core';
 import type { Context } from '../../context';
-import { Refusal } from '../../refusal';
-import { verifiedClaims } from './openIdProvider';
-import { startSession, userWithEmail } from './sessions';
+import { providerRefusal, verifiedClaims } from './openIdProvider';
+import { admit, userWithEmail } from './signIn';
 
 /** An identity stays with its user. A new one joins a user only through a verified address. */
 export async function signInWithProvider(
@@ -16,15 +15,16 @@ export async function signInWithProvider(
     where: { issuer_subject: identity },
     include: { user: true },
   });
-  if (known) return startSession(context, known.user);
+  if (known) return admit(context, known.user);
 
   const email = emailField.safeParse(claims.email).data;
   // Some providers send the flag as text.
-  if (!email || String(claims.email_verified) !== 'true') throw new Refusal('email_unverified');
+  if (!email || String(claims.email_verified) !== 'true')
+    throw providerRefusal('email_unverified', 'the ID token has no email with email_verified');
   const user = await userWithEmail(context, email, language);
   await context.db.socialIdentity.createMany({
     data: { ...identity, userId: user.id },
     skipDuplicates: true,
   });
-  return startSession(context, user);
+  return admit(context, user);
 }

@@ -107,10 +107,17 @@ export async function setUpFirstChurch(
   return startSession(context, admin);
 }
 
+/** A server with several churches names none of them to a stranger. */
+export async function soleChurchName(db: Queries): Promise<string | null> {
+  const [only, another] = await db.church.findMany({ select: { name: true }, take: 2 });
+  return only && !another ? only.name : null;
+}
+
 export async function describeSignIn({ db, config }: Context): Promise<SignInOptions> {
   return {
     mailIsSetUp: config.smtpUrl !== undefined,
     hasChurch: (await db.church.count()) > 0,
+    churchName: await soleChurchName(db),
     socialProvider: config.oidc?.name ?? null,
   };
 }

@@ -6,17 +6,29 @@ import {
   type Reach,
 } from '@church-directory/core';
 import type { Context } from '../../context';
+import type { Queries } from '../../database/queries';
 import type { Announcement as AnnouncementRow } from '../../generated/client';
 import { found } from '../../refusal';
 import { countReach, recipientsOf } from './audience';
 import type { Member } from '../auth/caller';
+import { describeMail } from '../mail/queue';
 import { writeChurch, type ChurchWrite } from '../write/churchWrite';
 import { createOnce } from '../write/createOnce';
 
 const ANNOUNCEMENTS_LISTED = 50;
 
-function viewAnnouncement(row: AnnouncementRow): Announcement {
-  return announcementSchema.parse({ ...row, sentAt: row.sentAt.toISOString() });
+async function viewAnnouncements(db: Queries, rows: AnnouncementRow[]): Promise<Announcement[]> {
+  const unsent = await db.queuedMail.groupBy({
+    by: 'announcementId',
+    where: { announcementId: { in: rows.map(({ id }) => id) } },
+    _count: { _all: true, dueAt: true },
+  });
+  return rows.map((row) => {
+    const counts = unsent.find(({ announcementId }) => announcementId === row.id)?._count;
+    const { _all: all = 0, dueAt: waiting = 0 } = counts ?? {};
+    const mail = { waiting, failed: all - waiting };
+    return announcementSchema.parse({ ...row, sentAt: row.sentAt.toISOString(), mail });
+  });
 }
 
 /** The audience is whoever belongs to it at delivery. */
@@ -27,10 +39,12 @@ async function deliver({ tx, churchId, now }: ChurchWrite, id: string): Promise<
   const { title, body, groupId } = announcement;
   const reach = await countReach(tx, { churchId, groupId });
   await tx.$executeRaw`
-    INSERT INTO "Notice" ("id", "churchId", "userId", "kind", "title", "body", "createdAt", "mailDueAt")
-    SELECT ${`announcement:${id}`}, ${churchId}, "id", 'announcement', ${title}, ${body}, ${now},
-      CASE WHEN "announcementEmails" THEN ${now}::timestamptz END
-    FROM (${recipientsOf({ churchId, groupId })}) reached`;
+    WITH reached AS (${recipientsOf({ churchId, groupId })}), mailed AS (
+      INSERT INTO "QueuedMail" ("churchId", "kind", "userId", "announcementId", "dueAt")
+      SELECT ${churchId}, 'announcement', "id", ${id}, ${now} FROM reached WHERE "announcementEmails")
+    INSERT INTO "Notice" ("id", "churchId", "userId", "kind", "title", "body", "createdAt")
+    SELECT ${`announcement:${id}`}, ${churchId}, "id", 'announcement', ${title}, ${body}, ${now}
+    FROM reached`;
 
   let failureReason: Announcement['failureReason'] = null;
   if (reach.recipients === 0) {
@@ -54,7 +68,7 @@ function enqueue(
   idempotencyKey: string | undefined,
 ): Promise<AnnouncementRow> {
   return createOnce(context, admin, {
-    draft: ['announcement', title, body, groupId],
+    scope: ['announcement', title, body, groupId],
     idempotencyKey,
     find: ({ tx }, id) => tx.announcement.findUnique({ where: { id } }),
     async create({ tx, churchId, now }, id) {
@@ -81,7 +95,8 @@ export async function announce(
 ): Promise<Announcement> {
   const queued = await enqueue(context, admin, draft, idempotencyKey);
   // It is safely queued: the job delivers it, or logs why it cannot.
-  return viewAnnouncement(await deliverNow(context, queued).catch(() => queued));
+  const row = await deliverNow(context, queued).catch(() => queued);
+  return found((await viewAnnouncements(context.db, [row]))[0]);
 }
 
 /** Finishes what a crash left between queueing and delivery. */
@@ -94,15 +109,17 @@ export async function deliverQueuedAnnouncements(context: Context): Promise<void
 }
 
 export async function listAnnouncements(
-  { db, config }: Context,
+  context: Context,
   { churchId }: Member,
 ): Promise<AnnouncementsReply> {
+  const { db } = context;
   const rows = await db.announcement.findMany({
     where: { churchId },
     orderBy: { sentAt: 'desc' },
     take: ANNOUNCEMENTS_LISTED,
   });
-  return { announcements: rows.map(viewAnnouncement), mailIsSetUp: Boolean(config.smtpUrl) };
+  const announcements = await viewAnnouncements(db, rows);
+  return { announcements, ...(await describeMail(context, churchId)) };
 }
 
 export async function previewReach(

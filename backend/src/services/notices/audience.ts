@@ -26,10 +26,10 @@ export async function countReach(db: Queries, audience: Audience): Promise<Reach
   const [reach] = await db.$queryRaw<[Reach]>`
     SELECT
       (SELECT count(*)::int FROM (${recipientsOf(audience)}) reached) AS "recipients",
-      (SELECT count(*)::int FROM "Person" p
-       WHERE p."churchId" = ${audience.churchId} AND p."status" = 'active'
-         AND ${isWithin(Prisma.sql`p."id"`, audience.groupId)}
-         AND NOT EXISTS (SELECT FROM "User" u WHERE u."personId" = p."id" AND u."status" = 'active')
-      ) AS "withoutAccount"`;
+      count(*) FILTER (WHERE u."id" IS NULL)::int AS "withoutAccount",
+      count(*) FILTER (WHERE u."status" = 'suspended')::int AS "suspended"
+    FROM "Person" p LEFT JOIN "User" u ON u."personId" = p."id"
+    WHERE p."churchId" = ${audience.churchId} AND p."status" = 'active'
+      AND ${isWithin(Prisma.sql`p."id"`, audience.groupId)}`;
   return reach;
 }

@@ -15,6 +15,8 @@ export const accountSchema = z.object({
   personId: z.string().nullable(),
   role: z.enum(roles),
   status: accountStatus,
+  /** The address that an admin has let the account move to, until it is confirmed. */
+  newEmail: z.string().nullable(),
 });
 export type Account = z.infer<typeof accountSchema>;
 

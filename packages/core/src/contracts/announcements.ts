@@ -16,8 +16,9 @@ export type AnnouncementDraft = z.infer<typeof announcementDraft>;
 const reach = {
   /** Active users, who each get a notice. */
   recipients: z.number(),
-  /** People of the audience who have no active user, and so get nothing. */
+  /** People of the audience who get nothing, as they have no user or a suspended one. */
   withoutAccount: z.number(),
+  suspended: z.number(),
 };
 
 export const announcementSchema = z.object({
@@ -31,6 +32,8 @@ export const announcementSchema = z.object({
   deliveryStatus: z.enum(['queued', 'sent', 'failed']),
   failureReason: z.enum(['no_recipients', 'group_removed']).nullable(),
   ...reach,
+  /** Its e-mails that have not gone out yet, and those that were given up. */
+  mail: z.object({ waiting: z.number(), failed: z.number() }),
 });
 export type Announcement = z.infer<typeof announcementSchema>;
 
@@ -42,6 +45,7 @@ export const announcementsReply = z.object({
   /** The latest ones, newest first. */
   announcements: z.array(announcementSchema),
   mailIsSetUp: z.boolean(),
+  mailHoldUp: mailHoldUp.nullable(),
 });
 export type AnnouncementsReply = z.infer<typeof announcementsReply>;
 

@@ -10,12 +10,24 @@ export const SIGNED_IN_COOKIE = 'signed-in';
 
 export const codeRequest = z.object({ email: emailField });
 
+/** An address at which someone has been guessing gets long codes. */
+export const CODE_DIGITS = { short: 6, long: 16 };
+
+export const codeReply = z.object({
+  /** False when the address has had its share of mail: its newest code then works again instead. */
+  sent: z.boolean(),
+  /** Mail is running short: only members and the invited get any, and perhaps no new one. */
+  isRationed: z.literal(true).optional(),
+});
+export type CodeReply = z.infer<typeof codeReply>;
+
 export const codeAnswer = codeRequest.extend({
   code: z
     .string(problem('signInCode'))
     .overwrite((typed) => typed.replace(/[\s-]/g, ''))
-    .regex(/^\d{6}$/, problem('signInCode')),
+    .regex(RegExp(`^(\\d{${CODE_DIGITS.short}}|\\d{${CODE_DIGITS.long}})$`), problem('signInCode')),
 });
+export type CodeAnswer = z.infer<typeof codeAnswer>;
 
 export const tokensReply = z.object({
   accessToken: z.string(),
@@ -28,6 +40,8 @@ export const refreshRequest = z.object({ refreshToken: z.string().max(200).optio
 export const signInOptions = z.object({
   mailIsSetUp: z.boolean(),
   hasChurch: z.boolean(),
+  /** `null` on a server with several churches, which does not tell strangers who they are. */
+  churchName: z.string().nullable(),
   /** The name on the social login's button, or `null` when the server has no provider. */
   socialProvider: z.string().nullable(),
 });
@@ -66,6 +80,11 @@ export const socialReturn = z.object({
 });
 export type SocialReturn = z.infer<typeof socialReturn>;
 
+const providerRefusal = z.object({
+  error: z.string().optional(),
+  error_description: z.string().optional(),
+});
+
 /** The provider's code with its PKCE verifier, or an ID token that it issued to this server's client. */
 export const socialProof = z.union([
   z.object({ code: providerText, codeVerifier: providerText, nonce: providerText }),
@@ -76,11 +95,11 @@ export type SocialProof = z.infer<typeof socialProof>;
 export const signInEndpoints = {
   'GET /auth/options': { reply: signInOptions },
   'POST /auth/setup': { body: setupRequest, reply: tokensReply },
-  'POST /auth/otp/request': { body: codeRequest, reply: z.object({ sent: z.literal(true) }) },
+  'POST /auth/otp/request': { body: codeRequest, reply: codeReply },
   'POST /auth/otp/verify': { body: codeAnswer, reply: tokensReply },
   'POST /auth/refresh': { body: refreshRequest, reply: tokensReply },
   'POST /auth/sign-out': { body: refreshRequest },
   'GET /auth/social': { reply: socialProviderReply },
-  'GET /auth/social/return': { query: socialReturn },
+  'GET /auth/social/return': { query: socialReturn.extend(providerRefusal.shape) },
   'POST /auth/social': { body: socialProof, reply: tokensReply },
 } satisfies Endpoints;

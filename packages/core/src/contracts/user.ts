@@ -8,6 +8,8 @@ export const preferencesSchema = z.object({
   birthdayAlerts: z.boolean(),
   announcementAlerts: z.boolean(),
   announcementEmails: z.boolean(),
+  /** Admins only: the daily mail about waiting requests. A copy stored by 0.1.0 lacks it. */
+  requestEmails: z.boolean().optional(),
 });
 export type Preferences = z.infer<typeof preferencesSchema>;
 

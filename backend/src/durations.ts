@@ -1,0 +1,8 @@
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A negative span gives an earlier time. */
+export function timeAfter(time: Date, milliseconds: number): Date {
+  return new Date(time.getTime() + milliseconds);
+}
