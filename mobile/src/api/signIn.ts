@@ -1,4 +1,5 @@
 import type {
+  CodeReply,
   EndpointName,
   SetupRequest,
   SignInOptions,
@@ -35,8 +36,8 @@ export function fetchSignInOptions(serverAddress: string): Promise<SignInOptions
   return callPublic('GET /auth/options', { baseURL: serverAddress });
 }
 
-export async function requestCode(email: string): Promise<void> {
-  await callPublic('POST /auth/otp/request', { body: { email } });
+export function requestCode(email: string): Promise<CodeReply> {
+  return callPublic('POST /auth/otp/request', { body: { email } });
 }
 
 export function verifyCode(email: string, code: string): Promise<Tokens> {

@@ -80,6 +80,12 @@ export const en = {
         'Each device erases its copy of the directory when it next connects. Signing in again is still possible.',
       done: '{{name}} is signed out everywhere',
     },
+    cancelMove: {
+      action: 'Cancel address change',
+      title: 'Keep {{email}}?',
+      message: 'The new address will no longer open this account.',
+      done: 'The account stays with {{email}}',
+    },
     link: {
       action: 'Link to person',
       title: 'Link {{email}} to {{person}}?',
@@ -94,6 +100,13 @@ export const en = {
         'This account keeps the directory, but has no profile of its own. Any change that it asked for is withdrawn.',
       done: '{{email}} is no longer linked',
     },
+  },
+  move: {
+    action: 'Change sign-in address',
+    intro:
+      'Type the new address of {{name}}. The account moves when someone signs in with it, within a week, and its other devices are then signed out.',
+    begin: 'Start the change',
+    begun: 'The account moves when {{email}} signs in',
   },
   changeLink: 'Change linked person',
   ownAccount: 'This is your own account.',
@@ -189,6 +202,12 @@ export const es: typeof en = {
         'Cada dispositivo borra su copia del directorio la próxima vez que se conecta. Se puede volver a iniciar sesión.',
       done: 'Se cerraron las sesiones de {{name}}',
     },
+    cancelMove: {
+      action: 'Cancelar el cambio de correo',
+      title: '¿Mantener {{email}}?',
+      message: 'El nuevo correo ya no abrirá esta cuenta.',
+      done: 'La cuenta sigue con {{email}}',
+    },
     link: {
       action: 'Vincular a persona',
       title: '¿Vincular {{email}} a {{person}}?',
@@ -203,6 +222,13 @@ export const es: typeof en = {
         'Esta cuenta conserva el directorio, pero queda sin perfil propio. Se retira cualquier cambio que haya pedido.',
       done: 'Se desvinculó {{email}}',
     },
+  },
+  move: {
+    action: 'Cambiar el correo de acceso',
+    intro:
+      'Escribe el nuevo correo de {{name}}. La cuenta cambia cuando alguien inicie sesión con él, antes de una semana, y entonces se cierra la sesión en sus otros dispositivos.',
+    begin: 'Iniciar el cambio',
+    begun: 'La cuenta cambiará cuando {{email}} inicie sesión',
   },
   changeLink: 'Cambiar persona vinculada',
   ownAccount: 'Esta es tu propia cuenta.',

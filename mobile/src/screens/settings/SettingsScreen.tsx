@@ -12,10 +12,11 @@ import { useAction } from '@/hooks/useAction';
 import { useUnsentCount } from '@/hooks/useQueued';
 import { currentLanguage } from '@/i18n';
 import { changeDeviceSettings } from '@/stores/deviceSettings';
-import { signOut, useSession } from '@/stores/session/session';
+import { signOut, useSession, type Account } from '@/stores/session/session';
 import { useSync } from '@/stores/copy/sync';
 import { DeletionCard } from './DeletionCard';
 import { PreferencesCard } from './PreferencesCard';
+import { ChangeSignInAddress } from './SignInAddress';
 
 /** Each in its own words, for a reader who cannot read the current one. */
 const languageNames: Record<Language, string> = { en: 'English', es: 'Español' };
@@ -35,7 +36,7 @@ function LanguageCard(): ReactElement {
   );
 }
 
-function AccountCard({ email }: { email: string }): ReactElement {
+function AccountCard({ email, isMember }: Account): ReactElement {
   const { t } = useTranslation();
   const unsent = useUnsentCount();
   const leave = useAction(async () => {
@@ -51,7 +52,8 @@ function AccountCard({ email }: { email: string }): ReactElement {
   return (
     <Card title={t('settings.account')}>
       <Text>{t('settings.signedInAs', { email })}</Text>
-      <Row>
+      <Row wrap>
+        {isMember && <ChangeSignInAddress />}
         <Button kind="secondary" icon="log-out" label={t('common.signOut')} onPress={leave.run} />
       </Row>
     </Card>
@@ -68,7 +70,7 @@ export function SettingsScreen(): ReactElement | null {
       <Page title={t('screens.Settings')}>
         {preferences && <PreferencesCard preferences={preferences} email={account.email} />}
         <LanguageCard />
-        <AccountCard email={account.email} />
+        <AccountCard {...account} />
         <DeletionCard isMember={account.isMember} />
       </Page>
     )

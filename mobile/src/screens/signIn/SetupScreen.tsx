@@ -6,10 +6,13 @@ import { setUpChurch } from '@/api/signIn';
 import { Button } from '@/components/ui/Button';
 import { WelcomePage } from '@/components/ui/WelcomePage';
 import { FormSubmit, FormText, keypads } from '@/components/form/FormFields';
+import { FormTimeZone } from '@/components/form/FormTimeZone';
+import { Banner } from '@/components/ui/Banner';
 import { Text } from '@/components/ui/Text';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import type { ScreenProps } from '@/navigation/routes';
 import { signIn } from '@/stores/session/session';
+import { useSignInOptions } from './useSignInOptions';
 
 const schema = setupRequest.omit({ token: true });
 
@@ -27,6 +30,19 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactE
     onSubmit: async (details) =>
       signIn(await setUpChurch({ ...details, token: route.params?.token ?? '' })),
   });
+  const options = useSignInOptions();
+  const toSignIn = (
+    <Button kind="plain" label={t('signIn.toSignIn')} onPress={() => navigation.popTo('SignIn')} />
+  );
+  // Once this form has been sent, the church may be its own, and Retry must stay within reach.
+  if (options?.hasChurch && !form.isSubmitting && !form.failure) {
+    return (
+      <WelcomePage title={t('screens.Setup')}>
+        <Banner mood="warning" message={t('signIn.setupDone')} />
+        {toSignIn}
+      </WelcomePage>
+    );
+  }
   return (
     <WelcomePage title={t('screens.Setup')}>
       <Text>{t('signIn.setupIntro')}</Text>
@@ -37,13 +53,7 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactE
         autoFocus
         {...keypads.name}
       />
-      <FormText
-        form={form}
-        name="timeZone"
-        label={t('signIn.timeZone')}
-        hint={t('signIn.timeZoneHint')}
-        {...keypads.exact}
-      />
+      <FormTimeZone form={form} name="timeZone" />
       <FormText
         form={form}
         name="firstName"
@@ -67,13 +77,7 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>): ReactE
         {...keypads.email}
       />
       <FormSubmit form={form} label={t('signIn.createChurch')} />
-      {form.failure ? (
-        <Button
-          kind="plain"
-          label={t('signIn.toSignIn')}
-          onPress={() => navigation.popTo('SignIn')}
-        />
-      ) : null}
+      {form.failure ? toSignIn : null}
     </WelcomePage>
   );
 }

@@ -1,63 +1,38 @@
 import { ANNOUNCEMENT_LIMITS, announcementDraft, type Group } from '@church-directory/core';
+import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { announce, fetchReach } from '@/api/announcements';
 import { Card } from '@/components/ui/Card';
-import { Choice } from '@/components/form/Choice';
+import { Banner } from '@/components/ui/Banner';
 import { askFirst } from '@/components/ui/Confirmations';
 import { FormSubmit, FormText } from '@/components/form/FormFields';
-import { GroupPicker } from '@/components/directory/pickers/GroupPicker';
 import { toast } from '@/components/ui/Toasts';
 import { Text } from '@/components/ui/Text';
 import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
+import { queryClient } from '@/stores/queryClient';
+import { GroupChoice } from '../GroupChoice';
 import { useSendOnce } from '../useSendOnce';
 import { describeOutcome, describeReach, statusMoods } from './outcome';
-
-function AudienceChoice({
-  group,
-  onChange,
-}: {
-  group: Group | null;
-  onChange: (group: Group | null) => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const [isPicking, setPicking] = useState(false);
-  return (
-    <>
-      <Choice
-        label={t('announce.audience')}
-        options={[
-          { value: 'everyone', label: t('announce.everyone') },
-          { value: 'group', label: group?.name ?? t('announce.oneGroup') },
-        ]}
-        value={group ? 'group' : 'everyone'}
-        onChange={(audience) => (audience === 'group' ? setPicking(true) : onChange(null))}
-      />
-      {isPicking && (
-        <GroupPicker
-          title={t('announce.chooseGroup')}
-          onClose={() => setPicking(false)}
-          onPick={(picked) => {
-            onChange(picked);
-            setPicking(false);
-          }}
-        />
-      )}
-    </>
-  );
-}
 
 export function AnnounceForm({ mailIsSetUp }: { mailIsSetUp?: boolean }): ReactElement {
   const { t } = useTranslation();
   const [group, setGroup] = useState<Group | null>(null);
   const sendOnce = useSendOnce();
+  const reachQuery = {
+    queryKey: ['admin', 'reach', group?.id],
+    queryFn: () => fetchReach(group?.id),
+  };
+  const reachesNobody = useQuery(reachQuery).data?.recipients === 0;
   const form = useSchemaForm({
     schema: announcementDraft,
     defaults: { title: '', body: '' },
     async onSubmit(words) {
       const reach = await fetchReach(group?.id);
+      queryClient.setQueryData(reachQuery.queryKey, reach);
+      if (reach.recipients === 0) return;
       const agreed = await askFirst({
         title: group ? t('announce.askGroup', { group: group.name }) : t('announce.askEveryone'),
         message: `${describeReach(reach, 'willReach', t)} ${t('announce.final')}`,
@@ -80,7 +55,7 @@ export function AnnounceForm({ mailIsSetUp }: { mailIsSetUp?: boolean }): ReactE
 
   return (
     <Card>
-      <AudienceChoice group={group} onChange={setGroup} />
+      <GroupChoice label={t('announce.audience')} group={group} onChange={setGroup} />
       <FormText form={form} name="title" label={t('announce.title')} hint={length('title')} />
       <FormText
         form={form}
@@ -94,7 +69,11 @@ export function AnnounceForm({ mailIsSetUp }: { mailIsSetUp?: boolean }): ReactE
         {t('announce.closedApp')}{' '}
         {mailIsSetUp !== undefined && t(mailIsSetUp ? 'announce.byMail' : 'announce.noMail')}
       </Text>
-      <FormSubmit form={form} label={t('announce.send')} />
+      {reachesNobody ? (
+        <Banner mood="warning" message={t('announce.reachesNobody')} />
+      ) : (
+        <FormSubmit form={form} label={t('announce.send')} />
+      )}
     </Card>
   );
 }

@@ -8,14 +8,11 @@ export const statusMoods: Record<Announcement['deliveryStatus'], Mood> = {
   failed: 'danger',
 };
 
-export function describeReach(
-  { recipients, withoutAccount }: Reach,
-  tense: 'willReach' | 'reached',
-  t: TFunction,
-): string {
-  const reach = t(`announce.${tense}`, { count: recipients });
-  if (withoutAccount === 0) return reach;
-  return `${reach} ${t('announce.withoutAccount', { count: withoutAccount })}`;
+export function describeReach(reach: Reach, tense: 'willReach' | 'reached', t: TFunction): string {
+  const missed = (['withoutAccount', 'suspended'] as const)
+    .filter((cause) => reach[cause] > 0)
+    .map((cause) => t(`announce.${cause}`, { count: reach[cause] }));
+  return [t(`announce.${tense}`, { count: reach.recipients }), ...missed].join(' ');
 }
 
 export function describeOutcome(announcement: Announcement, t: TFunction): string {

@@ -1,9 +1,12 @@
 import { fullName, type AccountChange, type Person } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { beginMove, cancelMove } from '@/api/accounts';
 import { changeAccount, signOutEverywhere } from '@/api/admin';
+import { EmailStep } from '@/components/session/CodeSteps';
 import { Button } from '@/components/ui/Button';
 import { askFirst } from '@/components/ui/Confirmations';
+import { Dialog } from '@/components/ui/Dialog';
 import { PersonPicker } from '@/components/directory/pickers/PersonPicker';
 import { Row } from '@/components/ui/Stack';
 import { toast } from '@/components/ui/Toasts';
@@ -19,6 +22,7 @@ const deeds = {
   suspend: { isHarmless: false, send: changing({ status: 'suspended' }) },
   reactivate: { isHarmless: true, send: changing({ status: 'active' }) },
   signOut: { isHarmless: false, send: signOutEverywhere },
+  cancelMove: { isHarmless: true, send: cancelMove },
   unlink: { isHarmless: false, send: changing({ personId: null }) },
   link: {
     isHarmless: true,
@@ -59,12 +63,37 @@ function DeedButton({ deed, account }: { deed: Deed; account: NamedAccount }): R
   );
 }
 
+function MoveButton({ account }: { account: NamedAccount }): ReactElement {
+  const { t } = useTranslation();
+  const [isOpen, setOpen] = useState(false);
+  const listed = account.person?.email;
+  return (
+    <>
+      <Button kind="secondary" label={t('admin.move.action')} onPress={() => setOpen(true)} />
+      {isOpen && (
+        <Dialog title={t('admin.move.action')} onClose={() => setOpen(false)}>
+          <EmailStep
+            intro={t('admin.move.intro', { name: account.name })}
+            action={t('admin.move.begin')}
+            suggested={listed && listed !== account.email ? listed : ''}
+            onSubmit={async (email) => {
+              await beginMove(account.id, email);
+              setOpen(false);
+              toast(t('admin.move.begun', { email }));
+            }}
+          />
+        </Dialog>
+      )}
+    </>
+  );
+}
+
 export function AccountActions({ account }: { account: NamedAccount }): ReactElement {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
   const accounts = useAccounts().data;
   const link = useDeed('link', account);
-  const { role, status, personId, email } = account;
+  const { role, status, personId, email, newEmail } = account;
   return (
     <Row wrap>
       <DeedButton deed={role === 'admin' ? 'demote' : 'promote'} account={account} />
@@ -75,6 +104,8 @@ export function AccountActions({ account }: { account: NamedAccount }): ReactEle
         onPress={() => setPicking(true)}
       />
       {personId ? <DeedButton deed="unlink" account={account} /> : null}
+      <MoveButton account={account} />
+      {newEmail ? <DeedButton deed="cancelMove" account={account} /> : null}
       {status === 'active' && <DeedButton deed="signOut" account={account} />}
       <DeedButton deed={status === 'active' ? 'suspend' : 'reactivate'} account={account} />
       {isPicking && (

@@ -22,7 +22,7 @@ interface AccountCardProps {
 /** Its buttons open in place: they lead to dialogs, and iOS shows one dialog at a time. */
 export function AccountCard({ account, isOpen, onPress }: AccountCardProps): ReactElement {
   const { t } = useTranslation();
-  const { id, email, name, person, role, status } = account;
+  const { id, email, newEmail, name, person, role, status } = account;
   const isOwn = useViewer().userId === id;
   return (
     <Card style={styles.card}>
@@ -41,6 +41,9 @@ export function AccountCard({ account, isOpen, onPress }: AccountCardProps): Rea
               )}
             </Row>
             <Text look="caption">{person ? email : t('admin.notLinked')}</Text>
+            {newEmail ? (
+              <Text look="caption">{t('admin.move.begun', { email: newEmail })}</Text>
+            ) : null}
           </Column>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone="outline" />
         </Row>
