@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
 import { admitOnly, type AccessLevel } from '../plugins/access';
+import { invitationOfferRoutes, ownEmailRoutes } from './accounts';
 import { announcementRoutes } from './admin/announcements';
 import { churchRoutes } from './admin/church';
 import { csvRoutes } from './admin/csv';
@@ -8,6 +9,7 @@ import { dashboardRoutes } from './admin/dashboard';
 import { familyRoutes } from './admin/families';
 import { groupRoutes } from './admin/groups';
 import { inboxRoutes } from './admin/inbox';
+import { invitationRoutes } from './admin/invitations';
 import { logRoutes } from './admin/log';
 import { peopleRoutes } from './admin/people';
 import { printingRoutes } from './admin/printing';
@@ -31,12 +33,16 @@ import { routeOn, type Routes } from './routes';
 /** Who may call what. A route is guarded by where it is listed, not by its own code. */
 const scopes: { access: AccessLevel | 'anyone'; routes: Routes[] }[] = [
   { access: 'anyone', routes: [statusRoutes, timeZoneRoutes, signInRoutes, socialSignInRoutes] },
-  { access: 'signedIn', routes: [meRoutes, applicationRoutes, deletionRequestRoutes] },
+  {
+    access: 'signedIn',
+    routes: [meRoutes, applicationRoutes, deletionRequestRoutes, invitationOfferRoutes],
+  },
   {
     access: 'members',
     routes: [
       syncRoutes,
       preferenceRoutes,
+      ownEmailRoutes,
       changeRequestRoutes,
       photoRoutes,
       followRoutes,
@@ -51,6 +57,7 @@ const scopes: { access: AccessLevel | 'anyone'; routes: Routes[] }[] = [
       familyRoutes,
       groupRoutes,
       userRoutes,
+      invitationRoutes,
       visibilityRoutes,
       churchRoutes,
       dashboardRoutes,

@@ -63,7 +63,10 @@ describe.each(calls.map((call) => [call.name, call]))('%s', (_name, call) => {
         await applicant.post('/applications', { joinCode, name: 'Di Fox', phone: '5550100' });
       // Applying moves the church's stamp, which tells its admins' devices to look at the Inbox.
       await expectNoChange(
-        async () => expect(await statusFor(applicant)).toBeLessThan(300),
+        async () =>
+          expect(await statusFor(applicant)).toBeOneOf(
+            call.key.endsWith('/accept') ? [404] : [200, 204],
+          ),
         (row) => row.includes(applicant.id) || row.startsWith('Church '),
       );
     });

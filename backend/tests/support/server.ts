@@ -62,6 +62,7 @@ export async function startTestServer(settings = {}) {
   beforeEach(() => void (now = new Date(START)));
   afterAll(async () => {
     await app.close();
+    await context.mailer.close();
     await database.close();
     rmSync(dataDir, { recursive: true });
   });

@@ -53,6 +53,13 @@ export async function furnishedChurch(server) {
     admin.post(`${ofPerson}/milestones`, { label: mark, date: '2020-01-01' }),
   );
 
+  const [invited, uninvited] = [
+    await church.addPerson({ ...details, email: `invited.${mark}@example.org` }),
+    await church.addPerson({ ...details, email: `uninvited.${mark}@example.org` }),
+  ];
+  await made(admin.post('/admin/invitations', { personIds: [invited.id] }));
+  await made(admin.put(`/admin/users/${member.id}/new-email`, { email: `${mark}@example.org` }));
+
   const applicant = await server.applicant();
   const application = await made(
     applicant.post('/applications', { joinCode: church.joinCode, name: 'Al Ng', phone: '5550100' }),
@@ -75,6 +82,8 @@ export async function furnishedChurch(server) {
     relative,
     loner,
     archived,
+    invited,
+    uninvited,
     group,
     milestone,
     application,

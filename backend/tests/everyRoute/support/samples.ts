@@ -19,6 +19,8 @@ export const publicRoutes = [
 
 /** About the caller's own account, so open to applicants too. */
 export const accountRoutes = [
+  'GET /invitations',
+  'POST /invitations/:personId/accept',
   'GET /me',
   'POST /applications',
   'POST /deletion-requests',
@@ -48,6 +50,10 @@ export const samples = {
   }),
   'POST /deletion-requests': bare,
   'DELETE /deletion-requests': bare,
+  'GET /invitations': bare,
+  // A repeat, by the member who has accepted it.
+  'POST /invitations/:personId/accept': on('ownPerson'),
+  'PUT /me/email': () => ({ body: { email: 'new@example.org', code: '000000' }, status: 400 }),
   'GET /sync': bare,
   'POST /change-requests': sending({ changes: { phone: '5550199' }, baseVersion: 1 }),
   // Another member's, so not theirs to withdraw.
@@ -119,6 +125,11 @@ export const samples = {
     body: { role: 'admin', status: 'suspended', personId: ids.loner },
   }),
   'DELETE /admin/users/:id/sessions': on('user'),
+  'PUT /admin/users/:id/new-email': sending({ email: 'new@example.org' }, on('user')),
+  'DELETE /admin/users/:id/new-email': on('user'),
+  'GET /admin/invitations': bare,
+  'POST /admin/invitations': (ids) => ({ body: { personIds: [ids.uninvited] } }),
+  'DELETE /admin/invitations/:personId': on('invited'),
   'GET /admin/visibility': bare,
   'PUT /admin/visibility': sending({ field: 'birthday', role: 'member', visible: false }),
   'PATCH /admin/church': sending({ name: 'St Brigid', timeZone: 'Europe/Dublin' }),

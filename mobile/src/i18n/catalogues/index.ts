@@ -8,6 +8,7 @@ import * as device from './device';
 import * as directory from './directory';
 import * as editors from './editors';
 import * as inbox from './inbox';
+import * as invitations from './invitations';
 import * as joining from './joining';
 import * as notices from './notices';
 import * as admin from './admin';
@@ -30,6 +31,7 @@ const areas = {
   directory,
   editors,
   inbox,
+  invitations,
   joining,
   notices,
   admin,

@@ -9,6 +9,7 @@ export { ManageFamiliesScreen } from './families/ManageFamiliesScreen';
 export { EditGroupScreen } from './groups/EditGroupScreen';
 export { ManageGroupsScreen } from './groups/ManageGroupsScreen';
 export { InboxScreen } from './inbox/InboxScreen';
+export { InvitationsScreen } from './invitations/InvitationsScreen';
 export { EditPersonScreen } from './people/EditPersonScreen';
 export { ManagePeopleScreen } from './people/ManagePeopleScreen';
 export { PaperDirectoryScreen } from './printing/PaperDirectoryScreen';
