@@ -20,6 +20,7 @@ import {
 import { prunePhotos } from '@/stores/copy/photos';
 import { queryClient } from '@/stores/queryClient';
 import { readJson } from '@/stores/readJson';
+import { showSavedWrite } from '@/stores/savedWrites/showSavedWrite';
 import { forgetRevocation, noteRevocation, restoreRevocation } from './revocation';
 import { keepServerLanguage } from './serverLanguage';
 import { runSignOutTasks } from './signOutTasks';
@@ -71,8 +72,10 @@ const events: SessionEvents = {
     useSync.setState({ isRoleInDoubt: true });
     if (!useSync.getState().isSyncing) void refreshAccount();
   },
-  async onWritten() {
+  async onWritten(write) {
+    const began = epoch;
     await Promise.all([refreshAccount(), queryClient.invalidateQueries()]);
+    if (epoch === began) await showSavedWrite(write);
   },
 };
 
