@@ -22,6 +22,8 @@ export type AdminRoutes = {
   EditFamily: { id: string };
   ManageGroups: undefined;
   EditGroup: { id: string };
+  /** With one of its lists open. */
+  Invitations: { list?: string } | undefined;
   Users: undefined;
   Visibility: undefined;
   Church: undefined;

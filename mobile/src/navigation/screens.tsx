@@ -12,6 +12,7 @@ import { PersonScreen } from '@/screens/person/PersonScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';
 import { RequestChangeScreen } from '@/screens/profile/RequestChangeScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { InvitationChoice } from '@/screens/signIn/InvitationChoice';
 import { SetupScreen } from '@/screens/signIn/SetupScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { adminScreen } from './adminScreen';
@@ -48,11 +49,19 @@ function AdminTab(): ReactElement {
   return <AdminHome pages={menuOf('admin', 'admin')} />;
 }
 
+function InvitationOrJoin(): ReactElement {
+  return (
+    <InvitationChoice>
+      <JoinScreen />
+    </InvitationChoice>
+  );
+}
+
 /** Every screen, in the order that the menus list them. */
 export const screens: Record<ScreenName, Screen> = {
   SignIn: { path: 'sign-in', openTo: ['stranger'], component: () => SignInScreen },
   Setup: { path: 'setup', openTo: ['stranger'], component: () => SetupScreen },
-  Join: { path: 'join', openTo: ['applicant'], component: () => JoinScreen },
+  Join: { path: 'join', openTo: ['applicant'], component: () => InvitationOrJoin },
 
   Directory: { path: '', openTo: members, component: () => DirectoryScreen, menu: tab('search') },
   Person: { path: 'people/:id', openTo: members, component: () => PersonScreen, keepsTabs: true },
@@ -121,6 +130,7 @@ export const screens: Record<ScreenName, Screen> = {
   Announce: admin('announce', adminScreen('AnnounceScreen'), 'send'),
   Csv: admin('csv', adminScreen('CsvScreen'), 'file-text'),
   PaperDirectory: admin('paper', adminScreen('PaperDirectoryScreen'), 'printer'),
+  Invitations: admin('invitations', adminScreen('InvitationsScreen'), 'user-plus'),
   Users: admin('users', adminScreen('UsersScreen'), 'key'),
   Visibility: admin('visibility', adminScreen('VisibilityScreen'), 'eye'),
   Church: admin('church', adminScreen('ChurchScreen'), 'map-pin'),
