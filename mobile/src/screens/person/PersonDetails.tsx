@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Card } from '@/components/ui/Card';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { ListRow } from '@/components/ui/ListRow';
+import { HistoryButton } from '@/components/directory/HistoryButton';
 import { PersonRow } from '@/components/directory/PersonRow';
 import { useCopy } from '@/hooks/useCopy';
 import { formatDate } from '@/i18n/dates';
@@ -122,6 +123,7 @@ export function PersonDetails({ person, onOpenPerson }: PersonDetailsProps): Rea
       <Kin person={person} onOpenPerson={onOpenPerson} />
       <Groups person={person} />
       <Milestones person={person} />
+      <HistoryButton personId={person.id} />
     </>
   );
 }
