@@ -1,12 +1,16 @@
 import type * as wire from '../contracts/directory';
 import type { CloseIndex } from './close/closeIndex';
 import { loadedClose } from './closeLoader';
-import { nameKeys, queryTerms } from './fold';
+import { queryTerms } from './fold';
+import { gather } from './gather';
+import { GroupFinder, isInGroupsMeant } from './groupFinder';
 import { FAMILIES_OR_GROUPS, list, PEOPLE, type Listing } from './listing';
-import { bySlot, Matcher, ownNames, type OrderedRows } from './matcher';
+import { bySlot, Matcher, type OrderedRows } from './matcher';
+import { explain } from './reasons';
 import { areSameMemberships, Ties } from './ties';
 import type {
   DirectorySource,
+  Gathering,
   MatchReasons,
   NamedRow,
   PersonRow,
@@ -31,7 +35,9 @@ export class DirectoryIndex<
     groups?: Listing<Group>;
     ties?: Ties;
     matcher?: Matcher;
+    groupFinder?: GroupFinder;
     slots?: object[];
+    ranks?: Map<Person, number>;
     close?: CloseIndex;
   } = {};
   /** A first letter has by far the longest answer, and every search starts with one. */
@@ -59,17 +65,15 @@ export class DirectoryIndex<
 
   /** People whom the text may mean but does not match, best first. Call it after painting the matches. */
   closeMatches(text: string, filters: SearchFilters = {}): Person[] {
-    const close = loadedClose();
-    if (!close || queryTerms(text).length === 0) return [];
-    const { byName, byFamily, byGroup } = this.search(text, filters);
-    const matches = new Set(byName.concat(byFamily, byGroup));
-    const fits = this.chipTest(filters);
+    if (queryTerms(text).length === 0 || !this.close) return [];
     const { rows } = this.people;
-    const closest = (this.built.close ??= new close.CloseIndex(rows)).find(text, {
-      withTypos: matches.size === 0,
-      isWanted: (rank) => !matches.has(rows[rank]!) && fits(rows[rank]!),
-    });
-    return closest.map((rank) => rows[rank]!);
+    const fits = filters.groupId || filters.familyId ? this.chipTest(filters) : undefined;
+    const matchesOf = (some: string) => {
+      const { byName, byFamily, byGroup } = this.search(some, filters);
+      return byName.concat(byFamily, byGroup).map((person) => this.ranks.get(person)!);
+    };
+    const isWanted = (rank: number) => !fits || fits(rows[rank]!);
+    return this.close.find(text, { isWanted, matchesOf }).map((rank) => rows[rank]!);
   }
 
   /** The families whose own name matches, in order; all of them when there are no terms. */
@@ -84,18 +88,47 @@ export class DirectoryIndex<
     return terms.length === 0 ? this.groups : this.match(terms).groups;
   }
 
-  /** Why a row of `byFamily` or `byGroup` is there. For the rows on screen. */
+  /** The people of `byFamily`, family by family. */
+  underFamilies(byFamily: Person[]): Gathering<Family, Person>[] {
+    if (byFamily.length === 0) return [];
+    return gather(
+      byFamily,
+      this.families,
+      (person) => [this.ties.familyOf(person)!],
+      () => 1,
+    );
+  }
+
+  /** The people of `byGroup`, each under one group that found them: the one named exactly first. */
+  underGroups(byGroup: Person[], text: string): Gathering<Group, Person>[] {
+    if (byGroup.length === 0) return [];
+    const { ties } = this;
+    const found = this.groupFinder.find(queryTerms(text));
+    return gather(
+      byGroup,
+      this.groups,
+      (person) => ties.groupsOf(person),
+      (rank) => found.get(rank)?.length ?? 0,
+    );
+  }
+
+  /** Why a match is there, when their first and last name do not say. For the rows on screen. */
   reasons(person: Person, text: string): MatchReasons<Family, Group> {
-    const family = this.families[this.ties.familyOf(person) ?? -1];
-    const groups = [...this.ties.groupsOf(person)].sort((left, right) => left - right);
-    const notByName = unmatched(queryTerms(text), ownNames(person));
-    const notByFamily = unmatched(notByName, family ? [family.name] : []);
-    return {
-      family: family && notByFamily.length < notByName.length ? family : null,
-      groups: groups
-        .map((rank) => this.groups[rank]!)
-        .filter(({ name }) => unmatched(notByFamily, [name]).length < notByFamily.length),
-    };
+    const terms = queryTerms(text);
+    const family = this.familyOf(person);
+    const { needsOtherNames, needsFamily, left } = explain(terms, person, family);
+    const found = left.length > 0 ? this.groupFinder.find(terms) : undefined;
+    const groups = this.ties
+      .groupsOf(person)
+      .filter((rank) => found?.get(rank)?.some((term) => left.includes(term)));
+    return this.asReasons(person, needsOtherNames, needsFamily, groups);
+  }
+
+  /** The same for a close match. */
+  closeReasons(person: Person, text: string): MatchReasons<Family, Group> {
+    const { fields = [], groups = [] } =
+      this.close?.reasons(this.ranks.get(person) ?? -1, text) ?? {};
+    return this.asReasons(person, fields.includes('otherNames'), fields.includes('family'), groups);
   }
 
   /** Builds what the first keystroke would have to. Call it once the list is painted. */
@@ -103,6 +136,13 @@ export class DirectoryIndex<
     for (const letter of LETTERS) {
       if (!this.answerToLetter.has(letter)) this.answerToLetter.set(letter, this.match([letter]));
     }
+  }
+
+  /** The same for close matches. It takes several frames, so each step of the iterator does a part. */
+  *warmUpClose(): Generator<unknown> {
+    yield this.ranks;
+    yield this.close;
+    yield* this.close?.warmUp() ?? [];
   }
 
   private get families(): Family[] {
@@ -117,6 +157,19 @@ export class DirectoryIndex<
     return (this.built.ties ??= new Ties(this.families, this.groups, this.source.groupMembers));
   }
 
+  private get groupFinder(): GroupFinder {
+    return (this.built.groupFinder ??= new GroupFinder(this.groups));
+  }
+
+  private get close(): CloseIndex | undefined {
+    const loaded = loadedClose();
+    return loaded && (this.built.close ??= new loaded.CloseIndex(this.rows, this.ties));
+  }
+
+  private get ranks(): Map<Person, number> {
+    return (this.built.ranks ??= new Map(this.people.rows.map((person, rank) => [person, rank])));
+  }
+
   private get rows(): OrderedRows {
     return { people: this.people.rows, families: this.families, groups: this.groups };
   }
@@ -128,7 +181,42 @@ export class DirectoryIndex<
     const ready = terms.length === 1 && this.answerToLetter.get(terms[0]!);
     if (ready) return ready;
     const matcher = (this.built.matcher ??= new Matcher(this.rows, this.ties));
-    return matcher.match(terms, (this.built.slots ??= bySlot(this.rows)));
+    const found = matcher.match<Person, Family, Group>(
+      terms,
+      (this.built.slots ??= bySlot(this.rows)),
+    );
+    if (terms.length > 1 && found.byGroup.length > 0)
+      found.byGroup = this.inGroupsMeant(found.byGroup, terms);
+    return found;
+  }
+
+  private inGroupsMeant(people: Person[], terms: string[]): Person[] {
+    const found = this.groupFinder.find(terms);
+    if ([...found.values()].every(({ length }) => length === 1)) return people;
+    return people.filter((person) => {
+      const own = this.ties.groupsOf(person);
+      return (
+        own.some((rank) => found.get(rank)?.length === terms.length) ||
+        isInGroupsMeant(explain(terms, person, this.familyOf(person)).left, own, found)
+      );
+    });
+  }
+
+  private familyOf(person: Person): Family | undefined {
+    return this.families[this.ties.familyOf(person) ?? -1];
+  }
+
+  private asReasons(
+    person: Person,
+    byOtherNames: boolean,
+    byFamily: boolean,
+    groups: number[],
+  ): MatchReasons<Family, Group> {
+    return {
+      ...(byOtherNames && { otherNames: person.otherNames! }),
+      family: (byFamily && this.familyOf(person)) || null,
+      groups: groups.sort((left, right) => left - right).map((rank) => this.groups[rank]!),
+    };
   }
 
   private chipTest({ groupId, familyId }: SearchFilters): (person: Person) => boolean {
@@ -141,7 +229,6 @@ export class DirectoryIndex<
   /** Keeps each part of the previous index that nothing it was built from has changed for. */
   private takeOver({ built: old, people, source }: DirectoryIndex<Person, Family, Group>): void {
     const { built } = this;
-    if (this.people.isUnchanged) built.close = old.close;
     built.families = old.families && list(FAMILIES_OR_GROUPS, this.source.families, old.families);
     built.groups = old.groups && list(FAMILIES_OR_GROUPS, this.source.groups, old.groups);
     if (!built.families?.isUnchanged || !built.groups?.isUnchanged) return;
@@ -149,15 +236,10 @@ export class DirectoryIndex<
     built.ties = old.ties;
     const isInSameFamily = (person: Person, rank: number) =>
       person.familyId === people.rows[rank]!.familyId;
-    if (this.people.isUnchanged && this.people.rows.every(isInSameFamily))
-      built.matcher = old.matcher;
+    if (!this.people.isUnchanged || !this.people.rows.every(isInSameFamily)) return;
+    built.matcher = old.matcher;
+    built.close = old.close;
   }
-}
-
-/** The terms that match none of the names. */
-function unmatched(terms: string[], names: string[]): string[] {
-  const keys = names.flatMap(nameKeys);
-  return terms.filter((term) => !keys.some((key) => key.startsWith(term)));
 }
 
 /** With `previous`, whatever a sync left unchanged is kept, and answers hold the new row objects. */

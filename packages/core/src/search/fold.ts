@@ -1,10 +1,13 @@
-import { hangulKeystrokes } from './hangul';
+import { HANGUL_VOWEL, hangulInitials, hangulKeystrokes } from './hangul';
 import { LATIN_LETTERS } from './latinLetters';
 
 /** Splits a name into words, and vanishes from a query. */
 const JOINER = '-';
 /** Splits both. */
 const SEPARATOR = ' ';
+
+/** Up to here, looking through a list is quicker than making a set. */
+const FEW_TERMS = 8;
 
 export const ONE_PLAIN_WORD = /^[A-Za-z0-9]+$/;
 const PLAIN = /^[A-Za-z0-9 ]*$/;
@@ -107,10 +110,12 @@ export function foldName(name: string): string {
   return ONE_PLAIN_WORD.test(name) ? name.toLowerCase() : foldPieces(name).join('');
 }
 
-/** What a term may be the start of: `delacruz`, `lacruz` and `cruz`. */
+/** What a term may be the start of: `delacruz`, `lacruz` and `cruz`; for Korean, the initials too. */
 export function nameKeys(name: string): string[] {
+  if (ONE_PLAIN_WORD.test(name)) return [name.toLowerCase()];
   const folded = fold(name);
-  return WORD_BREAK.test(folded) ? runOn(folded.split(WORD_BREAK)) : [folded];
+  const keys = WORD_BREAK.test(folded) ? runOn(folded.split(WORD_BREAK)) : [folded];
+  return HANGUL_VOWEL.test(folded) ? keys.concat(keys.map(hangulInitials)) : keys;
 }
 
 /** Each word with all that follow it. */
@@ -120,7 +125,10 @@ export function runOn(words: string[]): string[] {
   return keys;
 }
 
+/** The distinct terms of a query, folded. */
 export function queryTerms(text: string): string[] {
   if (ONE_PLAIN_WORD.test(text)) return [text.toLowerCase()];
-  return fold(text).replaceAll(JOINER, '').split(SEPARATOR).filter(Boolean);
+  const terms = fold(text).replaceAll(JOINER, '').split(SEPARATOR);
+  if (terms.length > FEW_TERMS) return [...new Set(terms)].filter(Boolean);
+  return terms.filter((term, at) => term && terms.indexOf(term) === at);
 }

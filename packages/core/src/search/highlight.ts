@@ -1,5 +1,6 @@
 import { isWrittenLastFirst, type Named } from '../names';
 import { foldPieces, queryTerms } from './fold';
+import { hangulInitials } from './hangul';
 
 export interface NameSegment {
   text: string;
@@ -14,7 +15,11 @@ const CLUSTER =
   /[^](?:[\u094d\u09cd\u0acd\u0b4d\u0c4d\u0ccd\u0d4d\u1039\u17d2]\u200d?[\u0900-\u17ff]|\p{M}|[\u0e33\u0eb3\u1160-\u11ff\uff9e\uff9f]|\u200d)*/gu;
 
 /** Marks the letters of one field that the terms match. Each of `parts` starts a word. */
-function markField(parts: string[], terms: string[]): NameSegment[] {
+function markKeys(
+  parts: string[],
+  terms: string[],
+  keyOf = (piece: string) => piece,
+): NameSegment[] {
   let key = '';
   const wordStarts: number[] = [];
   const clusters = parts.flatMap((part) => {
@@ -23,7 +28,7 @@ function markField(parts: string[], terms: string[]): NameSegment[] {
       const start = key.length;
       foldPieces(text).forEach((piece, at) => {
         if (at > 0) wordStarts.push(key.length);
-        key += piece;
+        key += keyOf(piece);
       });
       return { text, start, end: key.length };
     });
@@ -37,6 +42,18 @@ function markField(parts: string[], terms: string[]): NameSegment[] {
     text,
     matched: hits.some(({ from, to }) => start < to && end > from),
   }));
+}
+
+const TWO_CONSONANTS = /[ㄱ-ㅎ]{2}/;
+
+function markField(parts: string[], terms: string[]): NameSegment[] {
+  const clusters = markKeys(parts, terms);
+  if (terms.some((term) => TWO_CONSONANTS.test(term))) {
+    markKeys(parts, terms, hangulInitials).forEach(
+      ({ matched }, at) => (clusters[at]!.matched ||= matched),
+    );
+  }
+  return clusters;
 }
 
 function markName(name: string | Named, terms: string[]): NameSegment[] {

@@ -18,12 +18,14 @@ interface Kind<Row> {
 export const PEOPLE: Kind<PersonRow> = {
   sortNames: (people) => [people.map((one) => one.lastName), people.map((one) => one.firstName)],
   areNamedAlike: (left, right) =>
-    left.lastName === right.lastName && left.firstName === right.firstName,
+    left.lastName === right.lastName &&
+    left.firstName === right.firstName &&
+    left.otherNames === right.otherNames,
 };
 
 export const FAMILIES_OR_GROUPS: Kind<NamedRow> = {
   sortNames: (rows) => [rows.map((row) => row.name)],
-  areNamedAlike: (left, right) => left.name === right.name,
+  areNamedAlike: (left, right) => left.name === right.name && left.type === right.type,
 };
 
 /** The previous order, if it still holds. A delta leaves rows in place; a full sync may not. */

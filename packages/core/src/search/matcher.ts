@@ -1,16 +1,24 @@
 import { fullName, isWrittenLastFirst } from '../names';
 import { append } from '../multimap';
+import {
+  FAMILY,
+  LABEL_BITS,
+  labelOfGroup,
+  labelsOfName,
+  labelsOfTerm,
+  type Labels,
+} from './labels';
 import { PrefixIndex } from './prefixIndex';
 import type { Ties } from './ties';
 import type { NamedRow, PersonRow, SearchResult } from './types';
 
 /*
  * People, families and groups share one index, so a term is looked up once. Each has a slot: its
- * rank, with the families after the people and the groups after those. An entry is a slot and, in
- * its lowest bits, the list of the result that it goes to. Sorting entries as numbers therefore puts
- * rows in alphabetical order, each with its best list first.
+ * rank, with the families after the people and the groups after those. An entry is, from its highest
+ * bits down, a slot, the list of the result that it goes to, and the labels of the name. Sorting
+ * entries as numbers therefore puts rows in alphabetical order, each with its best list first.
  */
-const LIST_BITS = 3;
+const SLOT_SHIFT = LABEL_BITS + 3;
 const LIST_MASK = 7;
 const BY_NAME = 0;
 const BY_FAMILY = 1;
@@ -25,8 +33,8 @@ export interface OrderedRows<Person = PersonRow, Family = NamedRow, Group = Name
   groups: Group[];
 }
 
-/** The names that a person is found by as their own. */
-export function ownNames(person: PersonRow): string[] {
+/** With the two run together, where that is how they are written. */
+export function givenAndLastNames(person: PersonRow): string[] {
   const { firstName, lastName } = person;
   return isWrittenLastFirst(person)
     ? [firstName, lastName, fullName(person)]
@@ -45,25 +53,32 @@ export class Matcher {
 
   constructor({ people, families, groups }: OrderedRows, ties: Ties) {
     const entriesOfName = new Map<string, number[]>();
-    const file = (name: string, slot: number, list: number) =>
-      append(entriesOfName, name, (slot << LIST_BITS) | list);
+    const file = (name: string, slot: number, list: number, labels: Labels) =>
+      append(entriesOfName, name, (slot << SLOT_SHIFT) | (list << LABEL_BITS) | labels);
+    const groupLabels = groups.map(labelOfGroup);
 
     people.forEach((person, slot) => {
-      ownNames(person).forEach((name) => file(name, slot, BY_NAME));
-      const family = ties.familyOf(person);
-      const familyName = family === undefined ? person.lastName : families[family]!.name;
-      if (familyName !== person.lastName) file(familyName, slot, BY_FAMILY);
-      ties.groupsOf(person).forEach((group) => file(groups[group]!.name, slot, BY_GROUP));
+      const family = families[ties.familyOf(person) ?? -1]?.name;
+      for (const name of givenAndLastNames(person))
+        file(name, slot, BY_NAME, name === family ? FAMILY : 0);
+      if (person.otherNames) file(person.otherNames, slot, BY_NAME, 0);
+      if (family && family !== person.lastName) file(family, slot, BY_FAMILY, FAMILY);
+      for (const group of ties.groupsOf(person))
+        file(groups[group]!.name, slot, BY_GROUP, groupLabels[group]!);
     });
     let slot = people.length;
-    families.forEach(({ name }) => file(name, slot++, FAMILIES));
-    groups.forEach(({ name }) => file(name, slot++, GROUPS));
+    families.forEach(({ name }) => file(name, slot++, FAMILIES, FAMILY));
+    groups.forEach(({ name }, rank) => file(name, slot++, GROUPS, groupLabels[rank]!));
+    entriesOfName.forEach((entries, name) => {
+      const labels = labelsOfName(name);
+      if (labels) entries.forEach((_, at) => (entries[at]! |= labels));
+    });
 
     this.index = new PrefixIndex(entriesOfName);
     this.bestLists = new Uint8Array(slot);
   }
 
-  /** What matches each of one or more terms. `rows` is from `bySlot`. */
+  /** What matches each of one or more distinct terms. `rows` is from `bySlot`. */
   match<Person, Family, Group>(
     terms: string[],
     rows: object[],
@@ -72,8 +87,9 @@ export class Matcher {
     const lists: unknown[][] = [[], [], [], [], []];
     for (let at = 0, count = entries.length, lastSlot = -1; at < count; at++) {
       const entry = entries[at]!;
-      const slot = entry >> LIST_BITS;
-      if (slot !== lastSlot) lists[entry & LIST_MASK]!.push(rows[(lastSlot = slot)]);
+      const slot = entry >> SLOT_SHIFT;
+      if (slot !== lastSlot)
+        lists[(entry >> LABEL_BITS) & LIST_MASK]!.push(rows[(lastSlot = slot)]);
     }
     return {
       byName: lists[BY_NAME] as Person[],
@@ -87,7 +103,11 @@ export class Matcher {
   /** A copy of the rarest term's entries, narrowed by each of the others. */
   private entriesFor(terms: string[]): Int32Array {
     if (terms.length === 1) return this.index.find(terms[0]!).slice();
-    const found = [...new Set(terms)].map((term) => this.index.find(term));
+    const byName = terms.map((term) => this.index.find(term));
+    const found = byName.map((own, at) => {
+      const labels = labelsOfTerm(terms[at]!);
+      return labels ? withLabelled(own, byName, labels) : own;
+    });
     found.sort((left, right) => left.length - right.length);
     let entries: Int32Array = found[0]!.slice();
     for (let at = 1; at < found.length && entries.length > 0; at++) {
@@ -101,16 +121,38 @@ export class Matcher {
     const bestLists = this.bestLists.fill(NOWHERE);
     for (let at = 0, count = others.length; at < count; at++) {
       const other = others[at]!;
-      const list = other & LIST_MASK;
-      if (list < bestLists[other >> LIST_BITS]!) bestLists[other >> LIST_BITS] = list;
+      const list = (other >> LABEL_BITS) & LIST_MASK;
+      if (list < bestLists[other >> SLOT_SHIFT]!) bestLists[other >> SLOT_SHIFT] = list;
     }
     let kept = 0;
     for (let at = 0, count = entries.length; at < count; at++) {
       const entry = entries[at]!;
-      const list = bestLists[entry >> LIST_BITS]!;
-      if (list === NOWHERE) continue;
-      entries[kept++] = list > (entry & LIST_MASK) ? (entry & ~LIST_MASK) | list : entry;
+      const list = bestLists[entry >> SLOT_SHIFT]!;
+      if (list !== NOWHERE) entries[kept++] = noBetterThan(list, entry);
     }
     return entries.subarray(0, kept);
   }
+}
+
+function noBetterThan(list: number, entry: number): number {
+  const worseBy = list - ((entry >> LABEL_BITS) & LIST_MASK);
+  return worseBy > 0 ? entry + (worseBy << LABEL_BITS) : entry;
+}
+
+/** A term's own entries, and those of the other terms whose names have a label that it starts. */
+function withLabelled(own: Int32Array, all: Int32Array[], labels: Labels): Int32Array {
+  const labelled: number[] = [];
+  for (const entries of all) {
+    if (entries === own) continue;
+    for (let at = 0, count = entries.length; at < count; at++) {
+      const shared = entries[at]! & labels;
+      if (shared)
+        labelled.push(noBetterThan(shared === FAMILY ? BY_FAMILY : BY_NAME, entries[at]!));
+    }
+  }
+  if (labelled.length === 0) return own;
+  const both = new Int32Array(own.length + labelled.length);
+  both.set(own);
+  both.set(labelled, own.length);
+  return both;
 }

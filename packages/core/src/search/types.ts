@@ -1,7 +1,9 @@
+import type { GroupType } from '../contracts/directory';
 import type { Named } from '../names';
 
 export interface PersonRow extends Named {
   id: string;
+  otherNames?: string | null;
   familyId?: string | null;
 }
 
@@ -9,6 +11,8 @@ export interface PersonRow extends Named {
 export interface NamedRow {
   id: string;
   name: string;
+  /** Of a group. */
+  type?: GroupType;
 }
 
 export interface MemberRow {
@@ -39,8 +43,15 @@ export interface SearchResult<Person, Family, Group> {
   groups: Group[];
 }
 
-/** What matched the terms that a person's own name did not. */
+/** What matched the terms that a person's first and last name did not. */
 export interface MatchReasons<Family, Group> {
+  otherNames?: string;
   family: Family | null;
   groups: Group[];
+}
+
+/** People under the name of the family or group that found them. */
+export interface Gathering<Row, Person> {
+  under: Row;
+  people: Person[];
 }

@@ -1,35 +1,20 @@
 import { expect, test } from 'vitest';
 import { makeCongregation } from '../../../../bench/congregation';
 import { Random } from '../../../../bench/congregation/random';
+import { slip } from '../../../../bench/suites/search/mistakes';
 import { foldName, highlight, indexDirectory } from '../../src';
+import { shownBy } from './support';
 
 const church = makeCongregation({ size: 5000, seed: 7, today: '2027-01-06' });
 const index = indexDirectory(church);
 
-function shownFor(text) {
-  const { byName, byFamily, byGroup } = index.search(text);
-  return [...byName, ...byFamily, ...byGroup, ...index.closeMatches(text)];
-}
-
-/** A wrong, missing, extra or swapped letter. */
-function withTypo(word, random) {
-  const letters = [...word];
-  const at = random.between(0, letters.length - 2);
-  const stray = random.pick([...'abcdefghijklmnopqrstuvwxyz']);
-  const [one, next] = letters.slice(at);
-  letters.splice(
-    at,
-    2,
-    random.pick([stray + next, one + stray, one, next, one + stray + next, next + one]),
-  );
-  return letters.join('');
-}
+const shownFor = (text) => shownBy(index, text);
 
 test('after one typo in a surname, "first last" shows the person 99 times in 100 among 5,000', () => {
   const random = new Random(3);
   const tries = church.people
     .filter(({ lastName }) => /^[a-z]{2,}$/.test(foldName(lastName)))
-    .map((person) => ({ person, typed: withTypo(foldName(person.lastName), random) }))
+    .map((person) => ({ person, typed: slip(foldName(person.lastName), random) }))
 
     .filter((_, at) => at % 4 === 1);
   const shown = tries.filter(({ person, typed }) =>
@@ -46,10 +31,13 @@ const distinctCharacters = Array.from({ length: 10_000 }, (_, at) =>
 test.each([
   ['emoji', '👨‍👩‍👧 🙏🏽 1️⃣0️⃣0️⃣0️⃣'],
   ['regex characters', '^(zq+)+$ [a-\\ .*? {2,'],
-  ['right-to-left text', '\u202eשלום עולם مرحبا\u202c'],
+  ['right-to-left text', '\u202eמקרר מטרייה كمبيوتر\u202c'],
   ['lone surrogates', 'zq\ud83d \udc00zq\u0000'],
   ['one word of 10,000 letters', 'ab'.repeat(5000)],
-  ['10,000 characters of prose', 'and a man said to me, '.repeat(455)],
+  [
+    '10,000 characters of prose',
+    'one two three four five six seven eight nine ten eleven twelve thirteen '.repeat(140),
+  ],
   ['10,000 different characters', distinctCharacters.join('')],
   ['5,000 different terms', distinctCharacters.slice(0, 5000).join(' ')],
   ['twelve terms of 99 letters', [...'abcdefghijkl'].map((one) => `zq${one}`.repeat(33)).join(' ')],

@@ -14,6 +14,7 @@ test.each([
   [person('E\u0301mile', 'Petit'), 'e', '[E\u0301]mile Petit'],
   [person('Ana', 'Ruiz'), 'uiz', 'Ana Ruiz'],
   [person('Ana', 'Ruiz'), '', 'Ana Ruiz'],
+  [person('민수', '김'), 'ㄱㅁ', '[김민]수'],
   [person('민수', '김'), '김ㅁ', '[김민]수'],
   [
     person('민수'.normalize('NFD'), '김'),

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { foldName, indexDirectory, letterSections } from '../../src';
+import asks from './asks.json';
 import cases from './cases.json';
 import { directoryOf, ids } from './support';
 
@@ -41,6 +42,12 @@ test('a Korean name stays found at every key of typing it', () => {
   }
 });
 
+test('Korean initials find a name, also where the keyboard joins two of them', () => {
+  const { find } = directoryOf('수환|박', '민수|김');
+  for (const typed of ['ㅂㅅㅎ', 'ㅄㅎ', 'ㅅㅎ']) expect(find(typed), typed).toEqual(['박수환']);
+  expect(find('ㄱㅅ')).toEqual([]);
+});
+
 test('a term does not run on from the first name into the last', () => {
   expect(directoryOf('Ana|Ruiz').find('anaruiz')).toEqual([]);
 });
@@ -71,6 +78,30 @@ test('the reasons name only what the person’s own name does not explain', () =
   expect(reasons(ana, 'c')).toEqual([undefined, 'Choir', 'Running Club']);
   expect(reasons(tomas, 'tomas ruiz')).toEqual(['Ruiz']);
   expect(reasons(tomas, 'ruiz jov')).toEqual(['Ruiz', 'Jóvenes Adultos']);
+});
+
+test('what the app prints beside a name can be typed with it, in either language', () => {
+  const asked = indexDirectory(asks);
+  expect(ids(asked.search('familia baker').families)).toEqual(['baker']);
+  expect(ids(asked.search('equipo sound y video').groups)).toEqual(['av']);
+  expect(ids(asked.search('northside young adults small group').byGroup)).toEqual(['abby']);
+  expect(asked.search('ushers committee').byGroup).toEqual([]);
+});
+
+test('people stand under the group that found them, the one named exactly first', () => {
+  const groups = [{ id: 'airport', name: 'Airport Choir' }, ...asks.groups];
+  const groupMembers = ['ruth', 'sam'].map((personId) => ({ groupId: 'airport', personId }));
+  const asked = indexDirectory({
+    ...asks,
+    groups,
+    groupMembers: [...groupMembers, ...asks.groupMembers],
+  });
+  const gathered = asked.underGroups(asked.search('choir').byGroup, 'choir');
+  expect(gathered.map(({ under, people }) => [under.id, ...ids(people)])).toEqual([
+    ['choir', 'ruth', 'abby', 'steve'],
+    ['airport', 'sam'],
+    ['nchoir', 'wong'],
+  ]);
 });
 
 test('letter sections follow the folded last name, in every script', () => {

@@ -10,12 +10,21 @@ const letters = [...'aaAnnzÁñłLßsøOｎЁеςΣ김기잇王小かがשָב�
 const breaks = [..."   -’ʻ'.,(🙂"];
 const textOf = (pieces, maxLength) =>
   fc.array(fc.constantFrom(...pieces), { maxLength }).map((some) => some.join(''));
+const wordsOf = (words, maxLength) =>
+  fc
+    .array(fc.constantFrom(...words.split(' ')), { minLength: 1, maxLength })
+    .map((some) => some.join(' '));
+const phrase = wordsOf('na la tea fam', 3);
 const name = fc.oneof(
+  phrase,
+  fc.tuple(phrase, fc.constantFrom('&', 'and', 'y'), phrase).map((parts) => parts.join(' ')),
   textOf([...letters, ...breaks], 6),
   textOf([...'anAñ -'], 4),
   textOf([...'김王小'], 2),
 );
 const query = fc.oneof(
+  { arbitrary: wordsOf('na la n tea team t fam familia y and min', 3), weight: 3 },
+  textOf([...'ㄱㅇㅁ'], 2),
   textOf([...letters, ...breaks], 3),
   textOf([...'an '], 4),
   textOf([...'기王小'], 3),
@@ -29,9 +38,18 @@ const rowsOf = (prefix, fields, maxLength) =>
   });
 const idOf = (prefix, most) => fc.nat(most).map((number) => prefix + number);
 const source = fc.record({
-  people: rowsOf('p', { firstName: name, lastName: name, familyId: fc.option(idOf('f', 4)) }, 14),
+  people: rowsOf(
+    'p',
+    {
+      firstName: name,
+      lastName: name,
+      otherNames: fc.option(name, { freq: 2 }),
+      familyId: fc.option(idOf('f', 4)),
+    },
+    14,
+  ),
   families: rowsOf('f', { name }, 4),
-  groups: rowsOf('g', { name }, 3),
+  groups: rowsOf('g', { name, type: fc.constantFrom('team', 'ministry') }, 3),
   groupMembers: fc.uniqueArray(fc.record({ groupId: idOf('g', 3), personId: idOf('p', 14) }), {
     selector: (row) => row.groupId + row.personId,
     maxLength: 20,
@@ -75,6 +93,8 @@ const SYNCS = [
     ),
   (old) => ({ people: changeOne(old.people, { firstName: 'an' }) }),
   (old) => ({ people: changeOne(old.people, { lastName: 'na' }) }),
+  (old) => ({ people: changeOne(old.people, { otherNames: 'anna' }) }),
+  (old) => ({ groups: changeOne(old.groups, { type: 'team' }) }),
   (old) => ({ people: changeOne(old.people, { familyId: 'f1' }) }),
   (old) => ({ people: changeOne(old.people, { id: 'new' }) }),
   (old) => ({ people: old.people.slice(1) }),
@@ -124,12 +144,16 @@ test('a person found by name has bold letters, and anyone else has a reason', ()
       const { byName, byFamily, byGroup } = index.search(text);
       fc.pre(byName !== index.search('').byName);
       for (const person of byName) {
-        expect(highlight(person, text).some(({ matched }) => matched)).toBe(true);
-        expect(index.reasons(person, text)).toEqual({ family: null, groups: [] });
+        const { otherNames, ...reasons } = index.reasons(person, text);
+        expect(highlight(otherNames ?? person, text).some(({ matched }) => matched)).toBe(true);
+        expect(reasons).toEqual({ family: null, groups: [] });
       }
       for (const person of byFamily)
         expect(index.reasons(person, text).family.id).toBe(person.familyId);
       for (const person of byGroup) expect(index.reasons(person, text).groups).not.toEqual([]);
+      for (const { under, people } of index.underGroups(byGroup, text))
+        for (const { id } of people)
+          expect(given.groupMembers).toContainEqual({ groupId: under.id, personId: id });
     }),
     SEEDED,
   );

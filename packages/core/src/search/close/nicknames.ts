@@ -55,6 +55,55 @@ export const NICKNAMES = `
   vivian:viv wallace:wally walter:walt,wally wesley:wes wilhelmina:billie,mina,minnie,willa
   william:bill,billy,will,willie,liam winifred:winnie,freda zachary/zachariah:zach,zack
 
+  abner:ab absalom:ab,abbie addison:addie adele/adela/adelia:addie,della,dell adolph:dolph agatha:aggie
+  aileen/eileen:lena,allie alberta:bertie,allie alexandria:alex,sandra,allie alfreda:freda,freddie,alfie
+  alicia/alyssa:allie,lisa almira/elmira:myra,ella,ellie alonzo/alphonse:lon,lonnie,al,fonzie aloysius:al,lou
+  althea:thea ambrose:brose anastasia:ana,stacy angelica:angie,angel annette:annie,nettie arabella:bella,belle
+  arlene:arly,lena armand:mandy aubrey:bree audrey:dee augusta:gussie,tina aurelia:rilla,lia aurora:rory
+  barry/baruch:baz basil:baz bertha:bertie,birdie bertram/bertrand:bert,randy blanche:bea brenda:bren
+  brittany:britt broderick:brody,rod,ricky caleb:cal camille/camilla:cammie,millie carl:charlie carlotta:lottie
+  carmella:mel,millie carol/carole:carrie,caro casey:kc cedric:ced,rick celeste/celestine:celia,lessie,tina
+  charity:chat,cherry charlene:char,charlie cheryl:cher,sherry clara/clarissa:clare,cissy,rissa claudia:claud
+  clement/clementine:clem,tina cleopatra:cleo colleen:lena conrad:con,connie cora/corinne:cory cordelia:cordy,delia
+  cornelia:nell,nelly,connie,corny courtney:court crystal:chris,crys cyrus/cyril:cy dalton:dal darlene:darry,lena
+  darrell/darren:darry delbert:del,bert delia/delilah:dell,lila demetrius:demi denise:dee,neecy derek/derrick:rick,ricky
+  dolores:lola,dolly,dee,lolly donna:dee dora/doris:dorrie dwight:ike earnest:ernie edna:edie edwina:winnie,eddie
+  elaine:lainie,ellie elbert:bert eleanora/leonora/lenore:nora,nell,lena eliphalet:liff elisha:eli,lish
+  eloise:lois,ellie elvira:elvie,vera elwood:woody emeline:emma,emmy,emily,millie ephraim:eph eric/erica:rick,ricky
+  ernestine:ernie,tina,erna estelle/estella:stella,essie ethel:eth eudora:dora eugenia:genie,jenny
+  eunice:nicie euphemia:effie eva/evangeline:eve,evie,vangie ezra:ez faith:fay felicia/felicity:flick,lisa,fel
+  ferdinand:ferdie,fred fidelia:delia flora:flo,florrie frederica:freda,freddie,ricka gabriella:gabby,ella
+  garfield/garrett/garrison:gary gladys:glad glenn/glenda:glen gloria:glory gretchen:greta,margaret
+  griselda:zelda gustav/gustave:gus hannah:anna,nan,nannie harrison:harry hazel:haze heather:hettie
+  hepsibah:hepsy herman:harm hester:hettie,esther hezekiah:hez,kiah hilary:hil hilda/hildegard:hildy
+  hiram:hy hope:hopie horace/horatio:horry hortense:tensy hugh/hugo:hughie ignatius:iggy,nate imogene:gene,immy
+  irving/irwin:irv isadore/isidore:izzy isaiah:zay,ike israel:izzy,ziggy jasper/casper:jap,cass jean/jeanne:jeanie,jennie
+  jeanette:jean,janet,nettie jefferson:jeff jemima:mima jerusha:rusha jesse:jess jillian/gillian:jill
+  jocelyn:joss,lyn johanna:jo,hannah,joan josiah:joe,si joyce:joy juanita:nita julian/julius:jules,jule
+  june:junie justin/justine:justy,tina karen:kari katrina:kat,trina,kate kelly:kel kendall/kendrick:ken,kenny
+  kevin:kev keziah:kizzy lafayette:fate,laffie lamont:monty laverne:verna lavinia:vina,vinnie,viney
+  lemuel:lem leona/leonie:lee,ona leopold:leo leroy:lee,roy letitia:letty,tish,tisha levi:lee
+  lincoln:linc lois:lo loretta:lori,etta,retta lorna:lori lucia/lucy:lu,lulu lucretia:cretia,lucy
+  luella:lula,ella,lu luther:lute lydia:liddy,lyddie lyndon:lindy mabel/mehitabel:mae,belle,hitty
+  mackenzie:mac,kenzie marcia/marcella:marcy,marsha margarita/marguerite:maggie,rita,daisy,margie,peggy
+  marian/marion/marianne:mary,mae marietta:mary,etta marilyn:lyn,mary marlene:marly,lena marshall:marsh
+  maud/maude:maudie,tilly maxine:max,maxie melody:mel melvina:vina meredith:merry mervin:merv milton:milt
+  minerva:minnie miranda:mandy,randy,mira miriam:mimi,mitzi mortimer:mort muriel:mur myrtle:myrt,mert
+  nancy:nan,nannie naomi:omi nehemiah:nemo nelson:nels newton:newt norbert:bert,norby obadiah:obie
+  octavia:tavia,tave olive:ollie,livia ophelia:phelia orlando:lando orville:orv oscar:ozzie,ossie
+  parthenia:thenie patience:pat,patty paula/paulina:polly,lina pearl:pearlie peregrine:perry
+  permelia:melia,millie philomena:mena,philly phineas:finn phoebe:pheeb phyllis:phyl,philly quentin/quincy:quin
+  ralph/raphael:rafe,raph ramona:mona reuben:rube,ruby reynold:rey rhoda:rodie roland:rollie,lanny
+  rosalie/rosalyn/rosanna/roseanne:rose,rosie,roz rosetta:rose,etta roxanne/roxana:roxie,rox,ann
+  rufus:rufe sabrina:brina salvatore:sal savannah:vanna,anna scott:scotty selina/selena:lena serena:rena
+  seymour:sy sharon:shari,sherry sheldon:shelly sheridan:sherry shirley:shirl,lee sigmund/siegfried:sig,ziggy
+  silas:si simeon/simon:si,sim spencer:spence stacy:stace sullivan:sully sybil:sib sylvia:syl,sylvie
+  temperance:tempy teresa:terry,tess,tessie thaddeus:thad,tad thelma:thel theodora/theodosia:dora,theo,teddy
+  theophilus:theo thomasina:tammy,tommie tiffany:tiff trevor:trev tyler/tyrone:ty ulysses:uly uriah:riah
+  ursula:sula valentine:val vanessa:nessa,van,vanna wanda:wandy washington:wash wendell:del wilbur/wilbert:will,bert
+  wilfred:will,fred,wilf willard/willis/wilson:will,willie,bill wilma:willie,billie winfield/winston:win,winnie
+  woodrow:woody,drew yvonne:vonnie zebulon/zebedee:zeb zedekiah:zed zechariah:zach,zeke
+
   adolfo:fito adriana:adri agustin:agus,tin alberto:beto,berto alejandra:ale,jandra alejandro/alexander:ale,alex,jandro,jano
   alfonso:poncho,fonso alfredo:fredo,fredy alicia:licha ana:anita andres/andrew:andy,andresito angel:gelo
   angeles:geli antonia:tona,toni antonio/anthony:tono,toni,tony anselmo:chemo araceli:cheli armando:mando

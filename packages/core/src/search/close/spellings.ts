@@ -2,7 +2,7 @@ import { foldName } from '../fold';
 import { alphabetSpellings } from './alphabets';
 import { eastAsianSpellings } from './eastAsian';
 
-const EAST_ASIAN = /[\u3005-\u9fff\uac00-\ud7af\ud840-\ud884]/;
+export const EAST_ASIAN = /[\u3005-\u9fff\uac00-\ud7af\ud840-\ud884]/;
 /** Accents that folding leaves nothing to say about, as in most Spanish and French names. */
 const ONLY_SILENT_ACCENTS = /^[a-zà-ãç-ïò-õù-ûý]+$/i;
 
