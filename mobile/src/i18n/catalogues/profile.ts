@@ -1,6 +1,5 @@
 export const en = {
   notAPhoto: 'That file is not a photo we can read. Please choose a JPEG or PNG.',
-  photoTooLarge: 'That photo is larger than {{megabytes}} MB. Please choose a smaller one.',
   photoTooManyPixels: 'That photo has too many pixels. Please choose a smaller one.',
   photo: 'Profile photo',
   familyPhoto: 'Family photo',
@@ -25,7 +24,7 @@ export const en = {
   editAndResend: 'Edit and send again',
   intro: 'An admin checks your changes before they appear in the directory.',
   photos: 'Photos',
-  photoHint: 'JPEG or PNG, up to {{megabytes}} MB.',
+  photoHint: 'Choose a JPEG or PNG.',
   choose: { photo: 'Choose profile photo', familyPhoto: 'Choose family photo' },
   undo: { photo: 'Undo profile photo', familyPhoto: 'Undo family photo' },
   noFamily: 'To add a family photo, ask an admin to put you in a family.',
@@ -73,7 +72,6 @@ export const en = {
 
 export const es: typeof en = {
   notAPhoto: 'Ese archivo no es una foto que podamos leer. Elige un JPEG o un PNG.',
-  photoTooLarge: 'Esa foto pesa más de {{megabytes}} MB. Elige una más pequeña.',
   photoTooManyPixels: 'Esa foto tiene demasiados píxeles. Elige una más pequeña.',
   photo: 'Foto de perfil',
   familyPhoto: 'Foto familiar',
@@ -98,7 +96,7 @@ export const es: typeof en = {
   editAndResend: 'Editar y enviar de nuevo',
   intro: 'Un administrador revisa tus cambios antes de que aparezcan en el directorio.',
   photos: 'Fotos',
-  photoHint: 'JPEG o PNG, de hasta {{megabytes}} MB.',
+  photoHint: 'Elige un JPEG o un PNG.',
   choose: { photo: 'Elegir foto de perfil', familyPhoto: 'Elegir foto familiar' },
   undo: { photo: 'Deshacer foto de perfil', familyPhoto: 'Deshacer foto familiar' },
   noFamily: 'Para añadir una foto familiar, pide a un administrador que te incluya en una familia.',

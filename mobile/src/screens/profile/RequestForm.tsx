@@ -1,6 +1,5 @@
 import {
   futureDateProblems,
-  MAX_PHOTO_MEGABYTES,
   personDetailFields,
   valuesAfter,
   type Family,
@@ -65,7 +64,7 @@ export function RequestForm({ person, family, refused }: FormStart): ReactElemen
           {family && <PhotoChooser form={form} kind="familyPhoto" currentUrl={family.photoUrl} />}
         </Row>
         <Text look="caption">
-          {t('profile.photoHint', { megabytes: MAX_PHOTO_MEGABYTES })}
+          {t('profile.photoHint')}
           {family ? '' : ` ${t('profile.noFamily')}`}
         </Text>
       </Card>

@@ -138,10 +138,12 @@ async function sendUnstored(userId: string | undefined, write: QueuedWrite): Pro
   await sendQueue();
   await send(userId, write, idempotencyKey);
   forgetUnstored();
-  const refused = (await update(userId).catch(() => [])).find(
-    (entry) => entry.refusal && subjectOf(entry.write) === subjectOf(write),
-  );
-  if (refused) await discardWrite(refused);
+  // It has been sent, whatever state the storage is in.
+  await update(userId, async (own) => {
+    for (const entry of await readEntries(own))
+      if (entry.refusal && subjectOf(entry.write) === subjectOf(write))
+        await replaceEntry(own, entry, null);
+  }).catch(reportUnexpected);
   return 'sent';
 }
 

@@ -1,5 +1,6 @@
 import type { ErrorReply } from '@church-directory/core';
 import type { QueuedWrite } from '@/api/queuedWrites';
+import { parseStored } from '@/stores/readJson';
 import type { UserStorage } from '@/stores/session/userStorage';
 
 /**
@@ -27,12 +28,10 @@ export function subjectOf(write: QueuedWrite): string {
 }
 
 function parse(text: string | undefined): QueueEntry[] {
-  try {
-    const { format, ...entry } = JSON.parse(text ?? '') as QueueEntry & { format: number };
-    return format === FORMAT ? [entry] : [];
-  } catch {
-    return [];
-  }
+  const stored = parseStored<QueueEntry & { format: number }>(text);
+  if (!stored) return [];
+  const { format, ...entry } = stored;
+  return format === FORMAT ? [entry] : [];
 }
 
 /** Oldest first. */
