@@ -123,14 +123,21 @@ async function hasWaitingRequest({ db }: Context, { personId }: Member): Promise
 }
 
 function viewerOf(member: Member, now: Date): Viewer {
-  const { language, birthdayAlerts, announcementAlerts, announcementEmails } = member;
+  const { language, birthdayAlerts, announcementAlerts, announcementEmails, requestEmails } =
+    member;
   const { id, name, timeZone } = member.church;
   return {
     userId: member.id,
     personId: member.personId,
     role: member.role,
     hiddenFields: member.hiddenFields,
-    preferences: { language, birthdayAlerts, announcementAlerts, announcementEmails },
+    preferences: {
+      language,
+      birthdayAlerts,
+      announcementAlerts,
+      announcementEmails,
+      requestEmails,
+    },
     church: { id, name, timeZone, utcOffsetMinutes: utcOffsetMinutes(timeZone, now) },
   };
 }

@@ -17,6 +17,7 @@ import { Text } from '@/components/ui/Text';
 import { useViewer } from '@/hooks/useCopy';
 import { formatDetail } from '@/i18n/personDetail';
 import { familyTitle } from '../families/familyLabel';
+import { SignInAddressNote } from '../settings/SignInAddressNote';
 import { HouseholdPrivacy } from './HouseholdPrivacy';
 import { NoOwnRecord } from './NoOwnRecord';
 import { OwnRequest } from './OwnRequest';
@@ -105,6 +106,7 @@ export function ProfileScreen(): ReactElement {
           onPress={() => navigation.navigate('Settings')}
         />
       </Card>
+      <SignInAddressNote />
       {isFromCopy && !isLoading && <Banner message={t('profile.partialRecord')} />}
       {person && <Details person={person} family={family} />}
       {person && me && <HouseholdPrivacy person={person} me={me} />}
