@@ -1,20 +1,13 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import type { AddressInfo, Socket } from 'node:net';
+import type { Socket } from 'node:net';
 import { endpoints } from '@church-directory/core';
 import { concurrently } from 'concurrently';
 import { createProxyServer } from 'httpxy';
+import { freePort } from './freePort';
 
 const HOST = '127.0.0.1';
 const port = Number(process.env.PORT ?? 3000);
-
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, HOST);
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
-  await once(probe.close(), 'close');
-  return port;
-}
 
 const [serverPort, appPort] = [await freePort(), await freePort()];
 const firstSegment = (address: string) => /\/([^/?]*)/.exec(address)?.[1];

@@ -1,7 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
-import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readConfig } from '../../backend/src/config';
@@ -11,16 +9,9 @@ import { addChurch } from '../../backend/src/services/church/churches';
 import { writeChurch } from '../../backend/src/services/write/churchWrite';
 import { insertPerson } from '../../backend/src/services/directory/personRecords';
 import { startSession } from '../../backend/src/services/auth/sessions';
+import { freePort } from '../../scripts/freePort';
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.org`;
-
-async function freePort() {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address();
-  await new Promise((resolve) => probe.close(resolve));
-  return port;
-}
 
 /** The real server with the real web build, on an embedded database of its own. */
 export async function startSite(settings = {}) {

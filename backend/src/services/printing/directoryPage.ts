@@ -29,7 +29,7 @@ const styleWith = (footer: string) => `
   .household h2 { display: inline; margin-right: 3mm; font-size: 13pt; }
   .household > img { float: right; width: 33mm; height: 22mm; margin-left: 2mm; object-fit: contain; }
   .people { display: flex; flex-wrap: wrap; }
-  .person { display: flex; box-sizing: border-box; width: 72mm; max-width: 100%; padding: 1mm 2mm 0 0; }
+  .person { display: flex; box-sizing: border-box; min-width: 72mm; max-width: 100%; padding: 1mm 2mm 0 0; }
   .person img { flex: none; width: 13mm; height: 13mm; margin-right: 2mm; border-radius: 50%; object-fit: cover; }
   .person div { min-width: 0; }
   .person small { font-size: 9.5pt; }`;
