@@ -98,6 +98,36 @@ test('nothing goes out until the admin agrees, and Retry after a lost reply anno
   await expect(page.getByRole('article')).toHaveCount(1);
 });
 
+test('Send is not offered for a group with no one to reach, and refused mail shows as waiting', async ({
+  device,
+}) => {
+  const smtp = await startSmtp();
+  const server = await startSite(smtp.settings);
+  server.codeFor = smtp.codeFor;
+  try {
+    const church = await server.church();
+    await server.call(church.admin, 'POST', '/admin/groups', { name: 'Choir', type: 'ministry' });
+    const page = await device(church.admin, { server, path: '/manage/announce' });
+    await page.getByRole('radio', { name: 'One group' }).click();
+    await page.getByRole('dialog').getByRole('button', { name: 'Choir' }).click();
+    await expect(page.getByText('no one to send to')).toBeVisible();
+    await expect(send(page)).toBeHidden();
+
+    smtp.refusing = true;
+    await page.getByRole('radio', { name: 'Everyone' }).click();
+    await write(page);
+    await send(page).click();
+    await send(page.getByRole('dialog')).click();
+    await expect(page.getByRole('article')).toContainText('1 e-mail waiting');
+    await expect(page.getByText('the mail server is not taking any')).toBeVisible({
+      timeout: 60_000,
+    });
+  } finally {
+    await server.remove();
+    await smtp.stop();
+  }
+});
+
 test('a newly signed-in device lists old notices without sounding them', async ({
   site,
   device,

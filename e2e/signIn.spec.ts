@@ -19,7 +19,7 @@ test('the set-up link names the church and signs its admin in, by keyboard alone
   try {
     const link = await setupLink(server.context);
     const page = await device(null, { server, path: link, size: 'desktop' });
-    await expect(page.getByLabel('Time zone')).toHaveValue('America/Chicago');
+    await expect(page.getByRole('button', { name: 'Time zone: America/Chicago' })).toBeVisible();
     await page.keyboard.press('Enter');
     await expect(page.getByText('Please fill this in.')).toHaveCount(3);
     await expectAccessible(page);
@@ -34,12 +34,18 @@ test('the set-up link names the church and signs its admin in, by keyboard alone
     await expect(directory(page)).toBeVisible();
     await expect(page.getByRole('navigation')).toContainText('St Brigid');
     await expect(page).toHaveURL('/');
+
+    const late = await device(null, { server, path: link });
+    await expect(late.getByText('This link has been used')).toBeVisible();
+    await expect(late.getByRole('textbox')).toHaveCount(0);
+    await late.getByRole('button', { name: 'Go to sign in' }).click();
+    await expect(late.getByRole('heading', { name: 'St Brigid' })).toBeVisible();
   } finally {
     await server.remove();
   }
 });
 
-test('a wrong code gets a message, and the right one then signs in for good', async ({
+test('the code step outlives a reload, a wrong code gets a message, and the right one then signs in for good', async ({
   site,
   device,
 }) => {
@@ -51,6 +57,7 @@ test('a wrong code gets a message, and the right one then signs in for good', as
   await page.keyboard.press('Enter');
   const box = page.getByRole('textbox', { name: 'Code' });
   await box.waitFor();
+  await page.reload();
   const code = site.codeFor(member.email);
   await box.fill(code === '000000' ? '111111' : '000000');
   await page.keyboard.press('Enter');
