@@ -118,6 +118,11 @@ export const en = {
   growthTotal_one: '{{count}} person joined in the last 12 months.',
   growthTotal_other: '{{count}} people joined in the last 12 months.',
   growthHint: 'Counted by join date. People without one are left out.',
+  backups: 'Backups',
+  lastBackup: 'Last good backup: {{moment}}',
+  backupIsOld: 'That is more than two days ago. Ask whoever runs the server to check the backups.',
+  noBackup:
+    'No backup is on record yet. If this still shows tomorrow, tell whoever runs the server.',
 };
 
 export const es: typeof en = {
@@ -240,4 +245,10 @@ export const es: typeof en = {
   growthTotal_one: 'En los últimos 12 meses ingresó {{count}} persona.',
   growthTotal_other: 'En los últimos 12 meses ingresaron {{count}} personas.',
   growthHint: 'Se cuenta por fecha de ingreso. Quien no la tiene queda fuera.',
+  backups: 'Copias de seguridad',
+  lastBackup: 'Última copia correcta: {{moment}}',
+  backupIsOld:
+    'Fue hace más de dos días. Pide a quien administra el servidor que revise las copias.',
+  noBackup:
+    'Aún no consta ninguna copia. Si mañana sigue igual, avisa a quien administra el servidor.',
 };

@@ -50,6 +50,8 @@ export const dashboardReply = z.object({
   groupCount: z.number(),
   /** Active people by the month of their `joinDate`: twelve months, the church's current one last. */
   newMembers: z.array(z.object({ month: z.string(), count: z.number() })),
+  /** When the server's last good backup was made, or null if there is none on record. */
+  lastBackupAt: z.iso.datetime().nullable(),
 });
 export type Dashboard = z.infer<typeof dashboardReply>;
 
