@@ -91,6 +91,12 @@ test('one mailbox gets ten mails a day under all its tags, and its members still
   await vi.waitFor(() => expect(smtp.codeFor(email)).toBeDefined(), 20_000);
 });
 
+test('dots do not make another Gmail mailbox', async () => {
+  const name = 'abcdefghijklmnop';
+  await times(14, (n) => askForCode(`${name.slice(0, n + 1)}.${name.slice(n + 1)}@gmail.com`));
+  expect(smtp.mails).toHaveLength(10);
+});
+
 test('strangers can spend only a share of the day’s mail, and cannot tell who still gets some', async () => {
   const { admin } = await server.church();
   await times(30, () => askForCode(newEmail(), from('192.0.2.1')));

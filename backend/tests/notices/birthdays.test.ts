@@ -95,7 +95,8 @@ test('a tick with nothing to do leaves the stamp alone', async () => {
   for (const job of [
     'birthday notices',
     'queued announcements',
-    'announcement mail',
+    'request reminders',
+    'queued mail',
     'old notices',
   ])
     await runJob(job, server.context);

@@ -6,8 +6,8 @@ import { countAttempts, type Counting, type Tally } from '../auth/attempts';
  * lies past `together` is kept for the codes of members and the invited.
  */
 const SHARES = { queue: 0.7, codes: 0.6, codesOfOneCaller: 0.5, together: 0.85 };
-/** To all of `name+anything@`, which is one mailbox. */
-const TAGGED_CODES_PER_DAY = 10;
+/** To all the other spellings of one mailbox: `name+anything@`, and at Gmail `n.a.m.e@`. */
+const ALIAS_CODES_PER_DAY = 10;
 
 const allCodes: Tally = { kind: 'code mail', windowMs: DAY_MS };
 const allQueued: Tally = { kind: 'queued mail', windowMs: DAY_MS };
@@ -23,14 +23,14 @@ interface Asker {
 
 const codesAskedFrom = (ip: string): Tally => ({ ...allCodes, subject: `from ${ip}` });
 
-function taggedCodesLike(email: string): Tally | null {
-  const mailbox = email.replace(/\+.*@/, '@');
+function codesToAliasesOf(email: string): Tally | null {
+  const mailbox = email.replace(/\+.*@/, '@').replace(/\.(?=.*@(gmail|googlemail)\.com$)/g, '');
   return mailbox === email ? null : { ...allCodes, subject: `to ${mailbox}` };
 }
 
 /** What one code's mail counts towards. */
 export function codeTallies({ email, ip }: Asker): Tally[] {
-  return [allCodes, codesAskedFrom(ip), taggedCodesLike(email)].filter((tally) => tally !== null);
+  return [allCodes, codesAskedFrom(ip), codesToAliasesOf(email)].filter((tally) => tally !== null);
 }
 
 async function isSpent(context: Counting, share: number, ...tallies: Tally[]): Promise<boolean> {
@@ -40,9 +40,9 @@ async function isSpent(context: Counting, share: number, ...tallies: Tally[]): P
 }
 
 export async function isCodeMailScarce(context: Counting, { email, ip }: Asker): Promise<boolean> {
-  const tagged = taggedCodesLike(email);
+  const aliases = codesToAliasesOf(email);
   return (
-    (tagged !== null && (await countAttempts(context, tagged)) >= TAGGED_CODES_PER_DAY) ||
+    (aliases !== null && (await countAttempts(context, aliases)) >= ALIAS_CODES_PER_DAY) ||
     (await isSpent(context, SHARES.codesOfOneCaller, codesAskedFrom(ip))) ||
     (await isSpent(context, SHARES.codes, allCodes)) ||
     isSpent(context, SHARES.together, allCodes, allQueued)

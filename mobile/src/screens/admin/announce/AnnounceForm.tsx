@@ -14,8 +14,8 @@ import { useLeaveGuard } from '@/hooks/useLeaveGuard';
 import { useSchemaForm } from '@/hooks/useSchemaForm';
 import { queryClient } from '@/stores/queryClient';
 import { GroupChoice } from '../GroupChoice';
-import { useSendOnce } from '../useSendOnce';
 import { describeOutcome, describeReach, statusMoods } from './outcome';
+import { useSendOnce } from './useSendOnce';
 
 export function AnnounceForm({ mailIsSetUp }: { mailIsSetUp?: boolean }): ReactElement {
   const { t } = useTranslation();
