@@ -67,7 +67,7 @@ export async function send<Reply>(http: AxiosInstance, config: AxiosRequestConfi
     const response = await http.request<Reply>({
       baseURL: serverAddress ?? undefined,
       ...config,
-      headers: { 'accept-language': i18next.language, ...sessionHeaders, ...config.headers },
+      headers: { 'accept-language': i18next.language, ...sessionHeaders(), ...config.headers },
       signal: abort.signal,
       onDownloadProgress: onProgress,
       onUploadProgress: onProgress,

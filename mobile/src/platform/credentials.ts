@@ -2,7 +2,7 @@ import type { Tokens } from '@church-directory/core';
 import * as SecureStore from 'expo-secure-store';
 
 /** Sent with every request to tell the server where this platform keeps its refresh token. */
-export const sessionHeaders: Record<string, string> = {};
+export const sessionHeaders = (): Record<string, string> => ({});
 
 /** The server's address, where the platform knows it. On a phone the user types it. */
 export const ownServerAddress: string | null = null;

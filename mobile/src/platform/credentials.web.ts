@@ -1,6 +1,8 @@
 import { COOKIE_SESSION_HEADER, SIGNED_IN_COOKIE, type Tokens } from '@church-directory/core';
 
-export const sessionHeaders: Record<string, string> = { [COOKIE_SESSION_HEADER]: '1' };
+export function sessionHeaders(): Record<string, string> {
+  return { [COOKIE_SESSION_HEADER]: '1' };
+}
 
 export const ownServerAddress: string | null = location.origin;
 
