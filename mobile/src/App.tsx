@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Confirmations } from '@/components/ui/Confirmations';
 import { Toasts } from '@/components/ui/Toasts';
+import { useIsPainted } from '@/hooks/useIsPainted';
 import { useKeepFresh } from '@/hooks/useKeepFresh';
 import { useNoticeDelivery } from '@/hooks/useNoticeDelivery';
 import { useQueueSending } from '@/hooks/useQueueSending';
@@ -20,15 +21,23 @@ import { useSync } from '@/stores/copy/sync';
 
 loadTypeface();
 
-function Screens(): ReactElement {
-  const account = useSession((session) => session.account);
-  const hasCopy = useSync(({ copy }) => copy !== null);
+function Upkeep(): null {
   useKeepFresh();
   useQueueSending();
   useNoticeDelivery();
   useThumbnailFetching();
   useEffect(keepAppOffline, []);
+  return null;
+}
 
+/** What the first screen can do without. */
+function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
+  return useIsPainted() && children;
+}
+
+function Screens(): ReactElement {
+  const account = useSession((session) => session.account);
+  const hasCopy = useSync(({ copy }) => copy !== null);
   if (account?.isMember && !hasCopy) return <FirstSyncScreen />;
   const standing = !account ? 'stranger' : account.isMember ? 'member' : 'applicant';
   return <Navigator key={standing} standing={standing} />;
@@ -43,8 +52,11 @@ export function App(): ReactElement {
         {isRestored ? (
           <QueryClientProvider client={queryClient}>
             <Screens />
-            <Confirmations />
-            <Toasts />
+            <AfterFirstPaint>
+              <Upkeep />
+              <Confirmations />
+              <Toasts />
+            </AfterFirstPaint>
           </QueryClientProvider>
         ) : (
           <StartScreen />
