@@ -1,8 +1,11 @@
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
+import { withPolyfills } from '@/platform/polyfills';
 import { defineBackgroundSync } from '@/stores/copy/backgroundSync';
 import { restoreSession } from '@/stores/session/session';
 
-defineBackgroundSync();
-void restoreSession();
-registerRootComponent(App);
+withPolyfills(() => {
+  defineBackgroundSync();
+  void restoreSession();
+  registerRootComponent(App);
+});

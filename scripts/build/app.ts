@@ -7,6 +7,7 @@ const inputs = [
   'mobile/app.config.ts',
   'mobile/metro.config.js',
   'mobile/babel.config.js',
+  'mobile/bundling',
   'mobile/assets',
   'mobile/public',
   'mobile/src',
@@ -27,7 +28,12 @@ async function writeServiceWorker(folder: string): Promise<void> {
     globDirectory: folder,
     globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
     swDest: `${folder}/service-worker.js`,
-    importScripts: ['/notification-click.js'],
+    importScripts: ['/notification-click.js', '/earlier-build.js'],
+    runtimeCaching: [
+      { urlPattern: /\/_expo\//, handler: 'CacheFirst', options: { cacheName: 'earlier-build' } },
+    ],
+    // Their names hold their hash, so the browser's own cache may supply them.
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(admin|auth|health|openapi\.json|photos)\b/],
     maximumFileSizeToCacheInBytes: 8_000_000,

@@ -1,0 +1,4 @@
+/** Hermes has all that the app uses. */
+export function withPolyfills(start: () => void): void {
+  start();
+}
