@@ -60,6 +60,7 @@ export async function startServer(config: Config): Promise<RunningServer> {
       context,
       async stop() {
         await Promise.all([drain(app), stopJobs()]);
+        await context.mailer.close();
         await database.close();
       },
     };

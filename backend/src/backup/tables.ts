@@ -4,6 +4,9 @@ import { Prisma } from '../generated/client';
 const NOT_BACKED_UP: string[] = [
   'Secret',
   'Session',
+  'EndedSession',
+  'AccountMove',
+  'MailTrouble',
   'SignInCode',
   'Attempt',
   'ImportPreview',

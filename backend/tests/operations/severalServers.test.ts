@@ -95,7 +95,7 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
     const mailed = () => smtp.mails.flatMap(({ to }) => to).filter((to) => emails.includes(to));
     await eventually(async () => {
       expect(mailed().length).toBeGreaterThan(0);
-      expect(await db.notice.count({ where: { mailDueAt: { not: null } } })).toBe(0);
+      expect(await db.queuedMail.count()).toBe(0);
     });
     expect(mailed().sort()).toEqual(emails);
   });
