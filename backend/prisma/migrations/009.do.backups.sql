@@ -72,6 +72,18 @@ END $$;
 
 CREATE TRIGGER forget AFTER DELETE ON "User" FOR EACH ROW EXECUTE FUNCTION forget_user();
 
+CREATE FUNCTION record_ended_invitation() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM store_access('Invitation', OLD."personId",
+    jsonb_build_object('personId', OLD."personId", 'invitedAt', OLD."invitedAt"));
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER record_end AFTER DELETE ON "Invitation" FOR EACH ROW
+  EXECUTE FUNCTION record_ended_invitation();
+CREATE TRIGGER record_replacement AFTER UPDATE ON "Invitation" FOR EACH ROW
+  WHEN (OLD."email" <> NEW."email") EXECUTE FUNCTION record_ended_invitation();
+
 -- What was changed before there were triggers is dated by its church's last write. An older backup
 -- comes through here too, and so never outranks the database that it replaces.
 INSERT INTO "AccessChange"

@@ -61,6 +61,14 @@ export const withdrawals: Withdrawal[] = [
     ],
   },
   {
+    label: 'Invitations withdrawn, used or lapsed',
+    source: 'Invitation',
+    statements: [
+      `DELETE FROM "Invitation" i USING later
+       WHERE i."personId" = later."personId" AND i."invitedAt" <= later."invitedAt"`,
+    ],
+  },
+  {
     label: 'Join codes renewed',
     source: 'Church',
     statements: [

@@ -6,7 +6,7 @@ import { accessFile, saveAccessChanges } from '../../src/backup/accessChanges';
 import { restoreBackup } from '../../src/backup/restoreBackup';
 import { ALL_TABLES } from '../../src/backup/tables';
 import { writeBackup } from '../../src/backup/writeBackup';
-import { startTestServer } from '../support/server';
+import { newEmail, startTestServer } from '../support/server';
 import { newFolder } from './support/program';
 
 const server = await startTestServer();
@@ -106,19 +106,28 @@ describe.each([
     const [first, second] = [await church.addMember(), await church.addMember()];
     const applicant = await server.applicant();
     await db.socialIdentity.create({ data: { issuer: 'x', subject: first.id, userId: first.id } });
+    const invite = async () => {
+      const { id: personId, email } = await church.addPerson({ email: newEmail() });
+      const data = { churchId: church.id, personId, email, invitedAt: context.clock() };
+      return db.invitation.create({ data });
+    };
+    const [withdrawn, standing] = [await invite(), await invite()];
     const file = await backUp();
 
     await db.user.delete({ where: { id: applicant.id } });
     await db.user.update({ where: { id: first.id }, data: { email: applicant.email } });
     await db.user.update({ where: { id: second.id }, data: { email: first.email } });
+    await db.invitation.delete({ where: { personId: withdrawn.personId } });
     await saveAccessChanges(context);
 
     expect((await restoreAfterLoss(file)).carried).toEqual({
       'Accounts moved to a new address': 2,
+      'Invitations withdrawn, used or lapsed': 1,
     });
     expect(await userOf(first)).toMatchObject({ email: applicant.email });
     expect(await userOf(second)).toMatchObject({ email: first.email });
     expect(await db.socialIdentity.count({ where: { userId: first.id } })).toBe(0);
+    expect(await db.invitation.findMany({ where: { churchId: church.id } })).toEqual([standing]);
   });
 
   test('whoever was erased stays erased, and unnamed, through any number of restores', async () => {
@@ -231,5 +240,6 @@ test('every switch on a church, an account or a person is recorded, or known to 
     'User.announcementAlerts',
     'User.birthdayAlerts',
     'User.language',
+    'User.requestEmails',
   ]);
 });
