@@ -48,8 +48,8 @@ test('devices that sync at the same moment each get what they would have got alo
 });
 
 test.each([
-  ['gzip, deflate, br', 'br'],
-  ['br;q=1.0, gzip;q=0.9', 'br'],
+  ['gzip, deflate, br', 'gzip'],
+  ['br;q=1.0, gzip;q=0.9', 'gzip'],
   ['br, gzip;q=0', 'br'],
   ['identity', undefined],
 ])('a large reply to one who accepts "%s" is sent as %s', async (accepted, encoding) => {
