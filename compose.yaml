@@ -15,9 +15,13 @@ services:
       # Apart from the address, so that it may hold any character.
       PGPASSWORD: ${POSTGRES_PASSWORD:?Set POSTGRES_PASSWORD in .env}
       PUBLIC_URL: ${PUBLIC_URL:-}
-      TRUST_PROXY: ${TRUST_PROXY:-}
+      # The proxy's calls arrive from Docker's own network.
+      TRUST_PROXY: ${TRUST_PROXY:-uniquelocal}
+      LOG_LEVEL: ${LOG_LEVEL:-}
       SMTP_URL: ${SMTP_URL:-}
       MAIL_FROM: ${MAIL_FROM:-}
+      MAIL_PER_DAY: ${MAIL_PER_DAY:-}
+      MAIL_PER_MINUTE: ${MAIL_PER_MINUTE:-}
       OIDC_ISSUER: ${OIDC_ISSUER:-}
       OIDC_CLIENT_ID: ${OIDC_CLIENT_ID:-}
       OIDC_CLIENT_SECRET: ${OIDC_CLIENT_SECRET:-}
