@@ -22,9 +22,20 @@ export function SideBar(stack: RootStack): ReactElement {
   const { top } = useSafeAreaInsets();
 
   const visitor = isAdmin ? 'admin' : 'member';
+  const places = menuOf('sideBar', visitor);
   const adminPages = menuOf('admin', visitor);
-  const places = [...menuOf('sideBar', visitor), ...adminPages];
-  const current = currentPlace(stack.state, places);
+  const current = currentPlace(stack.state, [...places, ...adminPages]);
+  const entry = ({ name, icon }: (typeof places)[number]) => (
+    <MenuItem
+      key={name}
+      place="sideBar"
+      label={t(`screens.${name}`)}
+      icon={icon}
+      isCurrent={name === current}
+      count={name === 'Inbox' ? waiting : 0}
+      onPress={() => goToPlace(name)}
+    />
+  );
 
   return (
     <View
@@ -39,20 +50,12 @@ export function SideBar(stack: RootStack): ReactElement {
             <Text look="title">{church.name}</Text>
           </Column>
         </Row>
-        <Column role="tablist">
-          {places.map((place) => (
-            <View key={place.name} style={adminPages.includes(place) && styles.adminPage}>
-              <MenuItem
-                place="sideBar"
-                label={t(`screens.${place.name}`)}
-                icon={place.icon}
-                isCurrent={place.name === current}
-                count={place.name === 'Inbox' ? waiting : 0}
-                onPress={() => goToPlace(place.name)}
-              />
-            </View>
-          ))}
-        </Column>
+        <Column role="tablist">{places.map(entry)}</Column>
+        {isAdmin && (
+          <Column role="tablist" aria-label={t('screens.Admin')} style={styles.adminPages}>
+            {adminPages.map(entry)}
+          </Column>
+        )}
       </ScrollView>
     </View>
   );
@@ -65,12 +68,12 @@ const styles = StyleSheet.create({
     borderRightColor: color.divider,
     backgroundColor: color.card,
   },
-  content: { gap: space.lg, padding: space.md },
-  adminPage: {
+  content: { padding: space.md },
+  adminPages: {
     marginLeft: space.xl - 2,
     paddingLeft: space.xs,
     borderLeftWidth: 1,
     borderLeftColor: color.divider,
   },
-  church: { padding: space.sm },
+  church: { padding: space.sm, marginBottom: space.sm },
 });

@@ -28,7 +28,7 @@ export interface Screen {
   /** A function, so that a screen's code first runs when it is opened. */
   component: () => ComponentType<never>;
   menu?: { icon: IconName; listedIn: Menu[] };
-  /** The menu entry that stays marked while this screen is open. */
+  /** The entry that stays marked while this screen is open, in a menu that does not list it. */
   under?: ScreenName;
   /** The tab bar stays under it. A form takes that room for its keyboard. */
   keepsTabs?: true;
@@ -98,6 +98,7 @@ export const screens: Record<ScreenName, Screen> = {
     openTo: members,
     component: () => NoticesScreen,
     menu: sideBar('bell'),
+    under: 'Profile',
     keepsTabs: true,
   },
   Profile: { path: 'profile', openTo: members, component: () => ProfileScreen, menu: tab('user') },
@@ -112,6 +113,7 @@ export const screens: Record<ScreenName, Screen> = {
     openTo: ['applicant', ...members],
     component: () => SettingsScreen,
     menu: sideBar('settings'),
+    under: 'Profile',
     keepsTabs: true,
   },
 

@@ -109,7 +109,8 @@ export function Page({
                 numberOfLines={1}
                 style={[styles.church, !isTab && styles.besideBack]}
               >
-                {churchName}
+                {/* Between Back and the badge, there is room for a letter or two. */}
+                {(isTab || isOnline) && churchName}
               </Text>
               {offlineBadge}
             </>

@@ -22,7 +22,6 @@ export const en = {
   },
   noPhone: 'No phone is listed.',
   noEmail: 'No e-mail is listed.',
-  otherNames: 'Also known as {{names}}',
   private: 'Private',
   unlisted: 'Private: not listed for members',
 };
@@ -50,7 +49,6 @@ export const es: typeof en = {
   },
   noPhone: 'No figura ningún teléfono.',
   noEmail: 'No figura ningún correo.',
-  otherNames: 'También se le conoce como {{names}}',
   private: 'Privado',
   unlisted: 'Privado: no aparece para los miembros',
 };

@@ -68,10 +68,8 @@ export function CelebrationRow({
           {event}
         </Text>
       </Column>
-      <Column gap="xs">
-        <Icon name={kind === 'birthday' ? 'gift' : 'heart'} size={16} tone="onAmber" />
-        {isFollowed && <Icon name="bell" size={16} />}
-      </Column>
+      {kind !== 'birthday' && <Icon name="heart" size={16} tone="onAmber" />}
+      {isFollowed && <Icon name="bell" size={16} />}
     </Pressable>
   );
 }

@@ -50,15 +50,10 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
       <Column gap="md" style={styles.top}>
         {person.unlisted && <PrivateMark isWholePerson />}
         <Likeness person={person} />
-        {otherNames ? (
-          <Text centered selectable>
-            {t('person.otherNames', { names: otherNames })}
-          </Text>
-        ) : null}
         {phone ? (
           <Column style={styles.phone}>
             <Text look="caption">{t('common.field.phone')}</Text>
-            <Text look="pageTitle" tone="ink" centered selectable>
+            <Text look="heading" centered selectable>
               {phone}
             </Text>
             {isPrivate(person, 'phone') && <PrivateMark />}
@@ -76,6 +71,7 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
           </Text>
         )}
       </Column>
+      <IconFact icon="user" label={t('common.field.otherNames')} value={otherNames} />
       <IconFact icon="mail" {...fact('email')} />
       <IconFact icon="map-pin" {...fact('address')} />
       <IconFact
