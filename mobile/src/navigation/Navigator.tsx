@@ -1,10 +1,9 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { color } from '@/constants/theme';
 import { useIsAdmin } from '@/hooks/useCopy';
-import { coveredScreens } from '@/platform/coveredScreens';
+import { createStackNavigator } from '@/platform/navigators';
 import { addresses, takeWantedState, type Standing } from './addresses';
 import { Frame } from './Frame';
 import type { Routes } from './routes';
@@ -12,7 +11,7 @@ import { withinBoundary } from './ScreenBoundary';
 import { isTab, screens, screensOpenTo } from './screens';
 import { Tabs } from './Tabs';
 
-const Stack = createNativeStackNavigator<Routes>();
+const Stack = createStackNavigator<Routes>();
 const theme = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, primary: color.teal, background: color.ground },
@@ -36,7 +35,7 @@ export function Navigator({ standing }: { standing: Standing }): ReactElement {
       documentTitle={{ formatter }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, presentation: coveredScreens.presentation }}
+        screenOptions={{ headerShown: false }}
         screenLayout={withinBoundary}
         layout={({ children, state, navigation }) => (
           <Frame state={state} navigation={navigation} isMember={standing === 'member'}>

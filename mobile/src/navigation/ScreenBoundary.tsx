@@ -1,9 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { reloadAppAsync } from 'expo';
 import { Component, Suspense, type ReactElement, type ReactNode } from 'react';
 import { LoadFailure, Loading } from '@/components/ui/Placeholder';
-import { Column } from '@/components/ui/Stack';
-import { coveredScreens } from '@/platform/coveredScreens';
 
 /**
  * Keeps a screen that fails from taking the whole app with it. Retry starts the app afresh, which
@@ -23,18 +20,6 @@ class ScreenBoundary extends Component<{ children: ReactNode }, { error: unknown
   }
 }
 
-function Coverable({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Column grow style={!useIsFocused() && coveredScreens.style}>
-      {children}
-    </Column>
-  );
-}
-
 export function withinBoundary({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Coverable>
-      <ScreenBoundary>{children}</ScreenBoundary>
-    </Coverable>
-  );
+  return <ScreenBoundary>{children}</ScreenBoundary>;
 }

@@ -1,11 +1,11 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { useIsAdmin } from '@/hooks/useCopy';
+import { createTabNavigator } from '@/platform/navigators';
 import type { TabRoutes } from './routes';
 import { withinBoundary } from './ScreenBoundary';
 import { menuOf, screens } from './screens';
 
-const Tab = createBottomTabNavigator<TabRoutes>();
+const Tab = createTabNavigator<TabRoutes>();
 
 /** Their bar is drawn by the `Frame`, so that it stays under the screens that open over them. */
 export function Tabs(): ReactElement {

@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { color, radius } from '@/constants/theme';
 import { usePhoto } from '@/hooks/usePhoto';
+import { FillingImage } from '@/platform/FillingImage';
 import { Icon } from '@/components/ui/Icon';
 
 interface PhotoProps {
@@ -21,14 +21,7 @@ export function Photo({ label, photoUrl, localUri, style }: PhotoProps): ReactEl
   return (
     <View style={[styles.frame, style]}>
       {source ? (
-        <Image
-          source={source}
-          contentFit="contain"
-          cachePolicy="memory"
-          accessible
-          accessibilityLabel={label}
-          style={StyleSheet.absoluteFill}
-        />
+        <FillingImage source={source} fit="contain" label={label} />
       ) : (
         <Icon name="image" size={28} tone="outline" />
       )}
