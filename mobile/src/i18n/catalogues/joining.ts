@@ -11,6 +11,7 @@ export const en = {
   statusUnknown: 'The server cannot be reached. If you have already applied, just wait.',
   signedInAs: 'Signed in as {{email}}',
   waiting: 'Waiting for approval',
+  theChurch: 'The church',
   waitingIntro: '{{church}} has your application. The directory opens here once an admin approves.',
   sentAt: 'Sent',
   checkAgain: 'Check again',
@@ -33,6 +34,7 @@ export const es: typeof en = {
   statusUnknown: 'No se puede conectar con el servidor. Si ya enviaste tu solicitud, solo espera.',
   signedInAs: 'Sesión iniciada como {{email}}',
   waiting: 'Pendiente de aprobación',
+  theChurch: 'La iglesia',
   waitingIntro:
     '{{church}} tiene tu solicitud. El directorio se abrirá aquí cuando un administrador la apruebe.',
   sentAt: 'Enviada',

@@ -38,7 +38,9 @@ export function Waiting({
   });
   return (
     <>
-      <Text>{t('joining.waitingIntro', { church: application.churchName })}</Text>
+      <Text>
+        {t('joining.waitingIntro', { church: application.churchName || t('joining.theChurch') })}
+      </Text>
       <Applied {...application} />
       <Fact label={t('joining.sentAt')} value={formatMoment(application.createdAt)} />
       {error && <Banner mood="warning" message={messageOf(error)} />}
