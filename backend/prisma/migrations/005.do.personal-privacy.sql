@@ -1,20 +1,20 @@
 ALTER TABLE "Person"
   ADD COLUMN "privateFields" "HideableField"[] NOT NULL DEFAULT '{}',
   ADD COLUMN "unlisted" boolean NOT NULL DEFAULT false;
-CREATE INDEX ON "Person" ("churchId") WHERE "privateFields" @> '{anniversary}';
+CREATE INDEX ON "Person" ("anniversary") WHERE "privateFields" @> '{anniversary}';
 
 -- Children start with e-mail and phone private. Twelve hours behind UTC, nobody is 18 too early.
 UPDATE "Person" SET "privateFields" = '{email,phone}'
 WHERE "birthday" NOT LIKE '--%' AND "birthday" COLLATE "C" >
   to_char(now() AT TIME ZONE 'UTC' - interval '12 hours' - interval '18 years', 'YYYY-MM-DD');
 
--- The one rule of what a viewer sees of each person of their church. Sync, photos, follows, notices
--- and the printed directory all join it. It is a single SELECT, so the planner folds it into theirs.
-CREATE FUNCTION seen_by(church_id text, viewer_role "Role")
-RETURNS TABLE ("personId" text, "isShown" boolean, "hiddenFields" "HideableField"[])
+-- The one rule of what a viewer sees of a person. Sync, photos, follows, notices and the printed
+-- directory all ask it. It is a single SELECT, so the planner folds it into theirs.
+-- "p" is a row of "Person"; naming that type would keep a restore from dropping the table.
+CREATE FUNCTION seen_by(church_id text, viewer_role "Role", p anyelement)
+RETURNS TABLE ("isShown" boolean, "hiddenFields" "HideableField"[])
 LANGUAGE sql STABLE AS $$
   SELECT
-    p."id",
     viewer_role = 'admin' OR (p."status" = 'active' AND NOT p."unlisted"),
     CASE
       WHEN viewer_role = 'admin' THEN '{}'
@@ -22,21 +22,16 @@ LANGUAGE sql STABLE AS $$
       ELSE p."privateFields"
         || ARRAY(
           SELECT v."field" FROM "FieldVisibility" v
-          WHERE v."churchId" = church_id AND v."role" = viewer_role AND NOT v."visible")
+          WHERE v."churchId" = church_id AND v."role" = 'member' AND NOT v."visible")
         -- A wedding date is two people's, so either can keep it private.
-        || CASE WHEN p."id" IN (
-          SELECT partner."id"
-          FROM "Person" keeper, LATERAL (
-            SELECT "id" FROM "Person" WHERE "familyId" = keeper."familyId"
-            UNION ALL
-            SELECT "personId" FROM "Relation" WHERE "relatedPersonId" = keeper."id" AND "kind" = 'spouse'
-          ) near
-          JOIN "Person" partner ON partner."id" = near."id"
-          WHERE keeper."churchId" = church_id AND keeper."privateFields" @> '{anniversary}'
-            AND partner."anniversary" = keeper."anniversary"
+        || CASE WHEN p."anniversary" IS NOT NULL AND EXISTS (
+          SELECT FROM "Person" other
+          WHERE other."anniversary" = p."anniversary" AND other."privateFields" @> '{anniversary}'
+            AND (other."familyId" = p."familyId" OR 'spouse' = (
+              SELECT r."kind" FROM "Relation" r
+              WHERE r."personId" = p."id" AND r."relatedPersonId" = other."id"))
         ) THEN '{anniversary}'::"HideableField"[] END
     END
-  FROM "Person" p WHERE p."churchId" = church_id
 $$;
 
 -- A follow lasts while its user sees the birthday, and a notice would give a hidden one away.
@@ -44,8 +39,8 @@ $$;
 CREATE FUNCTION drop_unseen_birthdays(church_id text, person_ids text[]) RETURNS void
 LANGUAGE plpgsql AS $$
 DECLARE unseen text[] := ARRAY(
-  SELECT "personId" FROM seen_by(church_id, 'member')
-  WHERE "personId" = ANY (person_ids) AND 'birthday' = ANY ("hiddenFields"));
+  SELECT p."id" FROM "Person" p, seen_by(church_id, 'member', p)
+  WHERE p."id" = ANY (person_ids) AND 'birthday' = ANY ("hiddenFields"));
 BEGIN
   DELETE FROM "BirthdayFollow" f USING "User" u
   WHERE f."personId" = ANY (unseen) AND u."id" = f."userId" AND u."role" = 'member';
@@ -100,8 +95,8 @@ CREATE FUNCTION change_family() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE "Family" SET "stamp" = NEW."stamp" WHERE "id" = NEW."familyId" AND "stamp" <> NEW."stamp";
   IF OLD."familyId" IS NOT NULL AND NOT EXISTS (
-    SELECT FROM "Person" p JOIN seen_by(OLD."churchId", 'member') seen ON seen."personId" = p."id"
-    WHERE p."familyId" = OLD."familyId" AND seen."isShown"
+    SELECT FROM "Person" p, seen_by(OLD."churchId", 'member', p)
+    WHERE p."familyId" = OLD."familyId" AND "isShown"
   ) THEN
     UPDATE "Church" SET "resetStamp" = "stamp" WHERE "id" = OLD."churchId" AND "resetStamp" <> "stamp";
   END IF;

@@ -5,6 +5,7 @@ import {
   type HideableField,
   type Person,
   type PersonField,
+  type Privacy,
   type Role,
 } from '@church-directory/core';
 import type { Family as FamilyRow, Person as PersonRow } from '../../generated/client';
@@ -18,9 +19,8 @@ export interface Viewpoint {
 /** For admins, and for a member looking at their own record. */
 export const SEES_EVERYTHING: Viewpoint = { role: 'admin', hiddenFields: [] };
 
-export type ViewablePerson = Omit<PersonRow, 'churchId' | 'stamp' | 'updatedAt'> & {
-  updatedAt: Date | string;
-};
+export type ViewablePerson = Omit<PersonRow, 'churchId' | 'stamp' | 'updatedAt' | keyof Privacy> &
+  Partial<Privacy> & { updatedAt: Date | string };
 
 export function photoUrl(photoId: string | null): string | null {
   return photoId && `/photos/${photoId}`;

@@ -78,8 +78,8 @@ export async function readPhoto(
     WHERE photo."id" = ${id} AND photo."churchId" = ${member.churchId} AND (
       ${member.role === 'admin'}
       OR EXISTS (
-        SELECT FROM "Person" JOIN ${seenBy(member)} seen ON seen."personId" = "Person"."id"
-        WHERE "photoId" = ${id} AND (seen."isShown" OR "Person"."id" = ${member.personId}))
+        SELECT FROM "Person" p, ${seenBy(member)}
+        WHERE p."photoId" = ${id} AND ("isShown" OR p."id" = ${member.personId}))
       OR EXISTS (
         SELECT FROM "Family" WHERE "photoId" = ${id} AND (${isFamilyShown(member)}
           OR "Family"."id" = (SELECT "familyId" FROM "Person" WHERE "id" = ${member.personId})))

@@ -8,7 +8,7 @@ import {
 } from '@church-directory/core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/queries';
-import type { Family as FamilyRow } from '../../generated/client';
+import { Prisma, type Family as FamilyRow } from '../../generated/client';
 import type { Member } from '../auth/caller';
 import { isFamilyShown, seenBy, type Onlooker } from '../privacy/seenBy';
 import { UNDECIDED } from '../requests/requestViews';
@@ -49,12 +49,15 @@ export async function readDirectory(
   since: Date,
 ): Promise<Directory> {
   const { churchId, role } = onlooker;
+  // Members never get them, and reading them is a tenth of the work.
+  const privacyColumns =
+    role === 'admin' ? Prisma.sql`, "privateFields", "unlisted"` : Prisma.empty;
   const [rows] = await db.$queryRaw<[ChangedRows]>`
     WITH changed AS (
       SELECT "id", ${DETAIL_COLUMNS}, "photoId", "familyId", "status", "version",
-        to_char("updatedAt", ${ISO_TIME}) AS "updatedAt", "privateFields", "unlisted", "hiddenFields"
-      FROM "Person" JOIN ${seenBy(onlooker)} seen ON seen."personId" = "id"
-      WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND seen."isShown"
+        to_char("updatedAt", ${ISO_TIME}) AS "updatedAt", "hiddenFields" ${privacyColumns}
+      FROM "Person" p, ${seenBy(onlooker)}
+      WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND "isShown"
     )
     SELECT
       (SELECT coalesce(json_agg(changed), '[]') FROM changed) AS "people",
@@ -70,8 +73,8 @@ export async function readDirectory(
         SELECT r."personId", r."relatedPersonId", r."kind"
         FROM changed
         JOIN "Relation" r ON r."personId" = changed."id"
-        JOIN ${seenBy(onlooker)} related ON related."personId" = r."relatedPersonId"
-        WHERE related."isShown"
+        JOIN "Person" p ON p."id" = r."relatedPersonId", ${seenBy(onlooker)}
+        WHERE "isShown"
       ) item) AS "relations",
       (SELECT coalesce(json_agg(item), '[]') FROM (
         SELECT m."id", m."personId", m."label", m."date"

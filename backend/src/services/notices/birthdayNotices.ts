@@ -25,7 +25,7 @@ function findUntold(db: Queries, churchId: string, day: CalendarDate): Promise<U
     FROM "Person" p
     JOIN "BirthdayFollow" f ON f."personId" = p."id"
     JOIN "User" u ON u."id" = f."userId" AND u."status" = 'active'
-    JOIN seen_by(${churchId}, u."role") seen ON seen."personId" = p."id"
+    CROSS JOIN seen_by(${churchId}, u."role", p) seen
     WHERE p."churchId" = ${churchId} AND p."status" = 'active'
       AND right(p."birthday", 5) = ANY (${monthDaysOn(day)})
       AND 'birthday' <> ALL (seen."hiddenFields")

@@ -8,12 +8,12 @@ export interface Onlooker {
 }
 
 /**
- * The one rule of what a viewer sees, as a table: for each `personId` of the church, whether they
- * are shown (`isShown`) and which of their fields are not (`hiddenFields`). It lives in the database,
- * whose triggers ask it too.
+ * The one rule of what a viewer sees. It stands in a FROM list after `"Person" p`, and adds whether
+ * `p` is shown (`isShown`) and which of their fields are not (`hiddenFields`). It lives in the
+ * database, whose triggers ask it too.
  */
 export function seenBy({ churchId, role }: Onlooker): Prisma.Sql {
-  return Prisma.sql`seen_by(${churchId}, ${role}::"Role")`;
+  return Prisma.sql`seen_by(${churchId}, ${role}::"Role", p)`;
 }
 
 /** A condition on a row of "Family". To members, its name and photo would tell of people who are not shown. */
@@ -21,8 +21,7 @@ export function isFamilyShown(onlooker: Onlooker): Prisma.Sql {
   return onlooker.role === 'admin'
     ? Prisma.sql`true`
     : Prisma.sql`EXISTS (
-        SELECT FROM "Person" p JOIN ${seenBy(onlooker)} seen ON seen."personId" = p."id"
-        WHERE p."familyId" = "Family"."id" AND seen."isShown")`;
+        SELECT FROM "Person" p, ${seenBy(onlooker)} WHERE p."familyId" = "Family"."id" AND "isShown")`;
 }
 
 /** `null` for someone who is not shown, as for someone who does not exist. */
@@ -32,7 +31,7 @@ export async function fieldsHiddenFrom(
   personId: string,
 ): Promise<HideableField[] | null> {
   const [sight] = await db.$queryRaw<{ hiddenFields: HideableField[] }[]>`
-    SELECT to_json("hiddenFields") AS "hiddenFields" FROM ${seenBy(onlooker)}
-    WHERE "personId" = ${personId} AND "isShown"`;
+    SELECT to_json("hiddenFields") AS "hiddenFields" FROM "Person" p, ${seenBy(onlooker)}
+    WHERE p."id" = ${personId} AND p."churchId" = ${onlooker.churchId} AND "isShown"`;
   return sight?.hiddenFields ?? null;
 }
