@@ -6,7 +6,7 @@ const button = (within, name) => within.getByRole('button', { name, exact: true 
 test('the Admin tab shows the join code, and renewing it asks first', async ({ site, device }) => {
   const church = await site.church();
   const page = await device(church.admin, { path: '/manage' });
-  await expect(page.getByText(church.joinCode)).toBeVisible();
+  await expect(page.getByText(church.joinCode, { exact: true })).toBeVisible();
   await expectAccessible(page);
 
   await page.getByRole('button', { name: 'Church details' }).click();
@@ -16,7 +16,7 @@ test('the Admin tab shows the join code, and renewing it asks first', async ({ s
 
   const { joinCode } = await site.context.db.church.findUnique({ where: { id: church.id } });
   await button(page, 'Back').click();
-  await expect(page.getByText(joinCode)).toBeVisible();
+  await expect(page.getByText(joinCode, { exact: true })).toBeVisible();
   await expect(page.getByText(church.joinCode)).toHaveCount(0);
 });
 
@@ -105,7 +105,7 @@ test('without the server an admin page says so, and Retry brings it back', async
 }) => {
   const church = await site.church();
   const page = await device(church.admin, { path: '/manage' });
-  await expect(page.getByText(church.joinCode)).toBeVisible();
+  await expect(page.getByText(church.joinCode, { exact: true })).toBeVisible();
   await site.stop();
   await page.getByRole('button', { name: 'Dashboard' }).click();
   await expect(page.getByRole('alert')).toContainText('This did not load');

@@ -1,5 +1,5 @@
 import { card, dialog, field, press, title, typeDate } from './support/editors';
-import { expect, expectAccessible, test, untilReadyForOffline } from './support/test';
+import { expect, expectAccessible, storedText, test, untilReadyForOffline } from './support/test';
 
 /** Saves while the reply goes missing, then changes a field and presses Retry. */
 async function saveTwice(page, form, label, path, [name, text]) {
@@ -84,23 +84,20 @@ test('what was saved is shown though the sync after it fails, also after a reloa
   await expect(card(page, 'Milestones')).toContainText('Confirmed');
 });
 
-for (const [path, name, isOn] of [
-  ['/settings', /e-mail/i, true],
-  ['/manage/visibility', /Members.*Address/i, false],
-])
-  test(`a switch on ${path} stays as it was saved though nothing can be read back`, async ({
-    site,
-    device,
-  }) => {
-    const page = await device((await site.church()).admin, { path });
-    const toggle = page.getByRole('switch', { name }).first();
-    await expect(toggle).toBeChecked({ checked: isOn });
-    await failReads(page);
-    const failedSync = page.waitForResponse('**/sync*');
-    await toggle.click();
-    await failedSync;
-    await expect(toggle).toBeChecked({ checked: !isOn });
-  });
+test('a switch stays as it was saved though nothing can be read back', async ({ site, device }) => {
+  const page = await device((await site.church()).admin, { path: '/manage/visibility' });
+  const address = page.getByRole('switch', { name: /Members.*Address/i });
+  await expect(address).not.toBeChecked();
+  await failReads(page);
+  await address.click();
+  await expect(address).toBeChecked();
+
+  await page.goto('/settings');
+  const mail = page.getByRole('switch', { name: /Announcements.*e-mail/i });
+  await mail.click();
+  await expect.poll(() => storedText(page)).toContain('"announcementEmails":false');
+  await expect(mail).not.toBeChecked();
+});
 
 test('offline, an editor says that it needs a connection, keeps what was typed, and saves once it is back', async ({
   site,

@@ -44,7 +44,8 @@ test.each(calls.filter(isForetold).map((call) => [call.name, call]))(
   'with no sync after %s, a device shows what a sync would bring',
   async (_name, call) => {
     const church = await furnishedChurch(server);
-    const caller = call.isForAdmins ? church.admin : church.member;
+    const caller =
+      call.isForAdmins || call.url.startsWith('/privacy') ? church.admin : church.member;
     const request = call.sample(church.ids);
     const before = await copyOf(caller);
     const { status, text } = await send(caller, call, request);

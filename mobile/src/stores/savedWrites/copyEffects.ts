@@ -57,8 +57,8 @@ export const copyEffects: Effects<LocalCopy> = {
     ...copy,
     follows: otherFollows(copy, ids.personId),
   }),
-  'PUT /privacy/:personId': (copy, { ids, reply }) =>
-    copy.viewer.role === 'admin' ? changePeople(copy, [ids.personId], reply) : copy,
+  'PUT /privacy/:personId': (copy, { ids, body }) =>
+    copy.viewer.role === 'admin' ? changePeople(copy, [ids.personId], body) : copy,
   'PATCH /admin/church': (copy, { reply: { name, timeZone } }) => ({
     ...copy,
     viewer: { ...copy.viewer, church: { ...copy.viewer.church, name, timeZone } },
@@ -66,6 +66,7 @@ export const copyEffects: Effects<LocalCopy> = {
   'POST /admin/requests/:id/approve': (copy, { reply }) => ({
     ...copy,
     people: (reply.people ?? []).reduce(withRow, copy.people),
+    families: reply.family ? withRow(copy.families, reply.family) : copy.families,
   }),
 
   'POST /admin/people': savePerson,

@@ -1,11 +1,13 @@
-import type {
-  Account,
-  AnnouncementsReply,
-  ChangeRequest,
-  Church,
-  FieldVisibility,
-  Inbox,
-  Me,
+import {
+  canBeInvited,
+  type Account,
+  type AnnouncementsReply,
+  type ChangeRequest,
+  type Church,
+  type FieldVisibility,
+  type Inbox,
+  type InvitationsReply,
+  type Me,
 } from '@church-directory/core';
 import { withChange, withoutRow, withRow, type Effects } from './effects';
 
@@ -15,15 +17,14 @@ const saveRequest = (me: Me, { reply }: { reply: ChangeRequest }): Me =>
 
 export const meEffects: Effects<Me> = {
   'PATCH /me': (me, { reply }) => ({ ...me, user: { ...me.user, ...reply } }),
-  'PUT /privacy/:personId': (me, { ids, reply }) => ({
+  'PUT /privacy/:personId': (me, { ids, body }) => ({
     ...me,
-    person: me.person?.id === ids.personId ? { ...me.person, ...reply } : me.person,
-    children: withChange(me.children, ids.personId, reply),
+    person: me.person?.id === ids.personId ? { ...me.person, ...body } : me.person,
   }),
   'POST /change-requests': saveRequest,
   'POST /photos': saveRequest,
-  'DELETE /change-requests/:id': (me) => ({ ...me, pendingRequest: null }),
-  'DELETE /deletion-requests': (me) => ({ ...me, deletionRequest: null }),
+  'POST /applications': (me, { reply }) => ({ ...me, application: { ...reply, churchName: '' } }),
+  'PUT /me/email': (me, { body: { email } }) => ({ ...me, user: { ...me.user, email } }),
   'PATCH /admin/church': saveChurch,
   'POST /admin/church/join-code': saveChurch,
 };
@@ -41,6 +42,28 @@ export const inboxEffects: Effects<Inbox> = {
 
 export const accountEffects: Effects<Account[]> = {
   'PATCH /admin/users/:id': (accounts, { reply }) => withRow(accounts, reply),
+  'PUT /admin/users/:id/new-email': (accounts, { ids, body }) =>
+    withChange(accounts, ids.id, { newEmail: body.email }),
+  'DELETE /admin/users/:id/new-email': (accounts, { ids }) =>
+    withChange(accounts, ids.id, { newEmail: null }),
+};
+
+export const invitationEffects: Effects<InvitationsReply> = {
+  'POST /admin/invitations': (list, { body }) => {
+    const invited = new Set(body.personIds);
+    const people = list.people.map((row): typeof row =>
+      invited.has(row.personId) && canBeInvited(row.state)
+        ? { ...row, state: 'mail_waiting' }
+        : row,
+    );
+    return { ...list, people };
+  },
+  'DELETE /admin/invitations/:personId': (list, { ids }) => ({
+    ...list,
+    people: list.people.map((row) =>
+      row.personId === ids.personId ? { ...row, state: 'not_invited' } : row,
+    ),
+  }),
 };
 
 export const visibilityEffects: Effects<FieldVisibility[]> = {

@@ -8,6 +8,7 @@ import {
   accountEffects,
   announcementEffects,
   inboxEffects,
+  invitationEffects,
   meEffects,
   visibilityEffects,
 } from './queryEffects';
@@ -25,6 +26,7 @@ export async function showSavedWrite<Name extends EndpointName>(
   showIn(['me'], meEffects);
   showIn(['admin', 'inbox'], inboxEffects);
   showIn(['admin', 'users'], accountEffects);
+  showIn(['admin', 'invitations'], invitationEffects);
   showIn(['admin', 'visibility'], visibilityEffects);
   showIn(['admin', 'announcements'], announcementEffects);
 

@@ -51,6 +51,8 @@ export const decisionReply = z.object({
   status: z.enum(['approved', 'rejected', 'done']),
   /** Those whom an approval added or changed. */
   people: z.array(personSchema).optional(),
+  /** The family that it gave a photo. */
+  family: familySchema.optional(),
 });
 export type Decision = z.infer<typeof decisionReply>;
 

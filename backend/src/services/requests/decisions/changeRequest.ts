@@ -2,9 +2,10 @@ import { fullName, photoIdOf, valuesAfter, type PersonChanges } from '@church-di
 import type { ChangeRequest, Family, Person } from '../../../generated/client';
 import { Refusal } from '../../../refusal';
 import type { ChurchWrite, LogDraft } from '../../write/churchWrite';
+import { findFamily } from '../../directory/familyEditor';
 import { moveHousemates } from '../../directory/households';
 import { changePerson, findPerson } from '../../directory/personRecords';
-import { SEES_EVERYTHING, viewPerson } from '../../directory/personView';
+import { SEES_EVERYTHING, viewFamily, viewPerson } from '../../directory/personView';
 import { UNDECIDED } from '../requestViews';
 import { decidedIn, type FindUndecided } from './undecided';
 
@@ -71,8 +72,11 @@ export const findChangeRequest: FindUndecided = async (write, id) => {
         data: { status: 'approved', ...decidedIn(write) },
       });
       const changed = viewPerson(await findPerson(write, person.id), SEES_EVERYTHING);
+      const family = request.familyId
+        ? viewFamily(await findFamily(write, request.familyId))
+        : undefined;
       return {
-        result: { status: 'approved', people: [changed, ...moved.result] },
+        result: { status: 'approved', people: [changed, ...moved.result], family },
         log: [{ ...entry, action: 'approve', ...applied }, ...moved.log],
       };
     },

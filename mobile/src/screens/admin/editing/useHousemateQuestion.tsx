@@ -1,4 +1,4 @@
-import { fullName, housematesOf, type Person } from '@church-directory/core';
+import { fullName, housematesOf, type Person, type PersonEdit } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
@@ -10,8 +10,8 @@ import { Text } from '@/components/ui/Text';
 import { Toggle } from '@/components/ui/Toggle';
 import { useSync } from '@/stores/copy/sync';
 
-/** The ids of those who move too, or `null` if the admin backed out. */
-type Answer = string[] | null;
+/** Who moves too, or `null` if the admin backed out. */
+type Answer = Pick<PersonEdit, 'housemateIds'> | null;
 
 interface Question {
   person: Person;
@@ -49,12 +49,12 @@ function HousematesDialog({ person, address, housemates, answer }: Question): Re
         <Button
           label={t('editors.household.moveChosen')}
           disabled={movingIds.length === 0}
-          onPress={() => answer(movingIds)}
+          onPress={() => answer({ housemateIds: movingIds })}
         />
         <Button
           kind="secondary"
           label={t('editors.household.moveOnly', { name })}
-          onPress={() => answer([])}
+          onPress={() => answer({})}
         />
       </Row>
     </Dialog>
@@ -70,9 +70,9 @@ export function useHousemateQuestion(): {
   return {
     async askWhoMoves(person, address) {
       const { copy } = useSync.getState();
-      if (!copy || !address || address === person.address) return [];
+      if (!copy || !address || address === person.address) return {};
       const housemates = housematesOf(person, copy);
-      if (housemates.length === 0) return [];
+      if (housemates.length === 0) return {};
       const chosen = await new Promise<Answer>((answer) =>
         setQuestion({ person, address, housemates, answer }),
       );

@@ -77,9 +77,8 @@ export function ChangeRequestCard(props: CardProps<Pending<'changeRequests'>>): 
   const isStale = status === 'stale';
   const { askWhoMoves, housematesDialog } = useHousemateQuestion();
   const approval = useAction(async () => {
-    const housemateIds = await askWhoMoves(person, changes.address);
-    if (housemateIds)
-      await approve(id, { housemateIds, version: isStale ? person.version : undefined });
+    const moving = await askWhoMoves(person, changes.address);
+    if (moving) await approve(id, isStale ? { ...moving, version: person.version } : moving);
   });
   return (
     <PendingCard

@@ -39,10 +39,8 @@ export function DetailsCard({
       toast(t('editors.person.added'));
     },
     async save(changes, base) {
-      const housemateIds = await askWhoMoves(base, changes.address);
-      return (
-        housemateIds && editPerson(base.id, { ...changes, version: base.version, housemateIds })
-      );
+      const moving = await askWhoMoves(base, changes.address);
+      return moving && editPerson(base.id, { ...changes, ...moving, version: base.version });
     },
   });
   return (
