@@ -1,4 +1,5 @@
 import { dateParts, wallClock, type CalendarDate, type Dashboard } from '@church-directory/core';
+import { lastBackupTime } from '../../backup/lastBackup';
 import type { Context } from '../../context';
 import { found } from '../../refusal';
 import type { Member } from '../auth/caller';
@@ -13,7 +14,9 @@ function monthsUpTo(today: CalendarDate): string[] {
   );
 }
 
-type Figures = Omit<Dashboard, 'newMembers'> & { joined: Record<string, number> | null };
+type Figures = Omit<Dashboard, 'newMembers' | 'lastBackupAt'> & {
+  joined: Record<string, number> | null;
+};
 
 export async function readDashboard({ db, clock }: Context, admin: Member): Promise<Dashboard> {
   const { churchId } = admin;
@@ -34,5 +37,9 @@ export async function readDashboard({ db, clock }: Context, admin: Member): Prom
         GROUP BY 1
       ) months) AS "joined"`;
   const { joined, ...totals } = found(figures);
-  return { ...totals, newMembers: months.map((month) => ({ month, count: joined?.[month] ?? 0 })) };
+  return {
+    ...totals,
+    newMembers: months.map((month) => ({ month, count: joined?.[month] ?? 0 })),
+    lastBackupAt: await lastBackupTime(db),
+  };
 }
