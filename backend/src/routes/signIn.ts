@@ -8,7 +8,7 @@ import { signInWithCode } from '../services/auth/signIn';
 import type { Routes } from './routes';
 
 /** Behind a proxy that forwards no address, every caller looks like this, and one would block all. */
-const isThisMachine = ({ ip }: FastifyRequest) => /^(::1$|(::ffff:)?127\.)/.test(ip);
+const isThisMachine = ({ ip }: FastifyRequest): boolean => /^(::1$|(::ffff:)?127\.)/.test(ip);
 
 /** Per address and route, with room for a whole congregation on one Wi-Fi. */
 export const signInLimit = {
