@@ -16,7 +16,13 @@ export const newEmail = () => `${randomUUID().slice(0, 8)}@example.org`;
 /** The real server with the real web build, on an embedded database of its own. */
 export async function startSite(settings = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'church-directory-'));
-  const config = readConfig({ DATA_DIR: dataDir, PORT: String(await freePort()), ...settings });
+  const config = readConfig({
+    DATA_DIR: dataDir,
+    PORT: String(await freePort()),
+    // All of a worker's tests sign in from one address.
+    MAIL_PER_DAY: '100000',
+    ...settings,
+  });
   let server = await startServer(config);
 
   const site = {

@@ -58,12 +58,16 @@ function isFieldProblem(message: string): message is FieldProblem {
   return Object.keys(fieldProblems).includes(message);
 }
 
+/** A list of a million bad items must not get a million answers. */
+const MOST_PROBLEMS = 20;
+
 /** The first problem of each field. */
 export function problemsOf(error: z.ZodError): Problems {
   const problems = new Map<string, FieldProblem>();
   for (const issue of error.issues) {
+    if (problems.size >= MOST_PROBLEMS) break;
     if (issue.code === 'unrecognized_keys') {
-      for (const key of issue.keys.slice(0, 20))
+      for (const key of issue.keys.slice(0, MOST_PROBLEMS))
         problems.set([...issue.path, key].join('.'), 'unknown');
       continue;
     }
