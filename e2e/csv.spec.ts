@@ -35,7 +35,7 @@ test('acceptance check 7: of three rows, two are created and one error is listed
   await button(page, 'Import 2 people').click();
 
   await expect(page.getByText('Added: 2. Updated: 0. Unchanged: 0. Skipped: 1.')).toBeVisible();
-  await expect(page.getByText('Line 3')).toBeVisible();
+  await expect(page.getByText('Row 3')).toBeVisible();
   await expect(page.getByText('email: “bea@”')).toBeVisible();
   await expectAccessible(page);
   expect(await peopleOf(site, admin)).toHaveLength(2);
@@ -98,11 +98,11 @@ test('of 5,000 rows, the one with a problem comes first and few are drawn', asyn
 }) => {
   const page = await device((await site.church()).admin, { path, locale: 'es-MX' });
   const rows = Array.from({ length: 4999 }, (_, n) => `Ana,Ruiz${n}`);
-  await choose(page, ['Nombre,Apellidos', ...rows, 'Sola,'], 'Elegir un archivo CSV');
+  await choose(page, ['Nombre,Apellidos', ...rows, ',Sola'], 'Elegir un archivo CSV');
   await button(page, 'Siguiente').click();
-  await expect(page.getByText('Línea 5001')).toBeInViewport();
+  await expect(page.getByText('Fila 5001')).toBeInViewport();
   await expect(page.getByText('Cada persona necesita nombre y apellido.')).toBeVisible();
-  expect(await page.getByText(/^Línea \d+$/).count()).toBeLessThan(60);
+  expect(await page.getByText(/^Fila \d+$/).count()).toBeLessThan(60);
 });
 
 test('the export downloads with its byte-order mark and accents', async ({ site, device }) => {
@@ -182,3 +182,70 @@ test('for a file in an old encoding, the admin picks the right spelling', async 
   await expect(page.getByText('Added: 1.')).toBeVisible();
   expect(await peopleOf(site, admin)).toMatchObject([{ firstName: 'José', lastName: 'Muñoz' }]);
 });
+
+test('the office checks households, leaves someone out, loses a reply and undoes it all', async ({
+  site,
+  device,
+}) => {
+  const { admin } = await site.church();
+  const page = await device(admin, { path });
+  await choose(page, [
+    'Name,Children,Address,Joined,Status',
+    '"Tarrow, Lyle and Petra","Sam, Jo",1 Elm St,1998,Member',
+    'Owen Vash,,2 Elm St,2001-05-20,Inactive',
+  ]);
+  await page.getByRole('switch', { name: 'Inactive' }).click();
+  await expect(page.getByRole('switch', { name: 'Inactive' })).not.toBeChecked();
+  await button(page, 'Next').click();
+  await button(page, 'Import 4 people without the faulty cells').click();
+  await expect(page.getByText('This makes 1 new household.')).toBeVisible();
+  await button(page, 'Leave out Jo Tarrow').click();
+  await expectAccessible(page);
+  await page.getByRole('radio', { name: 'Households (1)' }).click();
+  await expect(
+    page.getByText('Lyle Tarrow · Petra Tarrow · Sam Tarrow', { exact: true }),
+  ).toBeVisible();
+
+  await page.route(
+    '**/admin/import/commit',
+    async (route) => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await button(page, 'Import 4 people').click();
+  await page.getByRole('alert').getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByText('Added: 4. Updated: 0. Unchanged: 0. Skipped: 1.')).toBeVisible();
+  expect(await peopleOf(site, admin)).toContainEqual(
+    expect.objectContaining({ firstName: 'Owen', status: 'archived' }),
+  );
+
+  await button(page, 'Done').click();
+  await button(page, 'Undo this import').click();
+  await button(page, 'Undo').click();
+  await expect(page.getByText('The import was undone. Removed: 4.')).toBeVisible();
+  expect(await peopleOf(site, admin)).toEqual([]);
+});
+
+for (const [locale, download, pick, next, go] of [
+  ['en-US', 'Download a sample', 'Choose a CSV file', 'Next', 'This makes 2 new households.'],
+  [
+    'es-MX',
+    'Descargar un ejemplo',
+    'Elegir un archivo CSV',
+    'Siguiente',
+    'Se crearán 2 familias nuevas.',
+  ],
+]) {
+  test(`the sample file imports as it is, in ${locale}`, async ({ site, device }) => {
+    const page = await device((await site.church()).admin, { path, locale });
+    const downloading = page.waitForEvent('download');
+    await button(page, download).click();
+    await choose(page, readFileSync(await (await downloading).path()), pick);
+    await expect(page.getByRole('button', { name: /Left out|Omitida/ })).toHaveCount(0);
+    await button(page, next).click();
+    await expect(page.getByText(go)).toBeVisible();
+    await expect(page.getByRole('button', { name: /^Import\w* 4 / })).toBeEnabled();
+  });
+}

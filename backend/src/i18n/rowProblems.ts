@@ -38,9 +38,21 @@ const rowProblems = {
     es: 'Esta fecha no sigue el orden de día y mes que elegiste.',
   },
   status: { en: 'Write “active” or “archived”.', es: 'Escribe «activo» o «archivado».' },
+  whoDied: {
+    en: 'This row names two people, and it is not clear who has died. Write “(deceased)” after the name instead.',
+    es: 'Esta fila nombra a dos personas y no está claro quién falleció. Escribe «(fallecido)» después del nombre.',
+  },
   repeated: {
-    en: 'This looks like the same person as line {{line}}. If it is someone else, give each their own e-mail or birthday.',
-    es: 'Parece la misma persona que la línea {{line}}. Si es otra, pon a cada una su propio correo o fecha de nacimiento.',
+    en: 'This looks like the same person as row {{line}}. If it is someone else, give each their own e-mail or birthday.',
+    es: 'Parece la misma persona que la fila {{line}}. Si es otra, pon a cada una su propio correo o fecha de nacimiento.',
+  },
+  repeatedId: {
+    en: 'Row {{line}} has the same id, {{id}}. To add a new person, empty this row’s id.',
+    es: 'La fila {{line}} tiene el mismo id, {{id}}. Para añadir a otra persona, vacía el id de esta fila.',
+  },
+  erased: {
+    en: 'This person’s data was erased, so it is not imported again. Delete the row from your file.',
+    es: 'Los datos de esta persona se borraron, así que no se importan de nuevo. Elimina la fila de tu archivo.',
   },
   namesakes: {
     en: 'Several people in the directory fit this row. Add a birthday or e-mail that tells them apart.',
@@ -53,6 +65,33 @@ const rowProblems = {
   otherFamily: {
     en: 'This row’s familyId belongs to the family “{{name}}”. To move the person, empty that cell; to rename the family, edit it in the app.',
     es: 'El familyId de esta fila es de la familia «{{name}}». Para cambiar a la persona de familia, vacía esa celda; para cambiar el nombre, edita la familia en la app.',
+  },
+
+  // These are notes, which do not stop a row.
+  omitted: { en: 'This cell is left out.', es: 'Esta celda se omite.' },
+  noHeading: {
+    en: 'This has no column name, and is not saved.',
+    es: 'Esto no tiene nombre de columna y no se guarda.',
+  },
+  unnamedSpouse: {
+    en: 'Only one first name is given, so only one person is imported.',
+    es: 'Solo hay un nombre de pila, así que se importa a una sola persona.',
+  },
+  sameName: {
+    en: 'Row {{line}} has the same name. Leave one out if they are the same person.',
+    es: 'La fila {{line}} tiene el mismo nombre. Omite una si son la misma persona.',
+  },
+  emptied: {
+    en: 'Not applied: an import never empties “{{field}}”. Do that in the app.',
+    es: 'No se aplica: una importación nunca vacía «{{field}}». Hazlo en la app.',
+  },
+  droppedGroup: {
+    en: 'Not applied: an import takes no one out of {{name}}, or off its leaders. Do that in the app.',
+    es: 'No se aplica: una importación no saca a nadie de {{name}} ni de sus líderes. Hazlo en la app.',
+  },
+  staysPrivate: {
+    en: 'Not applied: an import never shows what is private. Do that in the app.',
+    es: 'No se aplica: una importación nunca muestra lo que es privado. Hazlo en la app.',
   },
 } satisfies Record<string, Phrase>;
 

@@ -25,7 +25,7 @@ describe('columns are guessed for', () => {
       'Breeze',
       'Breeze ID,First Name,Last Name,Nickname,Status,Family,Family Role,Home,Mobile,Email,Street Address,City,State,Zip',
       '7,Ana,Ruiz,Annie,Member,1234,Spouse,555-0101,555-0102,ana@example.org,1 Oak St,Dover,DE,19901',
-      { address: '1 Oak St, Dover, DE 19901' },
+      { address: '1 Oak St, Dover, DE 19901', otherNames: 'Annie' },
     ],
     [
       'ChurchCRM',

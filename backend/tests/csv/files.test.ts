@@ -106,12 +106,12 @@ test('a stray zero byte spoils only its own row', async () => {
   expect(rows).toMatchObject([{ errors: [{ code: 'characters' }] }, { action: 'create' }]);
 });
 
-test('a row keeps the line it has in the file', async () => {
+test('a row has the number that a spreadsheet gives it', async () => {
   const file = csv('sep=,', 'Title', '', 'First,Last,Address', 'A,B,"1 Oak', 'Town"', '', 'C,D');
   const { rows } = await preview(admin, file.replaceAll('\n', '\r\n'));
   expect(rows.map(({ line, person }) => [line, person.address])).toEqual([
-    [5, '1 Oak\nTown'],
-    [8, undefined],
+    [4, '1 Oak\nTown'],
+    [6, undefined],
   ]);
 });
 
@@ -131,6 +131,11 @@ test.each([
   ['a workbook', Buffer.from('504b030414000600080000002100', 'hex'), 'csv_not_text'],
   ['a picture', Buffer.from('89504e470d0a1a0a0000000d49484452', 'hex'), 'csv_not_text'],
   ['5,001 rows', manyRows(5001), 'csv_too_many_rows'],
+  [
+    'over 10,000 people',
+    `First,Last,Children${`\nA,B,${'Al;'.repeat(25)}`.repeat(400)}`,
+    'csv_too_many_people',
+  ],
   ['more than 2 MB', 'x'.repeat(2 * 1024 * 1024 + 1), 'csv_too_large'],
   ['501 columns', `First,Last${',x'.repeat(499)}\nA,B`, 'csv_too_many_columns'],
   [
@@ -142,13 +147,48 @@ test.each([
   expect((await sendFile(admin, file)).body.code).toBe(code);
 });
 
+describe('a file within the limits is answered in step with its size', () => {
+  const rows = (count, row) => Array.from({ length: count }, (_, n) => row(n));
+
+  test.each([
+    [
+      'a cell of piled marks',
+      csv('First,Last,Groups', `A${'\u0301\u0316'.repeat(400_000)},B`),
+      10_000,
+    ],
+    [
+      'a long header over bad e-mails',
+      csv(`First,Last,Email (${'x'.repeat(30_000)})`, ...rows(5000, (n) => `A,B${n},x`)),
+      2_000_000,
+    ],
+    [
+      'damaged group names',
+      csv('First,Last,Groups', ...rows(400, (n) => `A,B${n},${'a?;'.repeat(1660)}`)),
+      300_000,
+    ],
+  ])('%s', async (_, file, mostBytes) => {
+    const mapping = ['firstName', 'lastName', file.includes('Groups') ? 'groups' : 'email'];
+    const { status, raw } = await sendFile(admin, file, { mapping });
+    expect(status).toBe(200);
+    expect(raw.length).toBeLessThan(mostBytes);
+  });
+
+  test('5,000 groups of one name', async () => {
+    const church = await server.church();
+    const data = rows(5000, () => ({ churchId: church.id, name: 'G', type: 'team' }));
+    await church.write(({ tx }) => tx.group.createMany({ data }));
+    const file = csv('First,Last,Groups', ...rows(200, (n) => `A,B${n},${'G;'.repeat(250)}`));
+    expect((await preview(church.admin, file)).newGroups).toEqual([]);
+  });
+});
+
 test('5,000 rows are accepted', async () => {
   expect((await preview(admin, manyRows(5000))).rows).toHaveLength(5000);
 });
 
-test('a quotation mark that would swallow the rows after it is refused with its line', async () => {
+test('a quotation mark that would swallow the rows after it is refused with its row', async () => {
   const { body } = await sendFile(admin, csv('First,Last', 'Ana,Ruiz', '"Bud,Lee', 'Cy,Fox'));
-  expect(body).toMatchObject({ code: 'csv_quotes', message: expect.stringContaining('line 3') });
+  expect(body).toMatchObject({ code: 'csv_quotes', message: expect.stringContaining('row 3') });
 });
 
 test('a request without a file, or with a faulty mapping, is refused', async () => {

@@ -1,12 +1,11 @@
 import { expect } from 'vitest';
 
 /** Sends a file as the screen does. `file` is text or bytes. */
-export function sendFile(admin, file, { mapping, dateOrder, encoding } = {}, headers = {}) {
+export function sendFile(admin, file, options = {}, headers = {}) {
   const form = new FormData();
   form.append('file', new Blob([file]), 'people.csv');
-  if (mapping) form.append('mapping', JSON.stringify(mapping));
-  if (dateOrder) form.append('dateOrder', dateOrder);
-  if (encoding) form.append('encoding', encoding);
+  for (const [name, value] of Object.entries(options))
+    form.append(name, typeof value === 'string' ? value : JSON.stringify(value));
   return admin.post('/admin/import/preview', form, headers);
 }
 
@@ -35,4 +34,21 @@ export async function householdsOf(admin) {
   const { people, families } = await directoryOf(admin);
   const namesIn = (id) => people.filter((p) => p.familyId === id).map((p) => p.firstName);
   return families.map(({ id, name }) => `${name}: ${namesIn(id).sort().join(' ')}`).sort();
+}
+
+export async function personCalled(admin, firstName) {
+  return (await directoryOf(admin)).people.find((person) => person.firstName === firstName);
+}
+
+/** Edits a person as the app does. */
+export async function editPerson(admin, { id, version }, changes) {
+  const reply = await admin.patch(`/admin/people/${id}`, { version, ...changes });
+  expect(reply.status, JSON.stringify(reply.body)).toBe(200);
+}
+
+/** Each relation as `first name, kind, first name`, in both directions. */
+export async function relationsOf(admin) {
+  const { people, relations } = await directoryOf(admin);
+  const nameOf = (id) => people.find((person) => person.id === id).firstName;
+  return relations.map((each) => [nameOf(each.personId), each.kind, nameOf(each.relatedPersonId)]);
 }

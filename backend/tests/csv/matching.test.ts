@@ -58,7 +58,7 @@ describe('people', () => {
     const file = people('Jo,Fox,jo@example.org', 'JO,FOX,,,555-0100');
     const { rows, counts } = await importFile(admin, file);
     expect(counts).toMatchObject({ created: 1, skipped: 1 });
-    expect(rows[1].errors[0].message).toContain('line 2');
+    expect(rows[1].errors[0].message).toContain('row 2');
     expect(actionsOf(await preview(admin, file))).toEqual(['unchanged', 'error']);
   });
 
@@ -111,11 +111,11 @@ describe('a known e-mail under another first name', () => {
   });
 });
 
-test('a known name under another e-mail is someone new, unless the admin says otherwise', async () => {
+test('a known name under another e-mail waits for a choice', async () => {
   const admin = await churchWith(people('Bob,Reed,office@example.org'));
   const file = people('Bob,Reed,bob@example.org');
   const { rows, counts } = await importFile(admin, file, { choices: { 2: 'update' } });
-  expect(rows).toMatchObject([{ action: 'create', existing: { name: 'Bob Reed' } }]);
+  expect(rows).toMatchObject([{ action: 'choice', existing: { name: 'Bob Reed' } }]);
   expect(counts).toMatchObject({ created: 0, updated: 1 });
 });
 

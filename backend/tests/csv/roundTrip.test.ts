@@ -1,5 +1,12 @@
 import { randomUUID } from 'node:crypto';
-import { groupTypes, nameField, personDetailFields, personDetails } from '@church-directory/core';
+import {
+  groupTypes,
+  hideableFields,
+  nameField,
+  personDetailFields,
+  personDetails,
+  personFields,
+} from '@church-directory/core';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../support/server';
@@ -26,18 +33,25 @@ const name = fc
   .filter((value) => value.trim())
   .map((value) => nameField.parse(value));
 const maybe = (...values) => fc.constantFrom(null, ...values);
+const BY_INPUT = {
+  name,
+  line: name,
+  paragraph: text,
+  email: maybe('a@example.org', '+b@example.org', "o'c@example.org"),
+  phone: maybe('+52 55 5010 0144', '07700900123', '5550100.0', '-5550100'),
+  birthday: maybe('--02-29', '1900-05-02', '1985-03-04'),
+  date: maybe('1885-01-01', '1999-12-31', '2027-01-06'),
+};
+function valuesOf({ input, isRequired, isPast }) {
+  if (input === 'date' && !isPast) return fc.oneof(BY_INPUT.date, fc.constant('2030-06-01'));
+  return isRequired ? BY_INPUT[input] : fc.option(BY_INPUT[input]);
+}
 const details = fc
-  .record({
-    firstName: name,
-    lastName: name,
-    email: maybe('a@example.org', '+b@example.org', "o'c@example.org"),
-    phone: maybe('+52 55 5010 0144', '07700900123', '5550100.0', '-5550100'),
-    address: fc.option(text),
-    birthday: maybe('--02-29', '1900-05-02', '1985-03-04'),
-    anniversary: maybe('2030-06-01', '1885-01-01'),
-    baptismDate: maybe('1999-12-31'),
-    joinDate: maybe('2027-01-06'),
-  })
+  .record(
+    Object.fromEntries(
+      Object.entries(personFields).map(([field, traits]) => [field, valuesOf(traits)]),
+    ),
+  )
   .map((values) => personDetails.parse(values));
 const congregations = fc.record({
   families: fc.array(name, { minLength: 3, maxLength: 3 }),
@@ -48,7 +62,11 @@ const congregations = fc.record({
   people: fc.array(
     fc.record({
       details,
-      status: fc.constantFrom('active', 'archived'),
+      standing: fc.record({
+        status: fc.constantFrom('active', 'archived'),
+        privateFields: fc.subarray(hideableFields),
+        unlisted: fc.boolean(),
+      }),
       family: maybe(0, 1, 2),
       leads: fc.array(maybe(true, false), { minLength: 3, maxLength: 3 }),
     }),
@@ -60,8 +78,8 @@ async function seed({ tx, churchId }, congregation) {
   const stored = (values) => ({ id: randomUUID(), churchId, ...values });
   const families = congregation.families.map((name) => stored({ name }));
   const groups = congregation.groups.map(stored);
-  const people = congregation.people.map(({ details, status, family }) =>
-    stored({ ...details, status, familyId: families[family]?.id }),
+  const people = congregation.people.map(({ details, standing, family }) =>
+    stored({ ...details, ...standing, familyId: families[family]?.id }),
   );
   const members = congregation.people.flatMap(({ leads }, person) =>
     leads.flatMap((isLeader, group) =>
@@ -79,7 +97,8 @@ async function seed({ tx, churchId }, congregation) {
 /** The directory without its ids. A file of people cannot hold a family or group that has none. */
 function contentOf({ people, families, groups, groupMembers }) {
   const sorted = (items) => items.map((item) => JSON.stringify(item)).sort();
-  const describe = (person) => [...personDetailFields, 'status'].map((field) => person[field]);
+  const describe = (person) =>
+    [...personDetailFields, 'status', 'privateFields', 'unlisted'].map((field) => person[field]);
   const peopled = (lists) => sorted(lists.filter(({ members }) => members.length > 0));
   const person = (id) => describe(people.find((candidate) => candidate.id === id));
   return {

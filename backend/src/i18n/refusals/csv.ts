@@ -11,6 +11,16 @@ export const csvRefusals = {
     en: 'This file has more than 5,000 rows. Split it into smaller files and import them one by one.',
     es: 'El archivo tiene más de 5000 filas. Divídelo en varios archivos e impórtalos uno por uno.',
   },
+  csv_too_many_people: {
+    status: 400,
+    en: 'The rows of this file hold more than 10,000 people. Split it into smaller files.',
+    es: 'Las filas del archivo contienen más de 10 000 personas. Divídelo en varios archivos.',
+  },
+  csv_too_many_statuses: {
+    status: 400,
+    en: 'The status columns hold more than 50 different values. Check that the right column is chosen.',
+    es: 'Las columnas de estado tienen más de 50 valores distintos. Revisa que sea la columna correcta.',
+  },
   csv_too_many_columns: {
     status: 400,
     en: 'This file has more than 500 columns. Remove the ones you do not need.',
@@ -23,8 +33,8 @@ export const csvRefusals = {
   },
   csv_namesakes: {
     status: 400,
-    en: 'More than 100 rows have the same name as line {{line}}. Check the name columns, and keep one row for each person.',
-    es: 'Más de 100 filas tienen el mismo nombre que la línea {{line}}. Revisa las columnas del nombre y deja una fila por persona.',
+    en: 'More than 100 rows have the same name as row {{line}}. Check the name columns, and keep one row for each person.',
+    es: 'Más de 100 filas tienen el mismo nombre que la fila {{line}}. Revisa las columnas del nombre y deja una fila por persona.',
   },
   csv_empty: {
     status: 400,
@@ -38,8 +48,8 @@ export const csvRefusals = {
   },
   csv_quotes: {
     status: 400,
-    en: 'A quotation mark (") on line {{line}} is out of place or never closed. Remove it, or save the file again from a spreadsheet.',
-    es: 'Unas comillas (") de la línea {{line}} están fuera de lugar o sin cerrar. Quítalas o guarda el archivo de nuevo desde una hoja de cálculo.',
+    en: 'A quotation mark (") in row {{line}} is out of place or never closed. Remove it, or save the file again from a spreadsheet.',
+    es: 'Unas comillas (") de la fila {{line}} están fuera de lugar o sin cerrar. Quítalas o guarda el archivo de nuevo desde una hoja de cálculo.',
   },
   csv_no_header: {
     status: 400,
@@ -53,8 +63,8 @@ export const csvRefusals = {
   },
   import_same_person: {
     status: 400,
-    en: 'Lines {{first}} and {{second}} cannot both update {{name}}. Add one of them as a new person.',
-    es: 'Las líneas {{first}} y {{second}} no pueden actualizar ambas a {{name}}. Añade una como persona nueva.',
+    en: 'Rows {{first}} and {{second}} cannot both update {{name}}. Add one of them as a new person.',
+    es: 'Las filas {{first}} y {{second}} no pueden actualizar ambas a {{name}}. Añade una como persona nueva.',
   },
   import_expired: {
     status: 404,
@@ -70,5 +80,15 @@ export const csvRefusals = {
     status: 409,
     en: 'Some of these people changed after the preview, so nothing was imported. Preview the file again.',
     es: 'Algunas de estas personas cambiaron después de la vista previa, así que no se importó nada. Vuelve a revisar el archivo.',
+  },
+  import_not_latest: {
+    status: 409,
+    en: 'Only the latest import can be undone.',
+    es: 'Solo se puede deshacer la última importación.',
+  },
+  import_undone: {
+    status: 409,
+    en: 'This import has already been undone.',
+    es: 'Esta importación ya se deshizo.',
   },
 } satisfies RefusalWording;

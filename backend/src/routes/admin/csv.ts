@@ -3,7 +3,9 @@ import { memberOf } from '../../plugins/access';
 import { languageOf } from '../../plugins/language';
 import { commitImport } from '../../services/csv/commit';
 import { exportPeople } from '../../services/csv/export';
+import { findLatestImport } from '../../services/csv/journal';
 import { previewImport } from '../../services/csv/preview';
+import { undoImport } from '../../services/csv/undo';
 import { uncheckedReply, type Routes } from '../routes';
 
 export const csvRoutes: Routes = (route, context) => {
@@ -14,7 +16,15 @@ export const csvRoutes: Routes = (route, context) => {
   );
 
   route('POST /admin/import/commit', (request) =>
-    commitImport(context, memberOf(request), request.body),
+    commitImport(context, memberOf(request), request.body, request.headers['idempotency-key']),
+  );
+
+  route('GET /admin/import/latest', async (request) => ({
+    latest: await findLatestImport(context.db, memberOf(request)),
+  }));
+
+  route('POST /admin/import/undo', (request) =>
+    undoImport(context, memberOf(request), request.body.id, request.headers['idempotency-key']),
   );
 
   route(

@@ -1,8 +1,14 @@
 import { randomUUID } from 'node:crypto';
+import type { GroupMember, PersonField, Relation } from '@church-directory/core';
+import { Prisma } from '../../generated/client';
 import { archivePeople, restorePeople } from '../directory/archiving';
 import { DETAIL_COLUMNS, forEachDetail } from '../directory/personColumns';
 import type { ChurchWrite, LogDraft } from '../write/churchWrite';
-import type { Effect, Update } from './planning/plan';
+import type { StoredPerson } from './directory';
+import type { Added } from './journal';
+import type { Effect } from './planning/effect';
+import type { Match } from './planning/match';
+import type { Step, Update } from './planning/plan';
 
 // Each statement takes all its rows as one JSON value: row by row, 5,000 people take ten times as long.
 
@@ -18,7 +24,7 @@ function settleIds<Row extends { id: string; isNew?: true }>(used: (Row | undefi
 async function insertFamiliesAndGroups(
   { tx, churchId }: ChurchWrite,
   effects: Effect[],
-): Promise<void> {
+): Promise<Omit<Added, 'people'>> {
   const families = settleIds(effects.map(({ family }) => family));
   const groups = settleIds(effects.flatMap(({ memberships }) => memberships.map((m) => m.group)));
   await tx.$executeRaw`
@@ -30,44 +36,71 @@ async function insertFamiliesAndGroups(
     SELECT ${churchId}, item.*
     FROM json_to_recordset(${JSON.stringify(groups)}::json)
       AS item ("id" text, "name" text, "type" "GroupType")`;
+  return { families: families.map(({ id }) => id), groups: groups.map(({ id }) => id) };
 }
 
-const TYPED_DETAILS = forEachDetail((column) => `${column} text`);
+const TYPED_COLUMNS = Prisma.sql`${forEachDetail((column) => `${column} text`)},
+  "familyId" text, "privateFields" "HideableField"[], "unlisted" boolean`;
 
+/** What the statements write of a person, apart from their status. */
+export type PersonValues = Pick<
+  StoredPerson,
+  PersonField | 'id' | 'familyId' | 'privateFields' | 'unlisted'
+>;
 type Placed = Effect & { id: string };
 
 async function insertPeople({ tx, churchId, now }: ChurchWrite, people: Placed[]): Promise<void> {
-  const rows = people.map(({ id, details, family, status = 'active' }) => ({
+  const rows = people.map(({ id, details, family, status, privateFields, unlisted }) => ({
     id,
     ...details,
     familyId: family?.id,
+    privateFields,
+    unlisted,
     status,
   }));
   await tx.$executeRaw`
-    INSERT INTO "Person" ("churchId", "updatedAt", "id", ${DETAIL_COLUMNS}, "familyId", "status")
-    SELECT ${churchId}, ${now}, item.*
-    FROM json_to_recordset(${JSON.stringify(rows)}::json) AS item ("id" text, ${TYPED_DETAILS},
-      "familyId" text, "status" "PersonStatus")`;
+    INSERT INTO "Person" ("churchId", "updatedAt", "id", ${DETAIL_COLUMNS}, "familyId", "privateFields", "unlisted", "status")
+    SELECT ${churchId}, ${now}, "id", ${DETAIL_COLUMNS}, "familyId",
+      coalesce("privateFields", '{}'), coalesce("unlisted", false), coalesce("status", 'active')
+    FROM json_to_recordset(${JSON.stringify(rows)}::json)
+      AS item ("id" text, ${TYPED_COLUMNS}, "status" "PersonStatus")`;
 }
 
-async function updatePeople({ tx, churchId, now }: ChurchWrite, people: Placed[]): Promise<void> {
-  const rows = people
-    .filter(({ details, family }) => family ?? Object.keys(details).length > 0)
-    .map(({ id, details, family }) => ({ id, ...details, familyId: family?.id }));
+/** As in the app, a change of privacy alone leaves the version, so that no waiting request goes stale. */
+export async function rewritePeople(
+  { tx, churchId, now }: ChurchWrite,
+  people: PersonValues[],
+): Promise<void> {
+  if (people.length === 0) return;
+  const isEdited = Prisma.sql`(${forEachDetail((column) => `p.${column}`)}, p."familyId")
+    IS DISTINCT FROM (${forEachDetail((column) => `item.${column}`)}, item."familyId")`;
   await tx.$executeRaw`
     UPDATE "Person" p SET
-      ${forEachDetail((column) => `${column} = coalesce(item.${column}, p.${column})`)},
-      "familyId" = coalesce(item."familyId", p."familyId"),
-      "version" = p."version" + 1,
+      ${forEachDetail((column) => `${column} = item.${column}`)},
+      "familyId" = item."familyId",
+      "privateFields" = item."privateFields",
+      "unlisted" = item."unlisted",
+      "version" = p."version" + (${isEdited})::int,
       "updatedAt" = ${now}
-    FROM json_to_recordset(${JSON.stringify(rows)}::json) AS item ("id" text, ${TYPED_DETAILS}, "familyId" text)
+    FROM json_to_recordset(${JSON.stringify(people)}::json) AS item ("id" text, ${TYPED_COLUMNS})
     WHERE p."id" = item."id" AND p."churchId" = ${churchId}`;
 }
 
-async function joinGroups({ tx, churchId }: ChurchWrite, people: Placed[]): Promise<void> {
-  const rows = people.flatMap(({ id, memberships }) =>
-    memberships.map(({ group, isLeader }) => ({ groupId: group.id, personId: id, isLeader })),
-  );
+function valuesAfter({ person, details, family, privateFields, unlisted }: Update): PersonValues[] {
+  if (!family && !privateFields && !unlisted && Object.keys(details).length === 0) return [];
+  const values = {
+    familyId: family?.id ?? person.familyId,
+    privateFields: privateFields ?? person.privateFields,
+    unlisted: unlisted ?? person.unlisted,
+  };
+  return [Object.assign({ ...person }, details, values)];
+}
+
+export async function putMemberships(
+  { tx, churchId }: ChurchWrite,
+  rows: GroupMember[],
+): Promise<void> {
+  if (rows.length === 0) return;
   await tx.$executeRaw`
     INSERT INTO "GroupMember" ("churchId", "groupId", "personId", "isLeader")
     SELECT ${churchId}, item.*
@@ -76,31 +109,70 @@ async function joinGroups({ tx, churchId }: ChurchWrite, people: Placed[]): Prom
     ON CONFLICT ("groupId", "personId") DO UPDATE SET "isLeader" = excluded."isLeader"`;
 }
 
-/** Returns the log entries of those who were archived or restored. */
-export async function applyEffects(
-  write: ChurchWrite,
-  creates: Effect[],
-  updates: Update[],
-): Promise<LogDraft[]> {
-  const added = creates.map((effect) => ({ ...effect, id: randomUUID() }));
-  const changed = updates.map((update) => ({ ...update, id: update.person.id }));
-  const everyone = [...added, ...changed];
+async function insertRelations({ tx, churchId }: ChurchWrite, rows: Relation[]): Promise<void> {
+  if (rows.length === 0) return;
+  await tx.$executeRaw`
+    INSERT INTO "Relation" ("churchId", "personId", "relatedPersonId", "kind")
+    SELECT ${churchId}, item.*
+    FROM json_to_recordset(${JSON.stringify(rows)}::json)
+      AS item ("personId" text, "relatedPersonId" text, "kind" "RelationKind")`;
+}
+
+/** Until the transaction ends, the database does not take its writes for changes made in the app. */
+export async function beginImporting({ tx }: ChurchWrite): Promise<void> {
+  await tx.$executeRaw`SET LOCAL directory.importing = 'on'`;
+}
+
+export interface Applied {
+  /** Of everyone who was added or changed. */
+  ids: Map<Match, string>;
+  added: Added;
+  /** About those who were archived or restored. */
+  log: LogDraft[];
+}
+
+/** Carries out the steps that add or update someone. */
+export async function applySteps(write: ChurchWrite, steps: Step[]): Promise<Applied> {
+  const ids = new Map(steps.map(({ match, update }) => [match, update?.person.id ?? randomUUID()]));
+  const everyone = steps.map(({ match, written, update }) => ({
+    ...(update ?? written),
+    id: ids.get(match)!,
+  }));
+  const created = everyone.filter((_, at) => !steps[at]?.update);
+  const updates = steps.flatMap(({ update }) => update ?? []);
+  await beginImporting(write);
   // A connection keeps the plan it made for a foreign key while the table was small, and would scan
   // the table for every row. ANALYZE makes it plan again, and a small sample is enough for that.
   const isLarge = everyone.length > 200;
   if (isLarge) await write.tx.$executeRaw`SET LOCAL default_statistics_target = 10`;
 
-  await insertFamiliesAndGroups(write, everyone);
+  const added = await insertFamiliesAndGroups(write, everyone);
   if (isLarge) await write.tx.$executeRaw`ANALYZE "Family" ("churchId"), "Group" ("churchId")`;
-  await insertPeople(write, added);
+  await insertPeople(write, created);
   if (isLarge) await write.tx.$executeRaw`ANALYZE "Person" ("churchId")`;
-  await updatePeople(write, changed);
-  await joinGroups(write, everyone);
+  await rewritePeople(write, updates.flatMap(valuesAfter));
+  await putMemberships(
+    write,
+    everyone.flatMap(({ id, memberships }) =>
+      memberships.map(({ group, isLeader }) => ({ groupId: group.id, personId: id, isLeader })),
+    ),
+  );
+  await insertRelations(
+    write,
+    everyone.flatMap(({ id, relations }) =>
+      relations.map(({ relative, kind }) => ({
+        personId: id,
+        relatedPersonId: ids.get(relative)!,
+        kind,
+      })),
+    ),
+  );
 
   const becoming = (wanted: Effect['status']) =>
-    changed.filter(({ status }) => status === wanted).map(({ id }) => id);
-  return [
+    updates.filter(({ status }) => status === wanted).map(({ person }) => person.id);
+  const log = [
     ...(await restorePeople(write, becoming('active'))),
     ...(await archivePeople(write, becoming('archived'))),
   ];
+  return { ids, added: { ...added, people: created.map(({ id }) => id) }, log };
 }

@@ -1,62 +1,65 @@
-import {
-  fullName,
-  type ImportChoices,
-  type ImportCommitRequest,
-  type ImportCounts,
-} from '@church-directory/core';
+import { fullName, type ImportCommitRequest, type ImportCounts } from '@church-directory/core';
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import type { Member } from '../auth/caller';
 import { writeAsAdmin, type ChurchWrite, type LogDraft } from '../write/churchWrite';
-import { applyEffects } from './apply';
+import { applySteps, type Applied } from './apply';
 import { readDirectory } from './directory';
-import { fingerprintOf, planImport, type Effect, type Step, type Update } from './planning/plan';
+import { readImports, recordImport, replacedBy } from './journal';
+import { rememberLayout } from './layouts';
+import { memoryAfter } from './planning/memory';
+import { fingerprintOf, planImport, type Step, type Update } from './planning/plan';
 import type { StoredPreview } from './preview';
 
 /** A failed commit rolls back, which puts the preview back too. */
-async function takePreview({ tx, churchId }: ChurchWrite, id: string): Promise<StoredPreview> {
+async function takePreview(
+  { tx, churchId }: ChurchWrite,
+  id: string,
+): Promise<StoredPreview | undefined> {
   const [taken] = await tx.$queryRaw<{ plan: string }[]>`
     DELETE FROM "ImportPreview" WHERE "id" = ${id} AND "churchId" = ${churchId}
     RETURNING "plan"::text`;
-  if (taken) return JSON.parse(taken.plan) as StoredPreview;
+  return taken && (JSON.parse(taken.plan) as StoredPreview);
+}
+
+/** A commit that is sent again under its key gets its counts; any other is refused. */
+async function earlierCounts(
+  { tx, churchId }: ChurchWrite,
+  id: string,
+  key?: string,
+): Promise<ImportCounts> {
+  const earlier = (await readImports(tx, churchId)).find((record) => record.id === id);
+  if (earlier && earlier.idempotencyKey === key) return earlier.counts;
   const wasImported = await tx.actionLog.count({
     where: { churchId, entity: 'directory', action: 'import', entityId: id },
   });
   throw new Refusal(wasImported ? 'import_done' : 'import_expired');
 }
 
-function decide(plan: Step[], choices: ImportChoices): { creates: Effect[]; updates: Update[] } {
-  const creates: Effect[] = [];
-  const updates: Update[] = [];
-  const lines = new Map<string, number>();
-  for (const { entry, action, create, update } of plan) {
-    const choice = choices[entry.line] ?? (action === 'create' ? 'add' : undefined);
-    if (update && (!create || choice === 'update')) {
-      const first = lines.get(update.person.id);
-      if (first) {
-        const values = { first, second: entry.line, name: fullName(update.person) };
-        throw new Refusal('import_same_person', { values });
-      }
-      lines.set(update.person.id, entry.line);
-      updates.push(update);
-    } else if (create && (choice === 'add' || !update)) creates.push(create);
-  }
-  return { creates, updates };
-}
-
 /** Archiving and restoring write entries of their own. */
-function logUpdate({ person, family, changes }: Update): LogDraft[] {
+function logUpdate(
+  { person, family, relations, changes }: Update,
+  ids: Applied['ids'],
+): LogDraft[] {
   const edits = changes.filter(({ field }) => field !== 'status');
   if (edits.length === 0) return [];
+  const valuesAt = (side: 'before' | 'after') =>
+    Object.fromEntries(
+      edits.map((edit) => [
+        edit.field,
+        edit.field === 'unlisted' ? side === 'after' : edit[side] || null,
+      ]),
+    );
+  const familyIds = family ? [family.id, person.familyId ?? []].flat() : [];
   return [
     {
       action: 'update',
       entity: 'person',
       entityId: person.id,
       label: fullName(person),
-      before: Object.fromEntries(edits.map(({ field, before }) => [field, before])),
-      after: Object.fromEntries(edits.map(({ field, after }) => [field, after])),
-      about: family ? [family.id, person.familyId ?? []].flat() : [],
+      before: valuesAt('before'),
+      after: valuesAt('after'),
+      about: [...familyIds, ...relations.flatMap(({ relative }) => ids.get(relative) ?? [])],
     },
   ];
 }
@@ -65,27 +68,67 @@ export function commitImport(
   context: Context,
   admin: Member,
   { id, choices = {} }: ImportCommitRequest,
+  idempotencyKey?: string,
 ): Promise<ImportCounts> {
   return writeAsAdmin(context, admin, async (write) => {
     const preview = await takePreview(write, id);
-    const plan = planImport(preview, await readDirectory(write));
-    if (fingerprintOf(plan) !== preview.fingerprint) throw new Refusal('import_stale');
+    if (!preview) return { result: await earlierCounts(write, id, idempotencyKey), log: [] };
+    const { list, memory, headersHash } = preview;
+    const source = { ...list, ...memory };
+    const directory = await readDirectory(write);
+    const previewed = planImport(source, directory, write.today);
+    if (fingerprintOf(previewed) !== preview.fingerprint) throw new Refusal('import_stale');
 
-    const { creates, updates: matched } = decide(plan, choices);
-    const updates = matched.filter(({ changes }) => changes.length > 0);
-    const statusLog = await applyEffects(write, creates, updates);
+    // Who a row is about decides households and relations too, so choices take a new plan.
+    const plan =
+      Object.keys(choices).length > 0
+        ? planImport(source, directory, write.today, choices)
+        : previewed;
+    const stepsTo = (wanted: Step['action']) =>
+      plan.filter(({ action, match }) => action === wanted && !match.isLeftOut);
+    const [creates, changes, unchanged] = [
+      stepsTo('create'),
+      stepsTo('update'),
+      stepsTo('unchanged'),
+    ];
+    const { ids, added, log } = await applySteps(write, [...creates, ...changes]);
     const counts = {
       created: creates.length,
-      updated: updates.length,
-      unchanged: matched.length - updates.length,
-      skipped: plan.length - creates.length - matched.length,
+      updated: changes.length,
+      unchanged: unchanged.length,
+      skipped: plan.length - ids.size - unchanged.length,
     };
+
+    const updates = changes.flatMap(({ update }) => update ?? []);
+    const suspended = new Map(
+      log.flatMap(({ entity, entityId, about }) =>
+        entity === 'user' ? [[about?.[0], entityId]] : [],
+      ),
+    );
+    const replaced = updates.map((update) => ({
+      personId: update.person.id,
+      before: {
+        ...replacedBy(update, directory, ids),
+        suspendedUserId: suspended.get(update.person.id),
+      },
+    }));
+    await recordImport(
+      write,
+      { id, idempotencyKey: idempotencyKey ?? null, counts, added },
+      replaced,
+    );
+    await rememberLayout(write, headersHash, memoryAfter(plan, memory, directory, added.families));
+
     const summary: LogDraft = {
       action: 'import',
       entity: 'directory',
       entityId: id,
       after: counts,
+      about: [...ids.values()],
     };
-    return { result: counts, log: [...updates.flatMap(logUpdate), ...statusLog, summary] };
+    return {
+      result: counts,
+      log: [...updates.flatMap((update) => logUpdate(update, ids)), ...log, summary],
+    };
   });
 }

@@ -27,6 +27,9 @@ const FIXED_ORDER = [
   'groups',
   'status',
   ...EXPORT_MARKS,
+  'otherNames',
+  'privateFields',
+  'unlisted',
 ] as const;
 const EXPORT_HEADERS = [...new Set([...FIXED_ORDER, ...personDetailFields])];
 
@@ -59,6 +62,8 @@ function writeCsv(directory: Directory): string {
         ...viewPerson(person, SEES_EVERYTHING),
         family: directory.families.get(person.familyId ?? '')?.name,
         groups: writeGroupCell(memberships),
+        privateFields: person.privateFields.join('; '),
+        unlisted: person.unlisted ? 'yes' : '',
         updatedAt: new Date(person.updatedAt).toISOString(),
       };
       return EXPORT_HEADERS.map((header) => escapeFormula(String(values[header] ?? '')));

@@ -1,30 +1,34 @@
 import { randomUUID } from 'node:crypto';
-import {
-  fullName,
-  type ImportPreview,
-  type ImportPreviewRequest,
-  type ImportRow,
-  type Language,
+import type {
+  ColumnMapping,
+  ImportPreview,
+  ImportPreviewRequest,
+  Language,
+  OldEncoding,
 } from '@church-directory/core';
 import type { Context } from '../../context';
-import { explainRowProblem } from '../../i18n/rowProblems';
 import { Refusal } from '../../refusal';
 import type { Member } from '../auth/caller';
 import { writeAsAdmin, type ChurchWrite } from '../write/churchWrite';
+import { describeColumns, describePlan } from './describe';
 import { readDirectory } from './directory';
-import { fingerprintOf, listGroups, planImport, type Step } from './planning/plan';
+import { hashHeaders, recallLayout, type LayoutMemory } from './layouts';
+import { fingerprintOf, planImport } from './planning/plan';
 import { decodeText } from './reading/decode';
-import { readEntries, type EntryList } from './reading/entries';
+import { readEntries } from './reading/entries';
+import type { EntryList } from './reading/entry';
 import { guessMapping } from './reading/guessMapping';
 import { readTable, type Table } from './reading/table';
 
 /** The rows' mapped values, and a mark of the plan that the admin was shown for them. */
-export interface StoredPreview extends EntryList {
+export interface StoredPreview {
+  list: EntryList;
   fingerprint: string;
+  headersHash: string;
+  memory: LayoutMemory;
 }
 
 const PREVIEWS_KEPT = 3;
-const SAMPLES = 3;
 
 async function store({ tx, churchId }: ChurchWrite, preview: StoredPreview): Promise<string> {
   const id = randomUUID();
@@ -39,72 +43,95 @@ async function store({ tx, churchId }: ChurchWrite, preview: StoredPreview): Pro
   return id;
 }
 
-function describeColumns({ headers, rows }: Table): ImportPreview['columns'] {
-  return headers.map((header, column) => {
-    const samples = new Set<string>();
-    for (const { cells } of rows) {
-      const cell = cells[column];
-      if (cell && samples.add(cell.slice(0, 60)).size === SAMPLES) break;
-    }
-    return { header, samples: [...samples] };
-  });
+/** What was sent; else the guess, with the corrections that were remembered. */
+function settleMapping(
+  table: Table,
+  sent: ColumnMapping | undefined,
+  earlier: LayoutMemory['corrections'] = {},
+) {
+  const columns = table.headers.length;
+  // Columns at the end that have no heading need no entry.
+  if (sent && (sent.length > columns || table.headers.slice(sent.length).some(Boolean)))
+    throw new Refusal('csv_mapping', { values: { columns } });
+  const guess = guessMapping(table);
+  const chosen: LayoutMemory['corrections'] = { ...earlier, ...sent };
+  const mapping = guess.map((kind, at) => (at in chosen ? (chosen[at] ?? null) : kind));
+  const corrected = [...mapping.entries()].filter(
+    ([at, kind]) => kind !== guess[at] || kind === earlier[at],
+  );
+  return { mapping, corrections: Object.fromEntries(corrected) };
 }
 
-function describeStep({ entry, action, problems, update }: Step, language: Language): ImportRow {
-  const { line, details, family, groups, status } = entry;
-  return {
-    line,
-    action,
-    person: { ...details, family, groups: groups && listGroups(groups), status },
-    errors: problems.map((problem) => {
-      const { code, column, value } = problem;
-      return { code, column, value, message: explainRowProblem(problem, language) };
-    }),
-    existing: update && {
-      id: update.person.id,
-      name: fullName(update.person),
-      changes: update.changes,
-    },
+/** The file as a table, with what was remembered for its headers filled in. */
+async function openFile({ db }: Context, { churchId }: Member, request: ImportPreviewRequest) {
+  const read = (encoding?: OldEncoding) => {
+    const { text, encodingQuestion } = decodeText(Buffer.from(request.file), encoding);
+    return { table: readTable(text), encodingQuestion };
   };
-}
+  // Headers are known by their plain reading, since the encoding is among what is remembered.
+  const plain = read();
+  const headersHash = hashHeaders(plain.table.headers);
+  const earlier = await recallLayout(db, churchId, headersHash);
+  const { encodingQuestion } = plain;
+  const encoding =
+    request.encoding ??
+    encodingQuestion?.find((offer) => offer.encoding === earlier?.encoding)?.encoding;
+  const { table } = encodingQuestion && encoding ? read(encoding) : plain;
 
-function newGroupsOf(plan: Step[]): string[] {
-  const groups = plan.flatMap(({ create, update }) => (create ?? update)?.memberships ?? []);
-  return [...new Set(groups.flatMap(({ group }) => (group.isNew ? group.name : [])))];
+  const { mapping, corrections } = settleMapping(table, request.mapping, earlier?.corrections);
+  return { table, mapping, corrections, encoding, encodingQuestion, headersHash, earlier };
 }
 
 export async function previewImport(
   context: Context,
   admin: Member,
-  { file, dateOrder, encoding, mapping: chosen }: ImportPreviewRequest,
+  request: ImportPreviewRequest,
   language: Language,
 ): Promise<ImportPreview> {
-  const { text, encodingQuestion } = decodeText(Buffer.from(file), encoding);
-  const table = readTable(text);
-  const mapping = chosen ?? guessMapping(table);
-  if (mapping.length !== table.headers.length)
-    throw new Refusal('csv_mapping', { values: { columns: table.headers.length } });
+  const { table, mapping, corrections, encoding, encodingQuestion, headersHash, earlier } =
+    await openFile(context, admin, request);
+  const answers = {
+    dateOrder: request.dateOrder,
+    formerDateOrder: earlier?.dateOrder,
+    archivedStatuses: request.archivedStatuses ?? earlier?.archivedStatuses ?? [],
+    omitFaultyCells: request.omitFaultyCells ?? false,
+  };
 
   // Under the church's lock, so that an erasure cannot slip between reading and storing.
-  const { id, plan, dateQuestion } = await writeAsAdmin(context, admin, async (write) => {
+  const { id, plan, reading } = await writeAsAdmin(context, admin, async (write) => {
     const directory = await readDirectory(write);
-    const groupNames = [...directory.groups.values()].map(({ name }) => name);
-    const { dateQuestion, ...list } = readEntries(table, mapping, {
-      today: write.today,
-      dateOrder,
-      groupNames,
-    });
-    const plan = planImport(list, directory);
-    const id = await store(write, { ...list, fingerprint: fingerprintOf(plan) });
-    return { result: { id, plan, dateQuestion }, log: [] };
+    const { list, ...reading } = readEntries(table, mapping, answers, directory, write.today);
+    const inFile = new Set(reading.statuses.map(({ status }) => status.toLowerCase()));
+    const notInFile = earlier?.archivedStatuses.filter(
+      (status) => !inFile.has(status.toLowerCase()),
+    );
+    const memory: LayoutMemory = {
+      corrections,
+      encoding: encoding ?? earlier?.encoding,
+      dateOrder: reading.dateOrder ?? reading.evidentOrder ?? earlier?.dateOrder,
+      archivedStatuses: [
+        ...(notInFile ?? []),
+        ...reading.statuses.flatMap(({ status, isArchived }) => (isArchived ? status : [])),
+      ],
+      households: earlier?.households ?? {},
+      skippedNames: earlier?.skippedNames ?? [],
+    };
+    const plan = planImport({ ...list, ...memory }, directory, write.today);
+    const id = await store(write, { list, fingerprint: fingerprintOf(plan), headersHash, memory });
+    return { result: { id, plan, reading }, log: [] };
   });
+
+  const { dateQuestion, dateOrder, statuses, mendable } = reading;
   return {
     id,
     columns: describeColumns(table),
     mapping,
     dateQuestion,
     encodingQuestion,
-    newGroups: newGroupsOf(plan),
-    rows: plan.map((step) => describeStep(step, language)),
+    answers: { dateOrder, encoding },
+    isRemembered: earlier !== undefined,
+    statuses,
+    mendable,
+    ...describePlan(plan, language),
   };
 }

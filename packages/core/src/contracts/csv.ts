@@ -3,12 +3,18 @@ import { personDetailFields } from '../personFields';
 import type { Endpoints } from './endpoint';
 import { idField } from './fields';
 
-export const IMPORT_LIMITS = { rows: 5000, bytes: 2 * 1024 * 1024, columns: 500 } as const;
+export const IMPORT_LIMITS = {
+  rows: 5000,
+  bytes: 2 * 1024 * 1024,
+  columns: 500,
+  statuses: 50,
+} as const;
 
 /** What a column of a file can hold. Several columns may hold the same. */
 export const columnKinds = [
   ...personDetailFields,
   'fullName',
+  'suffix',
   'mobile',
   'city',
   'region',
@@ -16,8 +22,20 @@ export const columnKinds = [
   'country',
   'family',
   'familyId',
+  'role',
+  'spouse',
+  'spouseLastName',
+  'spouseEmail',
+  'spousePhone',
+  'spouseBirthday',
+  'children',
   'groups',
   'status',
+  'deceased',
+  'unlisted',
+  'listed',
+  'privateFields',
+  'remarks',
   'id',
 ] as const;
 export type ColumnKind = (typeof columnKinds)[number];
@@ -50,7 +68,7 @@ const jsonText = z.string().transform((text, context): unknown => {
   }
 });
 
-/** The parts of a multipart form. */
+/** The parts of a multipart form. What is left out is as in the last import with these headers. */
 export const importPreviewRequest = z.object({
   file: z
     .custom<Uint8Array>((part) => part instanceof Uint8Array, { error: 'required' })
@@ -58,10 +76,24 @@ export const importPreviewRequest = z.object({
   mapping: jsonText.pipe(columnMapping).optional(),
   dateOrder: z.enum(dateOrders).optional(),
   encoding: z.enum(oldEncodings).optional(),
+  /** Of the preview's `statuses`, those whose people come in archived. */
+  archivedStatuses: jsonText
+    .pipe(z.array(z.string().max(100)).max(IMPORT_LIMITS.statuses))
+    .optional(),
+  /** Imports a row that has a faulty cell without that cell. It is never remembered. */
+  omitFaultyCells: z.stringbool().optional(),
 });
 export type ImportPreviewRequest = z.infer<typeof importPreviewRequest>;
 
-export const importedFields = [...personDetailFields, 'family', 'groups', 'status'] as const;
+export const importedFields = [
+  ...personDetailFields,
+  'family',
+  'relatives',
+  'groups',
+  'status',
+  'privateFields',
+  'unlisted',
+] as const;
 export type ImportedField = (typeof importedFields)[number];
 
 export const importActions = ['error', 'choice', 'update', 'create', 'unchanged'] as const;
@@ -74,26 +106,43 @@ const importChange = z.object({
 });
 export type ImportChange = z.infer<typeof importChange>;
 
+/** Why a row waits for a choice. */
+export const importDoubts = ['sameEmail', 'sameName', 'similar', 'changed', 'erased'] as const;
+export type ImportDoubt = (typeof importDoubts)[number];
+
+const rowRemark = z.object({
+  code: z.string(),
+  column: z.string().optional(),
+  value: z.string().optional(),
+  message: z.string(),
+});
+
+/** One person of the file. A row that holds a household gives several, with the same `line`. */
 const importRow = z.object({
-  /** The line of the file on which the row starts. */
+  /** The row's number in a spreadsheet. */
   line: z.number(),
+  /** What `choices` calls them: the line, or `7.1`, `7.2` where it holds several people. */
+  key: z.string(),
   action: z.enum(importActions),
+  doubt: z.enum(importDoubts).optional(),
   /** What the row says. A blank or faulty cell is absent. */
   person: z.partialRecord(z.enum(importedFields), z.string()),
-  errors: z.array(
-    z.object({
-      code: z.string(),
-      column: z.string().optional(),
-      value: z.string().optional(),
-      message: z.string(),
-    }),
-  ),
-  /**
-   * The person in the directory that the row updates, and how. On a `choice` or `create` row,
-   * the person that it would update if the admin chose so.
-   */
+  /** The id of one of the preview's `households`. */
+  household: z.string().optional(),
+  errors: z.array(rowRemark),
+  /** What does not stop the row, such as a cell that is not applied. */
+  notes: z.array(rowRemark).optional(),
+  /** The person in the directory that the row updates, or would if the admin chose so, and how. */
   existing: z
-    .object({ id: z.string(), name: z.string(), changes: z.array(importChange) })
+    .object({
+      id: z.string(),
+      name: z.string(),
+      /** Their address, birthday and e-mail, on a row that waits for a choice. */
+      details: z.partialRecord(z.enum(importedFields), z.string()).optional(),
+      changes: z.array(importChange),
+      /** These would take back a change made in the app, so only `overwrite` applies them. */
+      heldBack: z.array(importChange).optional(),
+    })
     .optional(),
 });
 export type ImportRow = z.infer<typeof importRow>;
@@ -118,15 +167,30 @@ export const importPreview = z.object({
   dateQuestion: dateQuestion.nullable(),
   /** Set when the file is not Unicode. Until `encoding` is sent, it is read as Windows-1252. */
   encodingQuestion: encodingQuestion.nullable(),
+  /** The answers in force, whether sent or remembered. */
+  answers: z.object({
+    dateOrder: z.enum(dateOrders).optional(),
+    encoding: z.enum(oldEncodings).optional(),
+  }),
+  /** Whether any of the mapping or the answers comes from an earlier import. */
+  isRemembered: z.boolean(),
+  /** Statuses such as Visitor, which are listed unless they are sent as `archivedStatuses`. */
+  statuses: z.array(z.object({ status: z.string(), people: z.number(), isArchived: z.boolean() })),
+  /** How many people `omitFaultyCells` would let in. */
+  mendable: z.number(),
+  households: z.array(z.object({ id: z.string(), name: z.string(), isNew: z.boolean() })),
   newGroups: z.array(z.string()),
   rows: z.array(importRow),
 });
 export type ImportPreview = z.infer<typeof importPreview>;
 
+const importChoice = z.enum(['update', 'add', 'overwrite', 'skip']);
+export type ImportChoice = z.infer<typeof importChoice>;
+
 export const importCommitRequest = z.strictObject({
   id: idField,
-  /** By line, for rows that name an `existing` person without being sure of them. */
-  choices: z.record(z.string().regex(/^\d{1,8}$/), z.enum(['update', 'add'])).optional(),
+  /** By `key`, or by `line` for everyone on it. */
+  choices: z.record(z.string().regex(/^\d{1,8}(\.\d{1,4})?$/), importChoice).optional(),
 });
 export type ImportCommitRequest = z.infer<typeof importCommitRequest>;
 export type ImportChoices = NonNullable<ImportCommitRequest['choices']>;
@@ -139,8 +203,31 @@ export const importCounts = z.object({
 });
 export type ImportCounts = z.infer<typeof importCounts>;
 
+const latestImport = z.object({ id: z.string(), churchTime: z.string(), counts: importCounts });
+export type LatestImport = z.infer<typeof latestImport>;
+
+const undoneImport = z.object({
+  removed: z.number(),
+  restored: z.number(),
+  /** What has changed since the import, and so stays as it is. */
+  kept: z.array(
+    z.object({ kind: z.enum(['person', 'family', 'group']), id: z.string(), name: z.string() }),
+  ),
+});
+export type UndoneImport = z.infer<typeof undoneImport>;
+
 export const csvEndpoints = {
   'POST /admin/import/preview': { form: importPreviewRequest, reply: importPreview },
-  'POST /admin/import/commit': { body: importCommitRequest, reply: importCounts },
+  'POST /admin/import/commit': {
+    body: importCommitRequest,
+    isRepeatable: true,
+    reply: importCounts,
+  },
+  'GET /admin/import/latest': { reply: z.object({ latest: latestImport.nullable() }) },
+  'POST /admin/import/undo': {
+    body: z.strictObject({ id: idField }),
+    isRepeatable: true,
+    reply: undoneImport,
+  },
   'GET /admin/export.csv': { file: 'text/csv; charset=utf-8' },
 } satisfies Endpoints;

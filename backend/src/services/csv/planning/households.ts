@@ -1,102 +1,183 @@
 import { groupBy } from '@church-directory/core';
-import type { Directory, StoredFamily } from '../directory';
-import { familyKey } from './identity';
-import type { Match } from './matcher';
+import type { StoredFamily } from '../directory';
+import { familyKey } from '../nameKey';
+import type { EntryList } from '../reading/entry';
+import { commonest, Families, type PlannedFamily } from './families';
+import { isSound, type Match } from './match';
+import { placeNeighbours } from './neighbours';
+import type { Roster } from './roster';
 
-/** A family of the directory, or one that the import would add, under a passing id. */
-export type PlannedFamily = StoredFamily & { isNew?: true };
-
-function commonest(values: (string | undefined)[]): string | undefined {
-  if (values.every((value) => value === values[0])) return values[0];
-  const runs = [...groupBy(values, (value) => value).values()];
-  return runs.sort((a, b) => b.length - a.length)[0]?.[0];
+/** Rows that share a household id, or a family name and an address. */
+interface Household {
+  rows: Match[];
+  id?: string;
+  /** Of its family name, or empty. */
+  key: string;
+  place?: string;
 }
 
-class Households {
-  readonly placed = new Map<Match, PlannedFamily>();
-  private readonly byName: Map<string, PlannedFamily[]>;
-  private readonly taken = new Set<string>();
-  private added = 0;
+/** A number from 1 up may be the first household of another list as well. */
+const SHORTEST_UNIQUE_ID = 4;
 
-  constructor(private readonly families: Directory['families']) {
-    this.byName = groupBy(families.values(), ({ name }) => familyKey(name));
-  }
+class Placement {
+  readonly placed = new Map<Match, PlannedFamily>();
+  private readonly takenBy = new Map<StoredFamily, Household>();
+
+  constructor(
+    private readonly families: Families,
+    private readonly isOwnExport: boolean,
+  ) {}
 
   /** The rows carry one of this church's own family ids. */
-  placeInKnown(rows: Match[], family: StoredFamily): void {
-    this.taken.add(family.id);
-    for (const row of rows) {
-      if (!row.entry.family || row.identity.family === familyKey(family.name))
+  placeInOwn(household: Household, family: StoredFamily): void {
+    this.takenBy.set(family, household);
+    for (const row of household.rows) {
+      if (!row.entry.family || this.families.named(row.identity.family).has(family))
         this.placed.set(row, family);
-      else row.problems.push({ code: 'otherFamily', values: { name: family.name } });
+      else if (isSound(row))
+        row.problems.push({ code: 'otherFamily', values: { name: family.name } });
     }
   }
 
-  /** The rows share another program's household id, so only their people can say which family it is. */
-  placeByMembers(rows: Match[]): void {
-    const name = commonest(rows.map(({ entry }) => entry.family));
-    const key = name && familyKey(name);
-    const current = rows
-      .map((row) => this.familyOf(row))
-      .filter((own) => own && !this.taken.has(own.id) && (!key || familyKey(own.name) === key));
-    const surnames = rows.map((row) => row.entry.details.lastName ?? row.person?.lastName);
-    const family =
-      this.families.get(commonest(current.map((own) => own?.id)) ?? '') ??
-      this.add(name ?? commonest(surnames) ?? '');
-    this.taken.add(family.id);
-    for (const row of rows) this.placed.set(row, family);
+  /** The family that these people are already in, unless the file tells them apart from the rest of it. */
+  placeWithMembers(household: Household): boolean {
+    const { rows, id, key } = household;
+    const family = this.families.holding(rows);
+    if (!family) return false;
+    const rival = this.takenBy.get(family);
+    const isApart =
+      rival && (id ? true : rival.key !== key && !this.families.named(key).has(family));
+    const isRenamedInExport = this.isOwnExport && !id && !this.families.named(key).has(family);
+    if ((isApart && this.families.settled(rows).length > 0) || isRenamedInExport) return false;
+    this.place(household, family);
+    return true;
   }
 
-  /** The rows share a household name. Whoever is in a family of that name stays in it. */
-  placeByName(rows: Match[], key: string): void {
-    const name = commonest(rows.map(({ entry }) => entry.family)) ?? '';
-    const ownFamily = (row: Match) => {
-      const family = this.familyOf(row);
-      return family && familyKey(family.name) === key ? family : undefined;
-    };
-    const housemates = [...new Set(rows.flatMap((row) => ownFamily(row) ?? []))];
-    const fitting = housemates.length > 0 ? housemates : (this.byName.get(key) ?? [this.add(name)]);
-    for (const row of rows) {
-      const family = ownFamily(row) ?? (fitting.length === 1 ? fitting[0] : undefined);
-      if (family) this.placed.set(row, family);
-      else row.problems.push({ code: 'namesakeFamilies', values: { name } });
+  /** For newcomers, such as the one row of a household that had to be mended. */
+  placeNewcomers(
+    household: Household,
+    remembered: StoredFamily | undefined,
+    numbered: Set<string>,
+  ): void {
+    const [family, another] = household.id
+      ? this.byId(household, remembered, numbered)
+      : this.byName(household);
+    if (!another) return this.place(household, family ?? this.families.add(household.rows));
+    for (const row of household.rows.filter(isSound))
+      row.problems.push({ code: 'namesakeFamilies', values: { name: another.name } });
+  }
+
+  private byId(
+    household: Household,
+    remembered: StoredFamily | undefined,
+    numbered: Set<string>,
+  ): StoredFamily[] {
+    const { rows, id = '', key, place } = household;
+    const isFree = (family: StoredFamily) => !this.takenBy.has(family);
+    if (remembered && isFree(remembered)) {
+      const fits =
+        place && this.families.hasAddress(remembered)
+          ? this.families.at(place).includes(remembered)
+          : id.length >= SHORTEST_UNIQUE_ID ||
+            this.families.named(key).has(remembered) ||
+            this.families.sharesSurname(remembered, rows) ||
+            rows.every(({ entry }) => entry.role === 'child' || entry.role === 'spouse');
+      if (fits) return [remembered];
     }
+    const here = this.isOwnExport ? [] : this.atAddress(household);
+    const free = here.filter((family) => isFree(family) && !numbered.has(family.id));
+    return free.length === 1 ? free : [];
   }
 
-  private familyOf({ person }: Match): StoredFamily | undefined {
-    return this.families.get(person?.familyId ?? '');
+  private byName(household: Household): StoredFamily[] {
+    const { rows, key, place } = household;
+    const here = this.atAddress(household).filter(
+      (family) => this.families.named(key).has(family) || !this.takenBy.has(family),
+    );
+    if (here.length > 0) return here;
+    const named = this.families.named(key);
+    // In an export, another family's name beside a listed person moves them there.
+    if (!place || (this.isOwnExport && rows.some(({ person }) => person))) {
+      const [one, two] = named;
+      return [one ?? [], two ?? []].flat();
+    }
+    const [only, another] = named;
+    return only && !another && !this.takenBy.has(only) && !this.families.hasAddress(only)
+      ? [only]
+      : [];
   }
 
-  private add(name: string): PlannedFamily {
-    const family: PlannedFamily = { id: `new ${this.added++}`, name, isNew: true };
-    const key = familyKey(name);
-    const namesakes = this.byName.get(key);
-    if (namesakes) namesakes.push(family);
-    else this.byName.set(key, [family]);
-    return family;
+  /** The families there with this household's name, or else with one of its last names. */
+  private atAddress({ rows, key, place }: Household): StoredFamily[] {
+    const here = place ? this.families.at(place) : [];
+    const named = here.filter((family) => this.families.named(key).has(family));
+    return named.length > 0
+      ? named
+      : here.filter((family) => this.families.sharesSurname(family, rows));
+  }
+
+  private place(household: Household, family: PlannedFamily): void {
+    if (!this.takenBy.has(family)) this.takenBy.set(family, household);
+    for (const row of household.rows) {
+      // Whoever is in a family of this name stays in it.
+      const own = household.id ? undefined : this.families.get(row.person?.familyId);
+      this.placed.set(row, own && this.families.named(household.key).has(own) ? own : family);
+    }
   }
 }
 
-/** By household id, else by household name, and never by surname alone. Adds to the rows' problems. */
+function householdOf(rows: Match[]): Household {
+  const name = commonest(rows.map(({ entry }) => entry.family));
+  const place = commonest(rows.map(({ identity }) => identity.place));
+  return { rows, id: rows[0]?.entry.familyId, key: name ? familyKey(name) : '', place };
+}
+
+/**
+ * By household id, else by family name and address, else by address and last name. Rows that are
+ * skipped count too, so that a mended one finds its family. Adds to the rows' problems.
+ * `remembered` has the family that an earlier import made of each of the file's `home`s.
+ */
 export function placeInFamilies(
   matches: Match[],
-  { families }: Directory,
+  { isOwnExport }: EntryList,
+  roster: Roster,
+  remembered: { byHome: Map<string, string>; families: Set<string> },
 ): Map<Match, PlannedFamily> {
-  const households = new Households(families);
-  const sound = matches.filter(({ problems }) => problems.length === 0);
+  const families = new Families(roster);
+  const placement = new Placement(families, isOwnExport);
+  const people = matches.filter(
+    ({ identity, person, problems }) =>
+      (person ?? identity.name) && !problems.some(({ code }) => code.startsWith('repeated')),
+  );
+  const all = [...groupBy(people, ({ entry }) => entry.home).values()].map(householdOf);
 
-  const foreign: Match[][] = [];
-  for (const [id, rows] of groupBy(sound, ({ entry }) => entry.familyId)) {
-    const family = families.get(id);
-    if (family) households.placeInKnown(rows, family);
-    else foreign.push(rows);
+  const unplaced: Household[] = [];
+  for (const household of all.filter(({ id, key }) => id ?? key)) {
+    const own = families.get(household.id);
+    if (own) placement.placeInOwn(household, own);
+    else unplaced.push(household);
   }
   // When a family has split in two, the larger part keeps it.
-  const known = (rows: Match[]) => rows.filter(({ person }) => person).length;
-  for (const rows of foreign.sort((a, b) => known(b) - known(a))) households.placeByMembers(rows);
+  const sizes = new Map(
+    unplaced.map((household) => [household, families.settled(household.rows).length]),
+  );
+  const newcomers = unplaced
+    .sort((a, b) => sizes.get(b)! - sizes.get(a)!)
+    .filter((household) => !placement.placeWithMembers(household));
+  for (const household of newcomers) {
+    const family = families.get(remembered.byHome.get(household.rows[0]!.entry.home));
+    placement.placeNewcomers(household, family, remembered.families);
+  }
 
-  const withoutId = sound.filter(({ entry }) => !entry.familyId);
-  for (const [key, rows] of groupBy(withoutId, ({ identity }) => identity.family))
-    households.placeByName(rows, key);
-  return households.placed;
+  // An export has a column for the family, so someone listed in it without one has none.
+  const loose = all.filter(
+    ({ id, key, rows }) => !id && !key && !(isOwnExport && rows[0]?.entry.id),
+  );
+  placeNeighbours(
+    loose.map(({ rows }) => rows),
+    placement.placed,
+    families,
+    roster,
+  );
+  return placement.placed;
 }

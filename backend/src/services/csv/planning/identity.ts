@@ -1,34 +1,46 @@
-import { fullName, hasYear, withoutYear, type CalendarDate } from '@church-directory/core';
-import { nameKey } from '../nameKey';
+import {
+  fullName,
+  hasYear,
+  withoutSuffix,
+  withoutYear,
+  type CalendarDate,
+  type PersonField,
+} from '@church-directory/core';
+import type { Place } from '../addresses';
+import { familyKey, nameKey, surnameKey } from '../nameKey';
 
 /** What tells one person from another, folded for comparing. Empty where it is not known. */
 export interface Identity {
   firstName: string;
+  surname: string;
+  suffix: string;
   name: string;
   email: string;
   birthday: string;
   phone: string;
+  place: Place;
   family: string;
 }
 
-type Known = Partial<
-  Record<'firstName' | 'lastName' | 'email' | 'birthday' | 'phone', string | null>
->;
+type Known = Partial<Record<PersonField, string | null>>;
 
-/** "The Smith Family", "Smith Household" and "Smith" are one name. */
-export function familyKey(name: string): string {
-  return nameKey(name.replace(/^(the|(la )?familia) | (family|household)$/gi, ''));
+/** Without the zeros in front, which a spreadsheet drops. */
+export function phoneDigits(phone: string): string {
+  return phone.replace(/\D/g, '').replace(/^0+/, '');
 }
 
-export function identityOf(person: Known, family = ''): Identity {
-  const { firstName, lastName } = person;
+export function identityOf(person: Known, place: Place = '', family = ''): Identity {
+  const [firstName, lastName] = [person.firstName ?? '', person.lastName ?? ''];
   return {
-    firstName: nameKey(firstName ?? ''),
-    name: firstName && lastName ? nameKey(fullName({ firstName, lastName })) : '',
+    firstName: nameKey(firstName),
+    surname: surnameKey(lastName),
+    suffix: nameKey(lastName.slice(withoutSuffix(lastName).length)),
+    name: firstName && lastName && nameKey(fullName({ firstName, lastName })),
     email: person.email ?? '',
     birthday: person.birthday ?? '',
-    phone: person.phone?.replace(/\D/g, '') ?? '',
-    family: familyKey(family),
+    phone: phoneDigits(person.phone ?? ''),
+    place,
+    family: family && familyKey(family),
   };
 }
 
@@ -41,6 +53,22 @@ export function bothKnownAndDiffer(a: string | undefined, b: string | undefined)
   return Boolean(a && b) && a !== b;
 }
 
-export function emailAndFirstName({ email, firstName }: Identity): string {
+export function emailAndFirstName({
+  email,
+  firstName,
+}: Pick<Identity, 'email' | 'firstName'>): string {
   return email && firstName && `${email} ${firstName}`;
+}
+
+/** One begins the other, as Sam and Samuel, or they differ by a slip in one place. */
+export function areNearNames(a: string, b: string): boolean {
+  if (a === b) return true;
+  if (!a || !b || /\d/.test(a + b)) return false;
+  const [short, long] = a.length < b.length ? [a, b] : [b, a];
+  let start = 0;
+  while (start < short.length && short[start] === long[start]) start++;
+  let end = 0;
+  while (start + end < short.length && short.at(-1 - end) === long.at(-1 - end)) end++;
+  const common = start + end;
+  return common >= 2 && (start === short.length || long.length - common <= Math.min(2, common - 1));
 }

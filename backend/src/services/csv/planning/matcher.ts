@@ -1,171 +1,153 @@
-import { groupBy, personDetailFields } from '@church-directory/core';
-import type { RowProblem } from '../../../i18n/rowProblems';
-import type { Directory, StoredPerson } from '../directory';
-import type { Entry } from '../reading/entry';
-import { birthdaysDiffer, emailAndFirstName, identityOf, type Identity } from './identity';
+import { groupBy } from '@church-directory/core';
+import { emailAndFirstName } from './identity';
+import { isCertain, isSomeoneElse, likenessOf, scoreOf, type Likeness } from './likeness';
+import { isSound, type Match } from './match';
+import { areDistinct } from './repeats';
+import type { Candidate, Roster } from './roster';
 
-/** Whom a row is about. */
-export interface Match {
-  entry: Entry;
-  identity: Identity;
-  problems: RowProblem[];
-  person?: StoredPerson;
-  /** Perhaps the same person: `renamed` has the row's e-mail, `namesake` its name. */
-  doubt?: { kind: 'renamed' | 'namesake'; person: StoredPerson };
+interface Pair {
+  match: Match;
+  candidate: Candidate;
+  score: number;
 }
 
-interface Candidate {
-  person: StoredPerson;
-  identity: Identity;
-  /** Set once a row is about them. */
-  line?: number;
-}
-
-/** Among several people who fit a row, these pick one, the most telling first. */
-const TIE_BREAKERS = ['name', 'birthday', 'family', 'home', 'phone'] as const;
-type Trait = (typeof TIE_BREAKERS)[number];
-
-/** Surer rows choose first, so the file's order does not decide which namesake gets a record. */
-const ROUNDS: Trait[][] = [
-  ['name', 'birthday'],
-  ['name', 'home'],
-  ['name', 'family'],
-  ['name'],
-  [],
-];
-
-/** An address that more people have is the church office's, and says nothing of who a row is. */
-const HOUSEHOLD_LIMIT = 20;
-
-export const isOpen = (match: Match): boolean => !match.person && match.problems.length === 0;
-export const repeatOf = (line: number): RowProblem => ({ code: 'repeated', values: { line } });
-const free = (candidates: Candidate[] = []) => candidates.filter(({ line }) => !line);
-
-/** Whether the row says just what is stored. */
-function isCopy({ entry, identity }: Match, candidate: Candidate): boolean {
-  const isHouseholdUnnamed = entry.familyId !== undefined && !identity.family;
-  return (
-    (isHouseholdUnnamed || identity.family === candidate.identity.family) &&
-    personDetailFields.every((field) => (entry.details[field] ?? null) === candidate.person[field])
-  );
-}
+const isOpen = ({ person, doubt }: Match) => !person && !doubt;
 
 /** Hands out the directory's people to rows, each at most once. */
 export class Matcher {
-  private readonly byId: Map<string, Candidate>;
-  private readonly byEmail: Map<string, Candidate[]>;
-  private readonly byName: Map<string, Candidate[]>;
-  private readonly byEmailAndFirstName: Map<string, Candidate[]>;
-  /** The family of those matched so far, by the file's household id. */
-  private readonly homes = new Map<string, string>();
-  private readonly knownHomes = new Set<string>();
+  /** The family that each of the file's households has turned out to be. */
+  private readonly homes: Map<string, string>;
+  private readonly takenFamilies: Set<string>;
 
-  constructor({ people, families }: Directory) {
-    const candidates = people.map((person) => ({
-      person,
-      identity: identityOf(person, families.get(person.familyId ?? '')?.name),
-    }));
-    this.byId = new Map(candidates.map((candidate) => [candidate.person.id, candidate]));
-    this.byEmail = groupBy(candidates, ({ identity }) => identity.email);
-    this.byName = groupBy(candidates, ({ identity }) => identity.name);
-    this.byEmailAndFirstName = groupBy(candidates, ({ identity }) => emailAndFirstName(identity));
+  constructor(
+    private readonly roster: Roster,
+    knownHomes: Map<string, string>,
+    private readonly isOwnExport: boolean,
+  ) {
+    this.homes = new Map(knownHomes);
+    this.takenFamilies = new Set(knownHomes.values());
   }
 
-  matchById(match: Match): void {
-    const candidate = this.byId.get(match.entry.id ?? '');
-    if (candidate?.line) match.problems.push(repeatOf(candidate.line));
-    else if (candidate) this.claim(match, candidate);
+  familyOf({ entry }: Match): string | undefined {
+    return this.homes.get(entry.home);
   }
 
-  matchByDetails(matches: Match[]): void {
-    const copiesOf = (match: Match) =>
-      (match.identity.email ? this.sameEmail(match) : this.sameName(match)).filter((candidate) =>
-        isCopy(match, candidate),
+  likeness(match: Match, candidate: Candidate): Likeness {
+    return likenessOf(match, candidate, this.roster, this.familyOf(match));
+  }
+
+  /** Of rows with one id, as when a row was copied to add a relative, the most alike is the person. */
+  matchById(matches: Match[]): void {
+    for (const [id, rows] of groupBy(matches, ({ entry }) => entry.id)) {
+      const candidate = this.roster.byId.get(id);
+      if (!candidate) continue;
+      const scores = rows.map((row) =>
+        rows.length > 1 ? scoreOf(this.likeness(row, candidate)) : 0,
       );
-    // Those who have a double wait for the others, who show which household is which.
-    for (const isLastCall of [false, true]) {
-      for (const match of matches.filter(isOpen)) {
-        const copies = copiesOf(match);
-        const named = copies.filter((copy) => this.shares(match, copy, 'family'));
-        const [copy] = this.narrowed(match, copies);
-        if (copy && (isLastCall || copies.length === 1 || named.length === 1))
-          this.claim(match, copy);
-      }
+      const original = rows[scores.indexOf(Math.max(...scores))]!;
+      this.claim(original, candidate);
+      for (const row of rows.filter((row) => row !== original))
+        row.problems.push({ code: 'repeatedId', values: { id, line: original.entry.line } });
     }
-    this.matchAmong(matches, (match) => this.sameEmail(match));
-    this.matchAmong(matches, (match) => this.sameName(match));
   }
 
-  /** Someone whose own row is faulty is still in the file, so no other row is taken for them. */
-  reserve(faulty: Match): void {
-    const owner = this.sameEmail(faulty)[0] ?? this.sameName(faulty)[0];
-    if (owner) owner.line = faulty.entry.line;
-  }
+  /** By e-mail and first name, or by full name. The surest go first, whatever the file's order. */
+  matchByName(matches: Match[]): void {
+    const options = new Map(matches.map((match) => [match, this.namesakesOf(match)]));
+    const suitors = new Map<Candidate, number>();
+    for (const candidates of options.values())
+      for (const candidate of candidates) suitors.set(candidate, (suitors.get(candidate) ?? 0) + 1);
 
-  doubtOf(match: Match): Match['doubt'] {
-    const holders = this.byEmail.get(match.identity.email) ?? [];
-    const owners = holders.length > HOUSEHOLD_LIMIT ? [] : this.narrowed(match, free(holders));
-    const initial = match.identity.firstName[0];
-    const owner = owners.find(({ identity }) => identity.firstName[0] === initial) ?? owners[0];
-    if (owner) return { kind: 'renamed', person: owner.person };
-    const [namesake, another] = this.namesakes(match);
-    return namesake && !another ? { kind: 'namesake', person: namesake.person } : undefined;
-  }
-
-  private matchAmong(matches: Match[], candidatesOf: (match: Match) => Candidate[]): void {
-    let open = matches.filter((match) => isOpen(match) && candidatesOf(match).length > 0);
-    for (const traits of ROUNDS) {
-      for (const match of open) {
-        const [only, another] = this.narrowed(match, candidatesOf(match));
-        if (only && !another && traits.every((trait) => this.shares(match, only, trait)))
-          this.claim(match, only);
-      }
-      open = open.filter(isOpen);
+    // Those without a namesake show which household is which.
+    for (const [match, [only, other]] of options) {
+      if (!only || other || suitors.get(only) !== 1) continue;
+      if (isCertain(this.likeness(match, only))) this.claim(match, only);
     }
-    for (const match of open)
-      if (candidatesOf(match).length > 1) match.problems.push({ code: 'namesakes' });
+
+    const pairs = matches.filter(isOpen).flatMap((match) =>
+      (options.get(match) ?? []).flatMap((candidate) => {
+        const likeness = this.likeness(match, candidate);
+        return isSomeoneElse(likeness) ? [] : { match, candidate, score: scoreOf(likeness) };
+      }),
+    );
+    const byRow = groupBy(pairs, ({ match }) => match.entry.key);
+    const byPerson = groupBy(pairs, ({ candidate }) => candidate.person.id);
+    const doubted = new Set<Candidate>();
+    for (const pair of pairs.sort((a, b) => b.score - a.score)) {
+      if (!isOpen(pair.match) || pair.candidate.match) continue;
+      const ties = (others: Pair[] = []) => others.filter(({ score }) => score === pair.score);
+      this.settle(
+        pair.match,
+        ties(byRow.get(pair.match.entry.key)),
+        (id) => ties(byPerson.get(id)),
+        doubted,
+      );
+    }
   }
 
-  /** A full name counts too, since a single name column may have been split in another place. */
-  private sameEmail({ identity }: Match): Candidate[] {
-    const byFirstName = free(this.byEmailAndFirstName.get(emailAndFirstName(identity)));
-    if (byFirstName.length > 0 || !identity.email) return byFirstName;
-    return free(this.byName.get(identity.name)).filter((c) => c.identity.email === identity.email);
+  private settle(
+    match: Match,
+    best: Pair[],
+    rivalsFor: (personId: string) => Pair[],
+    doubted: Set<Candidate>,
+  ): void {
+    const fitting = this.nearestHome(
+      match,
+      best.map(({ candidate }) => candidate).filter((each) => !each.match),
+    );
+    const candidate = fitting[0]!;
+    const likeness = this.likeness(match, candidate);
+    if (likeness.isCopy && isCertain(likeness)) return this.claim(match, candidate);
+
+    const hasRival = rivalsFor(candidate.person.id).some(
+      (rival) =>
+        rival.match !== match &&
+        isOpen(rival.match) &&
+        areDistinct(match, rival.match, this.isOwnExport),
+    );
+    if (isCertain(likeness) && fitting.length > 1) {
+      for (const each of fitting) doubted.add(each);
+      if (isSound(match)) match.problems.push({ code: 'namesakes' });
+      match.doubt = { kind: 'sameName' };
+    } else if (isCertain(likeness) && !hasRival && !doubted.has(candidate))
+      this.claim(match, candidate);
+    else {
+      doubted.add(candidate);
+      match.doubt = {
+        kind: likeness.name > 0 ? 'sameName' : 'sameEmail',
+        person: candidate.person,
+      };
+    }
   }
 
-  private sameName(match: Match): Candidate[] {
-    return this.namesakes(match).filter(({ identity }) => !identity.email || !match.identity.email);
-  }
-
-  private namesakes({ identity }: Match): Candidate[] {
-    return free(this.byName.get(identity.name)).filter(
-      (candidate) => !birthdaysDiffer(candidate.identity.birthday, identity.birthday),
+  /** Those in the row's own household, else those whose family is no other household's. */
+  private nearestHome(match: Match, candidates: Candidate[]): Candidate[] {
+    const home = this.familyOf(match);
+    const atHome = candidates.filter(({ person }) => person.familyId === home);
+    const unclaimed = candidates.filter(
+      ({ person }) => !this.takenFamilies.has(person.familyId ?? ''),
+    );
+    const isHoused = Boolean(match.entry.familyId ?? match.entry.family);
+    const alike = unclaimed.filter(({ person }) => (person.familyId !== null) === isHoused);
+    const isCopy = candidates.every((candidate) => this.roster.isCopy(match, candidate));
+    return (
+      [atHome, isCopy ? alike : [], isHoused ? unclaimed : []].find((some) => some.length > 0) ??
+      candidates
     );
   }
 
-  private narrowed(match: Match, candidates: Candidate[]): Candidate[] {
-    return TIE_BREAKERS.reduce((left, trait) => {
-      if (left.length < 2) return left;
-      const closer = left.filter((candidate) => this.shares(match, candidate, trait));
-      return closer.length > 0 ? closer : left;
-    }, candidates);
-  }
-
-  private shares({ entry, identity }: Match, candidate: Candidate, trait: Trait): boolean {
-    if (trait !== 'home')
-      return identity[trait] !== '' && identity[trait] === candidate.identity[trait];
-    const { familyId } = candidate.person;
-    if (!entry.familyId || !familyId) return false;
-    const home = this.homes.get(entry.familyId);
-    return home ? home === familyId : !this.knownHomes.has(familyId);
+  private namesakesOf({ identity }: Match): Candidate[] {
+    const byName = this.roster.byName.get(identity.name) ?? [];
+    const byEmail = this.roster.byEmailAndFirstName.get(emailAndFirstName(identity)) ?? [];
+    return [...new Set([...byEmail, ...byName])].filter((candidate) => !candidate.match);
   }
 
   private claim(match: Match, candidate: Candidate): void {
     match.person = candidate.person;
-    candidate.line = match.entry.line;
-    const [household, home] = [match.entry.familyId, candidate.person.familyId];
-    if (!household || !home || this.homes.has(household)) return;
-    this.homes.set(household, home);
-    this.knownHomes.add(home);
+    candidate.match = match;
+    const { familyId } = candidate.person;
+    if (!familyId || this.homes.has(match.entry.home)) return;
+    this.homes.set(match.entry.home, familyId);
+    this.takenFamilies.add(familyId);
   }
 }

@@ -1,40 +1,17 @@
 import { groupBy } from '@church-directory/core';
 import { Refusal } from '../../../refusal';
-import type { Directory } from '../directory';
-import type { EntryList } from '../reading/entries';
-import {
-  birthdaysDiffer,
-  bothKnownAndDiffer,
-  emailAndFirstName,
-  identityOf,
-  type Identity,
-} from './identity';
-import { isOpen, Matcher, repeatOf, type Match } from './matcher';
+import type { AddressBook } from '../addresses';
+import { nameMark } from '../nameKey';
+import { streetAddressOf, type Entry } from '../reading/entry';
+import { doubtAbout } from './doubts';
+import { emailAndFirstName, identityOf, phoneDigits, type Identity } from './identity';
+import { isSound, type ImportSource, type Match } from './match';
+import { Matcher } from './matcher';
+import { reportRepeats } from './repeats';
+import type { Roster } from './roster';
 
 /** Namesakes are compared each with each, so their number has a limit. */
 const NAMESAKE_LIMIT = 100;
-
-/** A row is a repeat when nothing tells it from an earlier one of the same name. */
-function reportRepeats(matches: Match[], isOwnExport: boolean): void {
-  const areDistinct = (a: Match, b: Match) =>
-    bothKnownAndDiffer(a.identity.email, b.identity.email) ||
-    birthdaysDiffer(a.identity.birthday, b.identity.birthday) ||
-    bothKnownAndDiffer(a.entry.familyId, b.entry.familyId) ||
-    (isOwnExport && bothKnownAndDiffer(a.entry.id, b.entry.id)) ||
-    (bothKnownAndDiffer(a.identity.family, b.identity.family) &&
-      !(a.identity.email && b.identity.email));
-
-  const sound = matches.filter(({ problems }) => problems.length === 0);
-  for (const namesakes of groupBy(sound, ({ identity }) => identity.name).values()) {
-    if (namesakes.length === 1) continue;
-    const kept = namesakes.filter(({ person }) => person);
-    for (const match of namesakes.filter(isOpen)) {
-      const earlier = kept.find((other) => !areDistinct(match, other));
-      if (earlier) match.problems.push(repeatOf(earlier.entry.line));
-      else kept.push(match);
-    }
-  }
-}
 
 function refuseCrowds(matches: Match[]): void {
   for (const keyOf of [({ name }: Identity) => name, emailAndFirstName]) {
@@ -45,23 +22,71 @@ function refuseCrowds(matches: Match[]): void {
   }
 }
 
-/** By id; else by e-mail and first name; else by full name. No two rows get the same person. */
-export function matchPeople({ entries, isOwnExport }: EntryList, directory: Directory): Match[] {
-  const matcher = new Matcher(directory);
-  const matches = entries.map((entry): Match => ({
-    entry,
-    identity: identityOf(entry.details, entry.family),
-    problems: [...(entry.problems ?? [])],
-  }));
-  refuseCrowds(matches);
-  const faulty = matches.filter((match) => !isOpen(match));
+function toMatches(entries: Entry[], addresses: AddressBook): Match[] {
+  const homeAddresses = new Map<string, string | undefined>();
+  for (const entry of entries)
+    homeAddresses.set(entry.home, homeAddresses.get(entry.home) ?? streetAddressOf(entry));
+  return entries.map((entry) => {
+    const place = addresses.placeOf(streetAddressOf(entry) ?? homeAddresses.get(entry.home));
+    return {
+      entry,
+      identity: identityOf(entry.details, place, entry.family),
+      problems: [...(entry.problems ?? [])],
+      notes: [...(entry.notes ?? [])],
+    };
+  });
+}
 
-  for (const match of matches.filter(isOpen)) matcher.matchById(match);
-  for (const match of matches.filter(isOpen))
-    if (!match.identity.name) match.problems.push({ code: 'noName' });
+/** A spreadsheet rounds an export's long numbers, which is no edit and so no problem. */
+function forgiveRounding(match: Match): void {
+  const stored = Number(phoneDigits(match.person?.phone ?? ''));
+  match.problems = match.problems.filter(({ code, value = '' }) => {
+    if (code !== 'roundedPhone') return true;
+    const [mantissa = ''] = value.split(/e/i);
+    return (
+      Number(stored.toPrecision(Math.min(15, phoneDigits(mantissa).length) || 1)) !==
+      Number(value.replace(',', '.'))
+    );
+  });
+}
+
+/**
+ * By id; else by e-mail and first name; else by full name, when nothing else disagrees. No two rows
+ * get the same person, and a row that may be someone's gets a doubt instead.
+ * `knownHomes` has the family of those of the file's households whose id says which it is.
+ */
+export function matchPeople(
+  { entries, isOwnExport, skippedNames }: ImportSource,
+  roster: Roster,
+  addresses: AddressBook,
+  knownHomes: Map<string, string>,
+): Match[] {
+  const { erasedIds, erasedNames } = roster.directory;
+  const matcher = new Matcher(roster, knownHomes, isOwnExport);
+  const matches = toMatches(entries, addresses);
+  refuseCrowds(matches);
+  const skipped = new Set(skippedNames);
+  if (skipped.size > 0)
+    for (const match of matches) match.hadNamesake = skipped.has(nameMark(match.entry.details));
+
+  matcher.matchById(matches);
+  const open: Match[] = [];
+  for (const match of matches) {
+    const id = match.entry.id ?? '';
+    if (match.person) forgiveRounding(match);
+    else if (erasedIds.has(id)) match.problems = [{ code: 'erased' }];
+    else if (!match.identity.name && isSound(match)) match.problems.push({ code: 'noName' });
+    else if (!roster.byId.has(id)) open.push(match);
+  }
+  matcher.matchByName(open);
+
   reportRepeats(matches, isOwnExport);
-  matcher.matchByDetails(matches);
-  for (const match of faulty) matcher.reserve(match);
-  for (const match of matches.filter(isOpen)) match.doubt = matcher.doubtOf(match);
+  for (const match of open) {
+    if (match.person || match.doubt || !isSound(match)) continue;
+    if (roster.all.length > 0) match.doubt = doubtAbout(match, matcher, roster);
+
+    if (erasedNames.size > 0 && erasedNames.has(nameMark(match.entry.details)))
+      match.doubt = { kind: 'erased', person: match.doubt?.person };
+  }
   return matches;
 }

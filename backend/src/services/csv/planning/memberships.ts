@@ -13,34 +13,39 @@ export interface PlannedMembership {
 
 /** Finds groups by name, and remembers those that would have to be added. */
 export class GroupFinder {
-  private readonly stored: Map<string, StoredGroup[]>;
+  private readonly keys: Map<string, string>;
+  private readonly byName: Map<string, StoredGroup[]>;
+  private readonly byNameAndType: Map<string, StoredGroup[]>;
   private readonly added = new Map<string, PlannedGroup>();
 
-  constructor({ groups }: Directory) {
-    this.stored = groupBy(groups.values(), ({ name }) => nameKey(name));
+  constructor(private readonly groups: Directory['groups']) {
+    this.keys = new Map([...groups.values()].map(({ id, name }) => [id, nameKey(name)]));
+    this.byName = groupBy(groups.values(), ({ id }) => this.keys.get(id));
+    this.byNameAndType = groupBy(groups.values(), ({ id, type }) => `${type} ${this.keys.get(id)}`);
   }
 
-  /** What `entries` add to a person's `current` groups. An import takes no one out of a group. */
-  additions(entries: GroupEntry[] = [], current: GroupMember[] = []): PlannedMembership[] {
-    const additions = new Map<string, PlannedMembership>();
+  /** The groups that `entries` name, each once. Of namesakes, one that the person is in comes first. */
+  named(entries: GroupEntry[] = [], current: GroupMember[] = []): PlannedMembership[] {
+    if (entries.length === 0) return [];
+    const own = groupBy(current, ({ groupId }) => this.keys.get(groupId));
+    const named = new Map<string, PlannedMembership>();
     for (const entry of entries) {
-      const group = this.find(entry, current);
-      const held = additions.get(group.id) ?? current.find(({ groupId }) => groupId === group.id);
-      const isLeader = entry.isLeader ?? false;
-      if (!held || (isLeader && !held.isLeader)) additions.set(group.id, { group, isLeader });
+      const group = this.find(entry, own);
+      named.set(group.id, {
+        group,
+        isLeader: entry.isLeader ?? named.get(group.id)?.isLeader ?? false,
+      });
     }
-    return [...additions.values()];
+    return [...named.values()];
   }
 
-  private find({ name, type, ordinal }: GroupEntry, current: GroupMember[]): PlannedGroup {
+  private find({ name, type, ordinal }: GroupEntry, own: Map<string, GroupMember[]>): PlannedGroup {
     const key = nameKey(name);
-    const namesakes = this.stored.get(key) ?? [];
-    const ofType = namesakes.filter((group) => !type || group.type === type);
-    const stored = ordinal
-      ? namesakes[ordinal - 1]
-      : (ofType.find(({ id }) => !type && current.some(({ groupId }) => groupId === id)) ??
-        ofType[0] ??
-        namesakes[0]);
+    const namesakes = this.byName.get(key) ?? [];
+    const likeliest = type
+      ? this.byNameAndType.get(`${type} ${key}`)?.[0]
+      : this.groups.get(own.get(key)?.[0]?.groupId ?? '');
+    const stored = ordinal ? namesakes[ordinal - 1] : (likeliest ?? namesakes[0]);
     if (stored) return stored;
 
     // These ids sort in the order of the ordinals, which the lasting ids then keep.

@@ -1,142 +1,173 @@
 import { createHash } from 'node:crypto';
 import {
-  hasYear,
-  personDetailFields,
-  withoutYear,
+  fullName,
+  inFieldOrder,
+  startingPrivacy,
+  type CalendarDate,
   type ImportAction,
   type ImportChange,
+  type ImportChoice,
+  type ImportChoices,
 } from '@church-directory/core';
-import type { RowProblem } from '../../../i18n/rowProblems';
+import { Refusal } from '../../../refusal';
+import { AddressBook } from '../addresses';
 import type { Directory, StoredPerson } from '../directory';
-import type { EntryList } from '../reading/entries';
-import type { Entry } from '../reading/entry';
-import { placeInFamilies, type PlannedFamily } from './households';
-import { identityOf } from './identity';
-import type { Match } from './matcher';
+import { householdMark } from '../layouts';
+
+import { changesOf, type Effect } from './effect';
+import { placeInFamilies } from './households';
+import { isSound, type ImportSource, type Match } from './match';
 import { matchPeople } from './matching';
-import { GroupFinder, type PlannedMembership } from './memberships';
+import { GroupFinder } from './memberships';
+import { linksAmong, planRelations, widowedAmong } from './relations';
+import { Roster } from './roster';
+import { differenceOf, removalsIn, withChildPrivacy, withoutReverts } from './updates';
 
-/** What a row does to one person. */
-export interface Effect {
-  details: Entry['details'];
-  family?: PlannedFamily;
-  memberships: PlannedMembership[];
-  status?: Entry['status'];
-}
-
-/** Holds only what differs from the stored person. */
 export interface Update extends Effect {
   person: StoredPerson;
   changes: ImportChange[];
+  heldBack: ImportChange[];
 }
 
-/** A row with both effects leaves the choice to the admin. */
 export interface Step {
-  entry: Entry;
+  match: Match;
   action: ImportAction;
-  problems: RowProblem[];
-  create?: Effect;
+  /** All that the row says, which is what adding them would store. */
+  written: Effect;
+  /** What it does to the person whom it is about, or may be about. */
   update?: Update;
 }
 
-/** "JOSE" and "Jose" say nothing new about "José". */
-function isPoorerSpelling(written: string, stored: string): boolean {
-  const hasAccents = (text: string) => /[^ -~]/.test(text);
-  const isOneCase = written === written.toUpperCase() || written === written.toLowerCase();
-  return isOneCase || (hasAccents(stored) && !hasAccents(written));
+const choiceFor = ({ entry }: Match, choices: ImportChoices): ImportChoice | undefined =>
+  choices[entry.key] ?? choices[entry.line];
+
+/** A row of an export whose person has changed since it was made. */
+const isOutdated = ({ entry, person }: Match) =>
+  person !== undefined && entry.id === person.id && (entry.version ?? Infinity) < person.version;
+
+function applyChoices(matches: Match[], choices: ImportChoices): void {
+  const lines = new Map<StoredPerson, number>();
+  for (const match of matches.filter(isSound)) {
+    const choice = choiceFor(match, choices);
+    match.isLeftOut = choice === 'skip';
+    if (choice === 'add') match.doubt = undefined;
+    if (choice === 'add' && isOutdated(match)) match.person = undefined;
+    const person = match.doubt?.person;
+    if (!person || (choice !== 'update' && choice !== 'overwrite')) continue;
+    const first = lines.get(person);
+    if (first) {
+      const values = { first, second: match.entry.line, name: fullName(person) };
+      throw new Refusal('import_same_person', { values });
+    }
+    lines.set(person, match.entry.line);
+    Object.assign(match, { person, doubt: undefined });
+  }
 }
 
-function newDetails({ entry, identity }: Match, person: StoredPerson): Entry['details'] {
-  const details: Entry['details'] = {};
-  for (const field of personDetailFields) {
-    const value = entry.details[field];
-    if (value && value !== person[field]) details[field] = value;
+/** The family that each of the file's households is, where its id says so. */
+function homesById(
+  { entries, households }: ImportSource,
+  { families }: Directory,
+): Map<string, string> {
+  const homes = new Map<string, string>();
+  if (families.size === 0) return homes;
+  for (const { home, familyId, key } of entries) {
+    if (!familyId || key !== home) continue;
+    const family =
+      families.get(familyId) ?? families.get(households[householdMark(familyId)] ?? '');
+    if (family) homes.set(home, family.id);
   }
-  const { birthday, firstName, lastName } = details;
-  if (birthday && !hasYear(birthday) && birthday === withoutYear(person.birthday ?? ''))
-    delete details.birthday;
-
-  const isRespelt = (firstName ?? lastName) && identity.name === identityOf(person).name;
-  if (isRespelt && entry.id !== person.id) {
-    const isResplit = identity.firstName !== identityOf(person).firstName;
-    for (const field of ['firstName', 'lastName'] as const)
-      if (isResplit || isPoorerSpelling(details[field] ?? '', person[field])) delete details[field];
-  }
-  return details;
+  return homes;
 }
 
-/** `Choir (leader); Ushers`, as the file may say it too. */
-export function listGroups(groups: { name: string; isLeader?: boolean }[]): string {
-  return groups.map(({ name, isLeader }) => (isLeader ? `${name} (leader)` : name)).join('; ');
-}
+/** What importing the rows would do. The same rows, directory and choices always give the same plan. */
+export function planImport(
+  source: ImportSource,
+  directory: Directory,
+  today: CalendarDate,
+  choices: ImportChoices = {},
+): Step[] {
+  const addresses = new AddressBook();
+  const roster = new Roster(directory, addresses);
+  const byHome = homesById(source, directory);
+  const matches = matchPeople(source, roster, addresses, byHome);
+  applyChoices(matches, choices);
+  const placed = placeInFamilies(matches, source, roster, {
+    byHome,
+    families: new Set(Object.values(source.households)),
+  });
+  const links = linksAmong(matches, placed);
+  const relations = planRelations(links, directory);
+  const widowed = widowedAmong(matches, links, placed);
+  const groups = new GroupFinder(directory.groups);
 
-function changesOf(effect: Effect, person: StoredPerson, directory: Directory): ImportChange[] {
-  const changes: ImportChange[] = [];
-  for (const field of personDetailFields) {
-    const after = effect.details[field];
-    if (after) changes.push({ field, before: person[field], after });
+  function writtenBy(match: Match, person?: StoredPerson): Effect {
+    const { details, groups: named, status, privateFields, unlisted } = match.entry;
+    const late = widowed.get(match);
+    // A date that was entered after the death may be that of a new marriage.
+    const anniversary = late?.person?.status === 'archived' ? undefined : null;
+    return {
+      details: late ? { ...details, anniversary } : details,
+      family: placed.get(match),
+      memberships: groups.named(named, directory.memberships.get(person?.id ?? '')),
+      relations: relations.get(match) ?? [],
+      status,
+      privateFields,
+      unlisted,
+    };
   }
-  if (effect.family) {
-    const before = directory.families.get(person.familyId ?? '')?.name ?? null;
-    changes.push({ field: 'family', before, after: effect.family.name });
-  }
-  if (effect.memberships.length > 0) {
-    const groups = new Map<string, { name: string; isLeader: boolean }>();
-    for (const { groupId, isLeader } of directory.memberships.get(person.id) ?? [])
-      groups.set(groupId, { name: directory.groups.get(groupId)?.name ?? '', isLeader });
-    const before = listGroups([...groups.values()]) || null;
-    for (const { group, isLeader } of effect.memberships)
-      groups.set(group.id, { name: group.name, isLeader });
-    changes.push({ field: 'groups', before, after: listGroups([...groups.values()]) });
-  }
-  if (effect.status) changes.push({ field: 'status', before: person.status, after: effect.status });
-  return changes;
-}
 
-/** What importing the rows would do. The same rows and directory always give the same plan. */
-export function planImport(list: EntryList, directory: Directory): Step[] {
-  const matches = matchPeople(list, directory);
-  const families = placeInFamilies(matches, directory);
-  const groups = new GroupFinder(directory);
+  function updateOf(match: Match, written: Effect, person: StoredPerson): Update {
+    const whole = differenceOf(match, written, person, directory);
+    // Which family they would be in is settled once the admin has said who they are.
+    if (match.doubt && person.familyId && whole.family?.isNew) whole.family = undefined;
+    const describe = (effect: Effect) => {
+      const full = withChildPrivacy(effect, person, today);
+      return { ...full, person, changes: changesOf(full, person, directory), heldBack: [] };
+    };
+    const safe = withoutReverts(match, whole, person, directory);
+    const all = describe(whole);
+    if (safe === whole || choiceFor(match, choices) === 'overwrite') return all;
+    const some = describe(safe);
+    // An outdated row that was not edited has nothing else to offer.
+    if (isOutdated(match) && some.changes.length === 0) return all;
+    const isApplied = ({ field, after }: ImportChange) =>
+      some.changes.some((change) => change.field === field && change.after === after);
+    return { ...some, heldBack: all.changes.filter((change) => !isApplied(change)) };
+  }
 
   return matches.map((match): Step => {
-    const { entry, problems, person, doubt } = match;
-    if (problems.length > 0) return { entry, problems, action: 'error' };
-    const { details, status } = entry;
-    const family = families.get(match);
-    const updateOf = (person: StoredPerson): Update => {
-      const effect = {
-        details: newDetails(match, person),
-        family: family?.id === person.familyId ? undefined : family,
-        memberships: groups.additions(entry.groups, directory.memberships.get(person.id)),
-        status: status === person.status ? undefined : status,
-      };
-      return { ...effect, person, changes: changesOf(effect, person, directory) };
-    };
+    const person = match.person ?? match.doubt?.person;
+    const written = writtenBy(match, person);
+    if (!isSound(match)) return { match, written, action: 'error' };
+    const update = person && updateOf(match, written, person);
+    const choice = choiceFor(match, choices);
+    if (
+      update?.changes.length &&
+      isOutdated(match) &&
+      choice !== 'update' &&
+      choice !== 'overwrite'
+    )
+      match.doubt = { kind: 'changed', person };
+    if (match.person && update)
+      match.notes.push(...removalsIn(match, written, match.person, directory, source.exported));
 
-    if (person) {
-      const update = updateOf(person);
-      const action = update.changes.length > 0 ? 'update' : 'unchanged';
-      return { entry, problems, action, update };
-    }
-    return {
-      entry,
-      problems,
-      action: doubt?.kind === 'renamed' ? 'choice' : 'create',
-      create: { details, family, memberships: groups.additions(entry.groups), status },
-      update: doubt && updateOf(doubt.person),
-    };
+    if (match.doubt) return { match, written, update, action: 'choice' };
+    if (update)
+      return { match, written, update, action: update.changes.length > 0 ? 'update' : 'unchanged' };
+    const { privateFields } = startingPrivacy(written.details, today);
+    if (privateFields.length > 0)
+      written.privateFields = inFieldOrder([...privateFields, ...(written.privateFields ?? [])]);
+    return { match, written, action: 'create' };
   });
 }
 
 /** Equal for two plans of the same rows only if they do the same, to people in the same state. */
 export function fingerprintOf(plan: Step[]): string {
-  const placesOf = (effect?: Effect) =>
-    effect && [effect.family?.id, effect.memberships.map(({ group }) => group.id)];
-  const outline = plan.map(({ action, create, update }) => [
+  const outline = plan.map(({ action, written, update }) => [
     action,
-    placesOf(create),
-    placesOf(update),
+    written.family?.id,
+    written.memberships.map(({ group }) => group.id),
     update && [update.person.id, update.person.version, update.changes],
   ]);
   return createHash('sha256').update(JSON.stringify(outline)).digest('hex');

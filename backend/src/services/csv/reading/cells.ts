@@ -1,6 +1,4 @@
-import type { Person } from '@church-directory/core';
 import { unescapeFormula } from '../formulas';
-import { nameKey } from '../nameKey';
 
 /** Direction marks and zero-width spaces, which come along when a number or address is pasted. */
 const INVISIBLE = /[\u200b\u200e\u200f\u202a-\u202e\u2060\u2066-\u2069\ufeff]/g;
@@ -9,8 +7,16 @@ const NOTHING = /^([-–—?.]+|#?n\/a|na|none|null|\\n|unknown|ninguno|ninguna|
 /** UTF-8 that was once read as Windows-1252, and letters that a save replaced. */
 const GARBLED = /[ÃÅÄ][\u0080-\u00bf‚„…™›‰‘“šœ]|â€|\ufffd|\p{L}\?|\?[\p{L}?]/u;
 
+/** No script stacks so many marks, and putting them in order takes quadratic time. */
+const PILE_OF_MARKS = /\p{M}{16}/u;
+
+/** Without half a surrogate pair at its end, which the database would refuse. */
+export function shortened(text: string, length: number): string {
+  return text.length > length ? text.slice(0, length).replace(/[\ud800-\udbff]$/, '') : text;
+}
+
 export function plainText(cell: string): string {
-  if (!MAY_BE_DRESSED.test(cell)) return cell;
+  if (!MAY_BE_DRESSED.test(cell) || PILE_OF_MARKS.test(cell)) return cell;
   const text = /[^ -~]/.test(cell)
     ? cell.normalize().replace(INVISIBLE, '').replaceAll('\u00a0', ' ').trim()
     : cell;
@@ -28,13 +34,11 @@ export function isGarbled(text: string): boolean {
   return GARBLED.test(text);
 }
 
-export function readStatus(text: string): Person['status'] | undefined {
-  const word = nameKey(text);
-  if (/^activ[eoa]$/.test(word)) return 'active';
-  return /^archiv(ed|ad[oa])$/.test(word) ? 'archived' : undefined;
-}
+/** Such as `(his cell)` or `(work)`. An extension or an area code has digits, and stays. */
+const ASIDE = /[([][^()[\]\d@]*[)\]]/g;
 
-export function firstEmail(text: string): string {
+export function firstEmail(cell: string): string {
+  const text = cell.replace(ASIDE, '').trim() || cell;
   const isList = text.indexOf('@') !== text.lastIndexOf('@');
   const first = (isList && text.split(/:::|[;,/|\s]/).find((part) => part.includes('@'))) || text;
   return (/<([^<>]*)>/.exec(first)?.[1] ?? first).replace(/^mailto:|[;,]$/gi, '');
@@ -43,6 +47,9 @@ export function firstEmail(text: string): string {
 const MOBILE = 'mobile|cell|m[oó]vil|celular|cel';
 const MOBILE_LABEL = new RegExp(`\\b(${MOBILE})\\b|\\([mc]\\)`, 'i');
 const PHONE_LABEL = new RegExp(`\\(?\\b(${MOBILE}|home|work|casa|tel|[mchw])\\b[.:)]?`, 'gi');
+
+/** As in `Lyle: 555-0100` or `555-0100 - evenings`. */
+const WORDS_AROUND = /^(?:\D*\p{L}[\s:]\s?)?([+(]?\d[\d ()+.-]{5,30}\d)(?:[\s,;]\D*)?$/u;
 
 export function isMobileLabel(text: string): boolean {
   return MOBILE_LABEL.test(text);
@@ -61,8 +68,10 @@ export function firstPhone(text: string): string {
   const number = (isList && (parts.find(isMobileLabel) ?? parts[0])) || text;
   return (
     number
+      .replace(ASIDE, '')
       .replace(PHONE_LABEL, '')
       .replace(/^'/, '')
+      .replace(WORDS_AROUND, '$1')
       // An area code may end in a slash.
       .replace(/^([^/]{2,8})\/(?=[^/]{6,}$)/, '$1 ')
       .trim() || text

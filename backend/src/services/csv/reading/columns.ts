@@ -7,14 +7,18 @@ import {
 import { EXPORT_MARKS } from '../export';
 import { unescapeFormula } from '../formulas';
 import { isBlankDate } from './dates';
-import { isMobileLabel, meansNothing, plainText } from './cells';
+import { isMobileLabel, meansNothing, plainText, shortened } from './cells';
 import { headerKey } from './headers';
 import type { TableRow } from './table';
 
 export interface Cell {
+  column: number;
   header: string;
   text: string;
 }
+
+/** Nothing longer can be stored, and patterns should not have to search it. */
+export const LONGEST_CELL = 5000;
 
 /** Finds a row's cells by what they hold. */
 export class Columns {
@@ -43,36 +47,47 @@ export class Columns {
 
   /** The cells of this kind that hold something, in the order in which they count. */
   filled(row: TableRow, kind: ColumnKind): Cell[] {
-    const positions = this.positions.get(kind) ?? [];
-    return positions.map((at) => this.cellAt(row, at, kind)).filter((cell) => cell !== undefined);
+    const cells: Cell[] = [];
+    for (const at of this.columnsOf(kind)) {
+      const cell = this.cellAt(row, at, kind);
+      if (cell) cells.push(cell);
+    }
+    return cells;
   }
 
   first(row: TableRow, kind: ColumnKind): Cell | undefined {
-    for (const at of this.positions.get(kind) ?? []) {
+    for (const at of this.columnsOf(kind)) {
       const cell = this.cellAt(row, at, kind);
       if (cell) return cell;
     }
   }
 
-  phone(row: TableRow): Cell | undefined {
-    const mobile = this.labelledPhones.find((at) => isMobileLabel(row.cells[at - 1] ?? ''));
-    const labelled = mobile === undefined ? undefined : this.cellAt(row, mobile, 'phone');
-    return this.first(row, 'mobile') ?? labelled ?? this.first(row, 'phone');
+  /** Mobile numbers first. */
+  phones(row: TableRow): Cell[] {
+    const isMobile = ({ column }: Cell) =>
+      Number(this.labelledPhones.includes(column) && isMobileLabel(row.cells[column - 1] ?? ''));
+    const others = this.filled(row, 'phone').sort((a, b) => isMobile(b) - isMobile(a));
+    return [...this.filled(row, 'mobile'), ...others];
+  }
+
+  columnsOf(kind: ColumnKind): number[] {
+    return this.positions.get(kind) ?? [];
   }
 
   private cellAt(row: TableRow, at: number, kind: ColumnKind): Cell | undefined {
     const text = this.textAt(row, at, kind);
-    return text ? { header: this.headers[at] ?? '', text } : undefined;
+    return text ? { column: at, header: this.headers[at] ?? '', text } : undefined;
   }
 
   private textAt({ cells }: TableRow, at: number, kind: ColumnKind): string {
-    const cell = cells[at];
+    const cell = shortened(cells[at] ?? '', LONGEST_CELL + 1);
     if (!cell) return '';
     if (this.isOwnExport) return unescapeFormula(cell);
     const text = plainText(cell);
     // Na and Null are real surnames.
     if (kind === 'firstName' || kind === 'lastName') return text;
-    const isBlank = isDateField(kind) ? isBlankDate(text) : kind === 'familyId' && text === '0';
+    const isDate = isDateField(kind) || kind === 'deceased' || kind === 'spouseBirthday';
+    const isBlank = isDate ? isBlankDate(text) : kind === 'familyId' && text === '0';
     return isBlank || meansNothing(text) ? '' : text;
   }
 }

@@ -38,6 +38,11 @@ export function isSerialDate(text: string): boolean {
   return /^\d{5}([.,]\d+)?$/.test(text);
 }
 
+/** Whether the century had to be guessed. */
+export function hasShortYear(text: string): boolean {
+  return !/\d{4}/.test(text);
+}
+
 function dateOf(
   [day = '', month = '', year]: (string | undefined)[],
   today: CalendarDate,

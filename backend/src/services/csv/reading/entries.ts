@@ -1,84 +1,149 @@
 import {
-  dateFields,
-  isCalendarDate,
+  IMPORT_LIMITS,
   type CalendarDate,
   type ColumnMapping,
   type DateOrder,
-  type DateQuestion,
+  type ImportPreview,
 } from '@church-directory/core';
 import { Refusal } from '../../../refusal';
-import { separatesWithoutCommas } from '../groupCell';
-import { nameKey } from '../nameKey';
+import { AddressBook } from '../addresses';
+import type { Directory } from '../directory';
+import { familyKey, nameKey } from '../nameKey';
+import { shortened } from './cells';
 import { Columns } from './columns';
-import { meaningsOf, possibleOrders, readingsOf, type Readings } from './dates';
-import { readEntry, type Entry, type FileStyle } from './entry';
-import type { Table } from './table';
+import { readDates } from './dateColumns';
+import { streetAddressOf, type Entry, type EntryList } from './entry';
+import { groupReader } from './groupColumns';
+import { markHomes, type Block } from './homes';
+import { readTick } from './marks';
+import { mergeMentions } from './mentions';
+import { readRow } from './row';
+import { RowReader, type FileStyle } from './rowReader';
+import type { Table, TableRow } from './table';
 
-export interface EntryList {
-  entries: Entry[];
-  /** In our own export, rows with different ids are different people, however alike. */
-  isOwnExport: boolean;
+export interface Answers {
+  dateOrder?: DateOrder;
+  /** From an earlier file, so it counts only where this one's dates allow it. */
+  formerDateOrder?: DateOrder;
+  archivedStatuses: string[];
+  omitFaultyCells: boolean;
 }
 
-interface Circumstances {
-  today: CalendarDate;
+export interface Reading extends Pick<ImportPreview, 'dateQuestion' | 'statuses' | 'mendable'> {
+  list: EntryList;
+  /** The answer in force. */
   dateOrder?: DateOrder;
-  /** The names of the church's groups. */
-  groupNames: string[];
+  /** The order that the file's own dates show, which a file of one mended row may not. */
+  evidentOrder?: DateOrder;
 }
 
 const MEMBERSHIP_LIMIT = 50_000;
+const PEOPLE_LIMIT = 10_000;
+const LONGEST_STATUS = 50;
+
+/** Nothing in the row, such as another address, says that it is a household of its own. */
+function fitsUnder([head]: Block, entry: Entry, addresses: AddressBook): boolean {
+  const agree = (a?: string, b?: string) => !a || !b || a === b;
+  const placeOf = (each: Entry) => addresses.placeOf(streetAddressOf(each));
+  return (
+    agree(head.familyId, entry.familyId) &&
+    agree(head.family && familyKey(head.family), entry.family && familyKey(entry.family)) &&
+    agree(placeOf(head), placeOf(entry))
+  );
+}
+
+function readBlocks(
+  rows: TableRow[],
+  style: FileStyle,
+  addresses: AddressBook,
+): { blocks: Block[]; mendable: number } {
+  const blocks: Block[] = [];
+  const counts = { people: 0, memberships: 0, mendable: 0 };
+  for (const row of rows) {
+    const above = blocks.at(-1);
+    // An empty row ends a household, and a row with an id is someone's own.
+    const isAdjacent = above?.at(-1)?.line === row.line - 1 && !style.columns.isOwnExport;
+    let reader = new RowReader(row, style);
+    let { entries, isContinuation } = readRow(
+      reader,
+      isAdjacent ? above[0].details.lastName : undefined,
+    );
+    if (above && isContinuation && !fitsUnder(above, entries[0], addresses))
+      ({ entries, isContinuation } = readRow((reader = new RowReader(row, style)), undefined));
+
+    if (above && isContinuation) {
+      const [{ familyId, family }] = above;
+      above.push(...entries.map((entry) => Object.assign(entry, { familyId, family })));
+    } else blocks.push(entries);
+
+    counts.people += entries.length;
+    for (const { groups } of entries) counts.memberships += groups?.length ?? 0;
+    const { firstName, lastName } = entries[0].details;
+    if (reader.problems.length > 0 && reader.isMendable && firstName && lastName)
+      counts.mendable += entries.length;
+    if (counts.people > PEOPLE_LIMIT) throw new Refusal('csv_too_many_people');
+    if (counts.memberships > MEMBERSHIP_LIMIT) throw new Refusal('csv_too_many_groups');
+  }
+  return { blocks, mendable: counts.mendable };
+}
+
+/** Counts the statuses whose meaning only the admin knows, as the rows are read. */
+function statusCounter(archived: string[]) {
+  const archivedKeys = new Set(archived.map(nameKey));
+  const statuses = new Map<string, ImportPreview['statuses'][number]>();
+  function isArchivedStatus(text: string): boolean {
+    const status = shortened(text, LONGEST_STATUS);
+    const key = nameKey(status);
+    const counted = statuses.get(key) ?? { status, people: 0, isArchived: archivedKeys.has(key) };
+    counted.people++;
+    if (statuses.set(key, counted).size > IMPORT_LIMITS.statuses)
+      throw new Refusal('csv_too_many_statuses');
+    return counted.isArchived;
+  }
+  return { statuses, isArchivedStatus };
+}
 
 export function readEntries(
   { headers, rows }: Table,
   mapping: ColumnMapping,
-  { today, dateOrder, groupNames }: Circumstances,
-): EntryList & { dateQuestion: DateQuestion | null } {
+  answers: Answers,
+  directory: Directory,
+  today: CalendarDate,
+): Reading {
   const columns = new Columns(headers, mapping);
-  const dates = new Map<string, { line: number; readings: Readings }>();
-  for (const row of rows) {
-    for (const kind of dateFields) {
-      const text = columns.first(row, kind)?.text;
-      if (!text || dates.has(text) || (columns.isOwnExport && isCalendarDate(text))) continue;
-      dates.set(text, { line: row.line, readings: readingsOf(text, today) });
-    }
-  }
-  const orders = possibleOrders([...dates.values()].map(({ readings }) => readings));
-  const commasAreText = rows.some((row) =>
-    columns.filled(row, 'groups').some(({ text }) => separatesWithoutCommas(text)),
+  const { isOwnExport } = columns;
+  const dates = readDates(rows, columns, today, directory.people);
+  const dateOrder =
+    answers.dateOrder ??
+    dates.orders.find((order) => dates.question && order === answers.formerDateOrder);
+  const { statuses, isArchivedStatus } = statusCounter(answers.archivedStatuses);
+  const groupNames = [...directory.groups.values()].map(({ name }) => name);
+  const addresses = new AddressBook();
+
+  const { blocks, mendable } = readBlocks(
+    rows,
+    {
+      columns,
+      today,
+      dateOrders: dateOrder ? [dateOrder] : dates.orders,
+      readingsOf: dates.readingsOf,
+      groupsIn: groupReader(rows, columns, groupNames),
+      isArchivedStatus,
+      isBlankUnlisted: !rows.some(
+        (row) => readTick(columns.first(row, 'listed')?.text ?? '') === false,
+      ),
+      omitsFaultyCells: answers.omitFaultyCells,
+    },
+    addresses,
   );
-  const knownGroups = new Set(groupNames.map(nameKey));
-  const style: FileStyle = {
-    columns,
-    today,
-    dateOrders: dateOrder ? [dateOrder] : orders,
-    readingsOf: (text) => dates.get(text)?.readings,
-    splitsAtCommas: (text) => !commasAreText && !knownGroups.has(nameKey(text)),
+  markHomes(blocks, addresses);
+  const exported = isOwnExport ? mapping.filter((kind) => kind !== null) : [];
+  return {
+    list: { entries: mergeMentions(blocks.flat(), addresses), isOwnExport, exported },
+    dateQuestion: dates.question,
+    dateOrder,
+    evidentOrder: dates.orders.length === 1 ? dates.orders[0] : undefined,
+    statuses: [...statuses.values()],
+    mendable,
   };
-
-  let memberships = 0;
-  const entries = rows.map((row) => {
-    const entry = readEntry(row, style);
-    memberships += entry.groups?.length ?? 0;
-    if (memberships > MEMBERSHIP_LIMIT) throw new Refusal('csv_too_many_groups');
-    return entry;
-  });
-  return { entries, isOwnExport: columns.isOwnExport, dateQuestion: questionOf(dates, orders) };
-}
-
-function questionOf(
-  dates: Map<string, { line: number; readings: Readings }>,
-  orders: DateOrder[],
-): DateQuestion | null {
-  let question: DateQuestion | null = null;
-  for (const [value, { line, readings }] of dates) {
-    if (meaningsOf(readings, orders).length < 2) continue;
-    const offered = orders.flatMap((order) => {
-      const date = readings[order];
-      return date ? { order, date } : [];
-    });
-    if (offered.length > (question?.readings.length ?? 0))
-      question = { line, value, readings: offered };
-  }
-  return question;
 }

@@ -1,13 +1,18 @@
 import { IMPORT_LIMITS } from '@church-directory/core';
 import Papa from 'papaparse';
 import { Refusal } from '../../../refusal';
+import { shortened } from './cells';
 import { kindOfHeader } from './headers';
 
 export interface TableRow {
-  /** The line of the file on which the row starts. */
+  /** Its number in a spreadsheet, where a line break in a cell starts no new row. */
   line: number;
   /** Trimmed, and without the empty ones at the end. */
   cells: string[];
+  /** How many cells it has with the empty ones. */
+  width: number;
+  /** Only some cells start with a space, as after a comma that was meant as text. */
+  hasStraySpace: boolean;
 }
 
 export interface Table {
@@ -18,11 +23,19 @@ export interface Table {
 const SEPARATORS = [',', ';', '\t', '|'];
 /** How far down the header may stand, in rows that are not empty. */
 const HEADER_DEPTH = 30;
+/** A header is repeated in each problem of its column. */
+const LONGEST_HEADER = 80;
 
 interface Parsed {
   rows: TableRow[];
   /** Where parsing stopped because quotation marks did not pair up. */
   brokenLine?: number;
+}
+
+function hasStraySpace(cells: string[]): boolean {
+  return (
+    cells.some((cell) => cell[0] === ' ') && cells.some((cell, at) => at > 0 && /^\S/.test(cell))
+  );
 }
 
 function parseRows(source: string, delimiter: string, limit: number): Parsed {
@@ -38,10 +51,10 @@ function parseRows(source: string, delimiter: string, limit: number): Parsed {
       const cells = data.map((cell) => cell.trim());
       cells.length = cells.findLastIndex(Boolean) + 1;
       if (errors.length > 0) parsed.brokenLine = line;
-      else if (cells.length > 0) parsed.rows.push({ line, cells });
+      else if (cells.length > 0)
+        parsed.rows.push({ line, cells, width: data.length, hasStraySpace: hasStraySpace(data) });
       if (parsed.brokenLine || parsed.rows.length >= limit) parser.abort();
       line += 1;
-      for (const cell of data) if (cell.includes('\n')) line += cell.split('\n').length - 1;
     },
   });
   return parsed;
@@ -84,7 +97,8 @@ export function readTable(file: string): Table {
     .replace(/\r\r?\n?/g, (ending) => (ending === '\r\r' ? '\n\n' : '\n'))
     // Old programs end a file with Ctrl-Z.
     .replace(/\cZ\n?$/, '')
-    .replace(/^"?sep=.*/i, '');
+    // Excel does not show this line as a row.
+    .replace(/^"?sep=.*\n?/i, '');
   const limit = HEADER_DEPTH + IMPORT_LIMITS.rows + 1;
   const { rows, brokenLine } = parseRows(text, findSeparator(text), limit);
   if (brokenLine) throw new Refusal('csv_quotes', { values: { line: brokenLine } });
@@ -99,5 +113,14 @@ export function readTable(file: string): Table {
   // Lists that were printed or pasted together repeat their header.
   const people = body.filter(({ cells }) => headers.some((header, at) => cells[at] !== header));
   if (people.length === 0) throw new Refusal('csv_empty');
-  return { headers, rows: people };
+
+  // A spreadsheet pads the header to its widest row, so a column under no heading is still a column.
+  const widest = Math.max(...people.map(({ cells }) => cells.length));
+  const width = Math.min(widest, rows[index]?.width ?? 0, IMPORT_LIMITS.columns);
+  return {
+    headers: Array.from({ length: Math.max(width, headers.length) }, (_, at) =>
+      shortened(headers[at] ?? '', LONGEST_HEADER),
+    ),
+    rows: people,
+  };
 }

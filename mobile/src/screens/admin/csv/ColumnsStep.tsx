@@ -86,6 +86,7 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
       intro={
         <>
           <Text>{t('csv.columnsIntro', { name: draft.file.name })}</Text>
+          {draft.preview.isRemembered && <Text tone="quiet">{t('csv.remembered')}</Text>}
           <FileQuestions flow={flow} draft={draft} />
         </>
       }
@@ -115,6 +116,7 @@ export function ColumnsStep({ flow, draft }: { flow: ImportFlow; draft: Draft })
             value={open.kind ?? 'none'}
             onChange={(kind) => assign(open, kind)}
           />
+          <Text look="caption">{t('csv.ticksHint')}</Text>
         </Dialog>
       )}
     </StepFrame>

@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Text } from '@/components/ui/Text';
-import { outcomeOf, RowCard } from './RowCard';
+import { outcomeOf } from './outcomes';
+import { RowCard } from './RowCard';
 import { StepFrame } from './StepFrame';
 import type { Draft, ImportFlow } from './useImport';
 
@@ -21,7 +22,7 @@ export function DoneStep({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const skipped = draft.preview.rows.filter((row) =>
-    ['error', 'choice'].includes(outcomeOf(row, draft.choices[row.line])),
+    ['error', 'choice'].includes(outcomeOf(row, draft.choices[row.key])),
   );
   return (
     <StepFrame
@@ -29,11 +30,12 @@ export function DoneStep({
       intro={
         <>
           <Banner mood="success" message={t('csv.done', counts)} />
+          {counts.created + counts.updated > 0 && <Text tone="quiet">{t('csv.undoHint')}</Text>}
           {skipped.length > 0 && <Text>{t('csv.skippedNote')}</Text>}
         </>
       }
       items={skipped}
-      keyOf={({ line }) => line}
+      keyOf={({ key }) => key}
       renderItem={(row) => <RowCard row={row} />}
     >
       <Button

@@ -1,109 +1,144 @@
 import {
-  fullName,
   importedFields,
-  type ImportAction,
-  type ImportChoices,
+  type ImportChange,
+  type ImportChoice,
   type ImportRow,
 } from '@church-directory/core';
+import { t } from 'i18next';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Choice } from '@/components/form/Choice';
 import type { Mood } from '@/components/ui/moods';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
-import { kindLabel, valueLabel } from './labels';
+import { kindLabel, nameOf, valueLabel } from './labels';
+import { outcomeOf, type Outcome } from './outcomes';
 
-type Decision = ImportChoices[string];
-
-const MOODS: Record<ImportAction, Mood> = {
+const MOODS: Record<Outcome, Mood> = {
   error: 'danger',
   choice: 'warning',
   update: 'info',
   create: 'success',
   unchanged: 'info',
+  notApplied: 'warning',
+  leftOut: 'warning',
 };
 
-/** Whether the admin may say that the row is, or is not, someone in the directory. */
-export function offersChoice({ action, existing }: ImportRow): boolean {
-  return action === 'choice' || (action === 'create' && existing !== undefined);
+function inWords({ field, before, after }: ImportChange): string {
+  return t(before ? 'csv.changed' : 'csv.added', {
+    field: kindLabel(field),
+    before: before && valueLabel(field, before),
+    after: valueLabel(field, after),
+  });
 }
 
-/** What a commit would do with the row. */
-export function outcomeOf(row: ImportRow, decision?: Decision): ImportAction {
-  if (!offersChoice(row) || !decision) return row.action;
-  return decision === 'add' ? 'create' : 'update';
+function listValues(values: ImportRow['person']): string {
+  return importedFields
+    .flatMap((field) => {
+      const after = values[field];
+      return after && field !== 'firstName' && field !== 'lastName'
+        ? inWords({ field, before: null, after })
+        : [];
+    })
+    .join('  ·  ');
 }
 
-function Problems({ errors }: Pick<ImportRow, 'errors'>): ReactElement[] {
-  const { t } = useTranslation();
-  return errors.map(({ column, value, message }, index) => (
+function Remarks({ row }: { row: ImportRow }): ReactElement[] {
+  return [...row.errors, ...(row.notes ?? [])].map(({ column, value, message }, index) => (
     <Column key={index}>
-      {value ? <Text look="label">{t('csv.cell', { column, value })}</Text> : null}
-      <Text tone="danger">{message}</Text>
+      {value ? <Text look="label">{column ? t('csv.cell', { column, value }) : value}</Text> : null}
+      <Text tone={index < row.errors.length ? 'danger' : undefined}>{message}</Text>
     </Column>
   ));
 }
 
-function Values({ row, isUpdate }: { row: ImportRow; isUpdate: boolean }): ReactElement | null {
-  const { t } = useTranslation();
-  const written = importedFields.flatMap((field) => {
-    const after = row.person[field];
-    return after ? { field, before: null, after } : [];
-  });
-  const lines = (isUpdate ? (row.existing?.changes ?? []) : written).map(
-    ({ field, before, after }) =>
-      t(before ? 'csv.changed' : 'csv.added', {
-        field: kindLabel(field),
-        before: before && valueLabel(field, before),
-        after: valueLabel(field, after),
-      }),
-  );
-  return isUpdate ? (
-    <Text>{lines.join('\n')}</Text>
-  ) : (
-    <Text look="caption">{lines.join('  ·  ')}</Text>
-  );
-}
-
 interface RowCardProps {
   row: ImportRow;
-  decision?: Decision;
-  onDecide?: (decision: Decision) => void;
+  choice?: ImportChoice;
+  onChoose?: (choice: ImportChoice | undefined) => void;
 }
 
-export function RowCard({ row, decision, onDecide }: RowCardProps): ReactElement {
-  const { t } = useTranslation();
-  const { line, action, person, errors, existing } = row;
-  const { firstName, lastName } = person;
-  const name = firstName && lastName ? fullName({ firstName, lastName }) : (firstName ?? lastName);
-  const outcome = outcomeOf(row, decision);
+function Doubt({ row: { doubt, existing }, choice, onChoose }: RowCardProps): ReactElement | null {
+  if (!doubt || !onChoose) return null;
+  const option = (value: ImportChoice) => ({ value, label: t(`csv.choice.${value}`) });
+  const answers = {
+    changed: [option('update')],
+    erased: [{ value: 'add' as const, label: t('csv.choice.addOther') }],
+  };
+  const isNamesake = doubt !== 'changed' && doubt !== 'erased';
+  const known = isNamesake && listValues(existing?.details ?? {});
+  return (
+    <>
+      {known ? <Text look="caption">{t('csv.inDirectory', { details: known })}</Text> : null}
+      <Choice
+        label={t(`csv.doubt.${doubt}`, { name: existing?.name })}
+        options={[
+          ...(isNamesake ? [option('update'), option('add')] : answers[doubt]),
+          option('skip'),
+        ]}
+        value={choice === 'overwrite' ? 'update' : choice}
+        onChange={onChoose}
+      />
+    </>
+  );
+}
+
+function HeldBack({ row, choice, onChoose }: RowCardProps): ReactElement | null {
+  const heldBack = row.existing?.heldBack;
+  if (!heldBack || !onChoose) return null;
+  const keep = row.action === 'choice' ? 'update' : undefined;
+  return (
+    <>
+      <Choice
+        label={t('csv.heldBack')}
+        options={(['keep', 'overwrite'] as const).map((value) => ({
+          value,
+          label: t(`csv.choice.${value}`),
+        }))}
+        value={choice === 'overwrite' ? choice : 'keep'}
+        onChange={(value) => onChoose(value === 'keep' ? keep : value)}
+      />
+      <Text tone={choice === 'overwrite' ? undefined : 'quiet'}>
+        {heldBack.map(inWords).join('\n')}
+      </Text>
+    </>
+  );
+}
+
+export function RowCard(props: RowCardProps): ReactElement {
+  const { row, choice, onChoose } = props;
+  const name = nameOf(row);
+  const outcome = outcomeOf(row, choice);
+  const isUpdate = outcome === 'update' || row.doubt === 'changed';
+  const changes = isUpdate ? (row.existing?.changes ?? []).map(inWords).join('\n') : '';
+  const values =
+    !isUpdate && (outcome === 'create' || row.action === 'choice') && listValues(row.person);
+  const isLeftOut = outcome === 'leftOut';
   return (
     <Card>
       <Row>
         <Column grow>
-          <Text look="title">{name ?? existing?.name ?? t('csv.noName')}</Text>
-          <Text look="caption">{t('csv.line', { line })}</Text>
+          <Text look="title">{name}</Text>
+          <Text look="caption">{t('csv.line', { line: row.line })}</Text>
         </Column>
         <Badge mood={MOODS[outcome]} label={t(`csv.action.${outcome}`)} />
       </Row>
-      <Problems errors={errors} />
-      {onDecide && offersChoice(row) && (
-        <Choice
-          label={t(action === 'choice' ? 'csv.sameEmail' : 'csv.sameName', {
-            name: existing?.name,
-          })}
-          options={[
-            { value: 'update', label: t('csv.samePerson') },
-            { value: 'add', label: t('csv.otherPerson') },
-          ]}
-          value={decision ?? (action === 'create' ? 'add' : undefined)}
-          onChange={onDecide}
-        />
-      )}
-      {outcome !== 'error' && outcome !== 'unchanged' && (
-        <Values row={row} isUpdate={outcome === 'update'} />
+      <Remarks row={row} />
+      {values ? <Text look="caption">{values}</Text> : null}
+      <Doubt {...props} />
+      {changes ? <Text>{changes}</Text> : null}
+      {(outcome === 'update' || outcome === 'notApplied') && <HeldBack {...props} />}
+      {onChoose && (row.action === 'create' || row.action === 'update') && (
+        <Row>
+          <Button
+            kind="plain"
+            label={t(isLeftOut ? 'csv.putBack' : 'csv.leaveOut')}
+            aria-label={t(isLeftOut ? 'csv.putBackName' : 'csv.leaveOutName', { name })}
+            onPress={() => onChoose(isLeftOut ? undefined : 'skip')}
+          />
+        </Row>
       )}
     </Card>
   );

@@ -13,7 +13,7 @@ interface StepFrameProps<Item> {
   /** Scrolls away with the list, which leaves a small phone room for the rows. */
   intro: ReactNode;
   items: Item[];
-  keyOf: (item: Item) => number;
+  keyOf: (item: Item) => number | string;
   renderItem: (item: Item) => ReactElement;
   /** Stays in view above the buttons. */
   note?: string | false;

@@ -3,6 +3,7 @@ import type {
   ImportChoices,
   ImportCounts,
   ImportPreview,
+  ImportRow,
 } from '@church-directory/core';
 import { useRef, useState } from 'react';
 import { ApiError } from '@/api/ApiError';
@@ -35,6 +36,19 @@ export interface ImportFlow {
   reset: () => void;
 }
 
+/** An answer carries over to a new preview only if it is asked of the same person, to the same effect. */
+function choicesStillOpen({ preview, choices }: Draft, { rows }: ImportPreview): ImportChoices {
+  const questionOf = ({ key, action, existing }: ImportRow) =>
+    JSON.stringify([key, action, existing]);
+  const answered = new Set(preview.rows.filter(({ key }) => choices[key]).map(questionOf));
+  const kept: ImportChoices = {};
+  for (const row of rows) {
+    const choice = choices[row.key];
+    if (choice && (choice === 'skip' || answered.has(questionOf(row)))) kept[row.key] = choice;
+  }
+  return kept;
+}
+
 export function useImport(): ImportFlow {
   const [draft, setDraft] = useState<Draft | null>(null);
   const [activity, setActivity] = useState<ImportFlow['activity']>(null);
@@ -65,8 +79,9 @@ export function useImport(): ImportFlow {
   function read(file: PickedFile, options: ImportOptions, step: Draft['step']): void {
     attempt('reading', async () => {
       const preview = await previewImport(file, options);
-      const guess = draft?.file === file ? draft.guess : preview.mapping;
-      return { step, file, options, preview, guess, choices: {} };
+      if (draft?.file !== file)
+        return { step, file, options, preview, guess: preview.mapping, choices: {} };
+      return { ...draft, options, preview, choices: choicesStillOpen(draft, preview) };
     });
   }
 

@@ -1,0 +1,143 @@
+import {
+  isTitle,
+  splitName,
+  tidyName,
+  withoutSuffix,
+  type Named,
+  type NameStyle,
+} from '@church-directory/core';
+import { marksDeath, marksPrivacy } from './marks';
+
+/** A person as a cell names them. The last name is empty where it gives none. */
+export interface WrittenName extends Named {
+  /** What stood in brackets or quotation marks: a nickname, a birthday, "deceased". */
+  asides: string[];
+}
+
+const AND = /\s?[&+/]\s?|\s(?:and|y)\s/i;
+const LIST = new RegExp(`[,;\\n]|${AND.source}`, 'i');
+const ASIDE = /\(([^()]*)\)|["“]([^"“”]*)["”]|([†✝]|^the late |^late )/gi;
+const PLAIN_WORD = /^[\p{L}'’-]+$/u;
+/** Where two words may be first and last name, these are more often a second first name. */
+const SECOND_NAME =
+  /^(\p{L}\.?|anne?|ana|beth|ellen|elizabeth|grace|jane|jean|jo|joy|kate|kay|lou|louise|lynn|ma[ey]|marie|mar[ií]a|rose|sue|bob|david|joe|john|luke|michael|paul|ray|antonio|carlos|jos[eé]|luis|manuel|miguel|pablo|elena|isabel|sof[ií]a|luisa|carmen)$/iu;
+
+export function nameStyleOf(headerKey: string): NameStyle {
+  return {
+    lastFirst: /^(apellido|last|surname)/.test(headerKey),
+    twoSurnames: headerKey.includes('nombre'),
+  };
+}
+
+/** Splits outside brackets, and gives each piece the asides that stood in it. */
+function piecesOf(text: string, separator: RegExp): { text: string; asides: string[] }[] {
+  const asides: string[] = [];
+  const bare = text.replace(ASIDE, (_, ...[bracket, quote, sign]: (string | undefined)[]) => {
+    asides.push(sign ? '†' : (bracket ?? quote ?? '').trim());
+    return ' \ue000 ';
+  });
+  return bare
+    .split(separator)
+    .map((piece) => {
+      const parts = piece.split('\ue000');
+      return {
+        text: parts.join('').replace(/\s+/g, ' ').trim(),
+        asides: asides.splice(0, parts.length - 1),
+      };
+    })
+    .filter((piece) => piece.text);
+}
+
+const wordsOf = (text: string) => text.split(' ');
+const isOnlyTitles = (text: string) => wordsOf(text).every(isTitle);
+const asFirstName = (firstName: string, lastName: string) => tidyName({ firstName, lastName });
+
+/** `Petra` and `Mary Ann` take the household's last name; `Petra Quill` has her own. */
+function withLastName(text: string, shared: string, style?: NameStyle): Named {
+  const { firstName } = asFirstName(text, shared);
+  const words = wordsOf(firstName);
+  const hasOwn = text.includes(',')
+    ? splitName(text).lastName
+    : words.length > 1 && !SECOND_NAME.test(words.at(-1)!);
+  if (!hasOwn) return asFirstName(text, shared);
+  return splitName(
+    text,
+    firstName.endsWith(` ${shared}`) ? { twoSurnames: shared.includes(' ') } : style,
+  );
+}
+
+/** "Mr. and Mrs. Lyle Tarrow" names one of two. */
+export function hasUnnamedSpouse(text: string): boolean {
+  if (!text.includes(' ')) return false;
+  const pieces = piecesOf(text.replace(/^[^,]*,/, ''), AND);
+  return pieces.length > 1 && pieces.some((piece) => isOnlyTitles(piece.text));
+}
+
+/** The people of a first-name cell and a last-name cell, such as `Lyle & Petra` and `Tarrow`. */
+export function namesInParts(firstNames: string, lastNames: string): WrittenName[] {
+  if (PLAIN_WORD.test(firstNames) && PLAIN_WORD.test(lastNames))
+    return [{ firstName: firstNames, lastName: lastNames, asides: [] }];
+  const all = piecesOf(firstNames, AND.test(firstNames) ? LIST : AND);
+  const people = all.length > 1 ? all.filter(({ text }) => !isOnlyTitles(text)) : all;
+  const surnames = piecesOf(lastNames, people.length > 1 ? /[&/]| and /i : /$^/);
+  return people.map(({ text, asides }, at) => {
+    const own = surnames[at];
+    const shared = withoutSuffix(surnames[0]?.text ?? '');
+    const name = own || at === 0 ? asFirstName(text, own?.text ?? '') : withLastName(text, shared);
+    return { ...name, asides: [...asides, ...(own?.asides ?? [])] };
+  });
+}
+
+/** The people of a cell such as `Tarrow, Lyle and Petra` or `Owen & Greta Vash`. */
+export function namesInFull(text: string, style: NameStyle): WrittenName[] {
+  // A line such as "Total: 81" under a list.
+  if (/:|\s\d+$|^\d+\s/.test(text)) return [];
+  const isOneSurname = /^\S+ [^,&]+ y \S+$/.test(text);
+  const pieces = piecesOf(text, isOneSurname ? /$^/ : AND);
+  const [first, ...others] = pieces.filter(
+    (piece) => pieces.length === 1 || !isOnlyTitles(piece.text),
+  );
+  if (!first) return [];
+
+  const written = first.text.includes(',') && splitName(first.text);
+  const last = others.at(-1);
+  if (written && last && isOnlyTitles(written.firstName)) {
+    // "Tarrow, Mr. and Mrs. Lyle"
+    return [{ ...asFirstName(last.text, written.lastName), asides: last.asides }];
+  }
+  const lastOwn =
+    last && !written && !style.lastFirst ? withLastName(last.text, '', style) : undefined;
+  const head = lastOwn?.lastName
+    ? withLastName(first.text, withoutSuffix(lastOwn.lastName), style)
+    : splitName(first.text, style);
+  if (isOnlyTitles(head.firstName) && pieces.length > 1) return [];
+  const shared = withoutSuffix(lastOwn?.lastName || head.lastName);
+  return [
+    { ...head, asides: first.asides },
+    ...others.map((other) => ({
+      ...withLastName(other.text, shared, style),
+      asides: other.asides,
+    })),
+  ];
+}
+
+/** The people of a spouse or children cell, such as `Sam (12), Jo and Ben`. */
+export function namesInList(text: string, lastName: string): WrittenName[] {
+  const withAges = text
+    .replace(/,\s?(?=[js]r\b)/gi, ' ')
+    .replace(/(?<=\p{L})[ -]{1,3}(\d[\d/.-]*)(?![^()]*\))/gu, ' ($1)');
+  return piecesOf(withAges, LIST)
+    .filter((piece) => /\p{L}/u.test(piece.text) && !marksDeath(piece.text))
+    .map((piece) => ({
+      ...withLastName(piece.text, withoutSuffix(lastName)),
+      asides: piece.asides,
+    }));
+}
+
+/** The nicknames and maiden names among a person's asides. */
+export function otherNamesIn(asides: string[]): string[] {
+  return asides
+    .filter((aside) => /^\p{Lu}|^n[eé]e /u.test(aside) && !/\d/.test(aside))
+    .filter((aside) => !marksDeath(aside) && !marksPrivacy(aside))
+    .map((aside) => aside.replace(/^n[eé]e /i, ''));
+}
