@@ -72,6 +72,10 @@ export async function furnishedChurch(server) {
   );
   await made(admin.patch(`/admin/people/${outdated.personId}`, { version: 1, firstName: 'Mo' }));
   const deletionRequest = await made(requester.post('/deletion-requests'));
+  const imported = await made(
+    admin.post('/admin/import/preview', formWith('file', `Name\nIvo ${mark}`)),
+  );
+  await made(admin.post('/admin/import/commit', { id: imported.id }));
   const rows = `id,First name,Last name,Family,Groups\n${loner.id},Lu,${mark},Lee,Choir\n,Bo,${mark},,`;
   const preview = await made(admin.post('/admin/import/preview', formWith('file', rows)));
 
@@ -91,6 +95,7 @@ export async function furnishedChurch(server) {
     staleRequest,
     deletionRequest,
     preview,
+    imported,
     user: member,
     ownPerson: member.person,
     photo: { id: photoUrl.split('/').pop() },

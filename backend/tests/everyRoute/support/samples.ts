@@ -145,6 +145,8 @@ export const samples = {
 
   'POST /admin/import/preview': () => ({ body: formWith('file', 'First name,Last name\nDi,Fox') }),
   'POST /admin/import/commit': (ids) => ({ body: { id: ids.preview } }),
+  'GET /admin/import/latest': bare,
+  'POST /admin/import/undo': (ids) => ({ body: { id: ids.imported } }),
   'GET /admin/export.csv': bare,
   'GET /admin/paper-directory': [bare, (ids) => ({ query: { groupId: ids.group } })],
   'GET /admin/join-link': bare,
