@@ -24,7 +24,7 @@ async function signedInAs(role, window?) {
 /** Every address that the app knows, other than those from before the directory. */
 function screenAddresses() {
   const { SignIn, Setup, Join, Tabs, ...others } =
-    require('@/navigation/addresses').addresses('Tabs').config.screens;
+    require('@/navigation/addresses').addresses('member').config.screens;
   return Object.entries({ ...Tabs.screens, ...others });
 }
 
@@ -40,7 +40,10 @@ async function openEach(phone, addresses) {
       phone.screen.getAllByRole('heading', { name: new RegExp(titles.join('|')) }),
     );
     await phone.settle();
-    expect([name, phone.screen.queryAllByRole('button', { name: 'Retry' })]).toEqual([name, []]);
+    expect([name, phone.screen.queryAllByRole('button', { name: 'Retry' }).length]).toEqual([
+      name,
+      0,
+    ]);
   }
 }
 
@@ -64,8 +67,17 @@ test('a first run signs in, a cold start needs no network, and signing out leave
   phone = launch();
   await phone.until(() => expect(global.keychain.get('tokens')).toBe('{}'));
   await expect(
-    require('@/api/signIn').postPublic('/auth/refresh', { refreshToken }),
+    require('@/api/signIn').callPublic('POST /auth/refresh', { body: { refreshToken } }),
   ).rejects.toMatchObject({ code: 'signed_out' });
+});
+
+test('a link opened while signed out is where sign-in ends', async () => {
+  const phone = launch();
+  await phone.see('Continue');
+  await phone.follow('groups');
+  await phone.enterCode(server, 'member@example.org');
+  await phone.until(() => phone.screen.getByRole('heading', { name: 'Groups' }));
+  await phone.settle();
 });
 
 test('Retry finishes a sign-in whose code was accepted just before the network failed', async () => {
@@ -83,7 +95,9 @@ test('a phone restored without its keychain signs out, and drops the copy', asyn
   global.keychain.clear();
   const phone = launch();
   await phone.see('Send code');
-  await phone.until(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['device']));
+  await phone.until(async () =>
+    expect(await AsyncStorage.getAllKeys()).toEqual(['device', 'revocation']),
+  );
 });
 
 test('an applicant applies, waits and opens Settings', async () => {

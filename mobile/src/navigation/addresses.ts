@@ -64,8 +64,9 @@ export function addresses(standing: Standing): LinkingOptions<Routes> {
     getPathFromState: (state, config) =>
       swapStart(getPathFromState(state, config), BESIDE_DIRECTORY, PERSON),
     getStateFromPath(path) {
-      if (mustWait(path, standing)) wantedLink.set(path);
-      return stateAt(path, standing);
+      if (!mustWait(path, standing)) return stateAt(path, standing);
+      wantedLink.set(path);
+      return undefined;
     },
   };
 }

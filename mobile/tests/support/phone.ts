@@ -67,7 +67,7 @@ export function launch(window = { width: 390, height: 844 }) {
       await phone.press('Continue');
       await phone.type('E-mail', email);
       await phone.press('Send code');
-      await phone.see(/We sent six digits/);
+      await phone.see(/We sent a code/);
       await phone.type('Code', server.codeFor(email));
       await phone.press('Sign in');
     },
