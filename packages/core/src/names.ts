@@ -17,8 +17,14 @@ export function fullName(person: Named): string {
     : `${person.firstName} ${person.lastName}`;
 }
 
+const KANA = /[\u3040-\u30ff]/;
+
+/** A fifth of Koreans are 김, so a Korean or Chinese avatar has the given name. */
 export function initials(person: Named): string {
-  if (isWrittenLastFirst(person)) return [...person.lastName][0] ?? '';
+  if (isWrittenLastFirst(person)) {
+    const given = [...person.firstName.normalize()];
+    return KANA.test(person.firstName) ? given[0]! : given.slice(-2).join('');
+  }
   return [person.firstName, person.lastName]
     .map((name) => /[\p{L}\p{N}]/u.exec(name)?.[0] ?? '')
     .join('')

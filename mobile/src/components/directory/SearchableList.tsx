@@ -1,3 +1,4 @@
+import type { Found } from '@church-directory/core';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
@@ -5,6 +6,7 @@ import { space } from '@/constants/theme';
 import { List } from '@/components/ui/List';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { SearchBox } from '@/components/ui/SearchBox';
+import { asFound, CloseHeading, useListed } from './listed';
 
 export interface SearchableListHandle {
   /** Empties the box for the next search, if anything was typed. */
@@ -14,11 +16,11 @@ export interface SearchableListHandle {
 interface SearchableListProps<Row> {
   ref?: Ref<SearchableListHandle>;
   label: string;
-  find: (text: string) => Row[];
+  find: (text: string) => Row[] | Found<Row>;
   renderRow: (row: Row) => ReactElement;
   /** Stands in the list's place while it is empty with nothing typed. */
   whenEmpty: ReactElement;
-  /** Enter was pressed with one row left. */
+  /** Enter was pressed with one match left, or with none and one close match. */
   onOnlyRow?: (row: Row) => void;
   autoFocus?: boolean;
 }
@@ -42,7 +44,8 @@ export function SearchableList<Row extends { id: string }>({
       setText('');
     },
   }));
-  const rows = find(text);
+  const { rows, closeFrom } = useListed(text, asFound(find(text)));
+  const isOnlyRow = (closeFrom || rows.length) === 1;
   const nothingFound = (
     <View role="status">
       <Placeholder icon="search" title={t('directory.nothingFound')} />
@@ -55,9 +58,7 @@ export function SearchableList<Row extends { id: string }>({
         label={label}
         value={text}
         onChangeText={setText}
-        onSubmitEditing={() =>
-          rows.length === 1 && onOnlyRow ? onOnlyRow(rows[0]!) : Keyboard.dismiss()
-        }
+        onSubmitEditing={() => (isOnlyRow && onOnlyRow ? onOnlyRow(rows[0]!) : Keyboard.dismiss())}
         blurOnSubmit={false}
         autoFocus={autoFocus}
       />
@@ -67,7 +68,12 @@ export function SearchableList<Row extends { id: string }>({
         data={rows}
         keyExtractor={({ id }) => id}
         ListEmptyComponent={text ? nothingFound : whenEmpty}
-        renderItem={({ item }) => <View style={styles.row}>{renderRow(item)}</View>}
+        renderItem={({ item, index }) => (
+          <View style={styles.row}>
+            {index === closeFrom && <CloseHeading isAlone={index === 0} />}
+            {renderRow(item)}
+          </View>
+        )}
       />
     </>
   );

@@ -2,11 +2,13 @@ import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Banner } from '@/components/ui/Banner';
-import { Button } from '@/components/ui/Button';
+import { Button, IconButton } from '@/components/ui/Button';
+import type { IconName } from '@/components/ui/Icon';
 import { Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useNow } from '@/hooks/useNow';
+import { useRoom } from '@/hooks/useRoom';
 import { formatMoment } from '@/i18n/dates';
 import { useIsOnline } from '@/stores/connection';
 import { syncNow, useSync } from '@/stores/copy/sync';
@@ -26,11 +28,16 @@ export const CopyWarnings = memo(function CopyWarnings(): ReactElement {
   );
 });
 
+function RetryButton(props: { icon: IconName; label: string; onPress: () => void }): ReactElement {
+  return <Button kind="plain" isBusy={useSync(({ isSyncing }) => isSyncing)} {...props} />;
+}
+
 export const LastSync = memo(function LastSync(): ReactElement | null {
   const { t } = useTranslation();
-  const { syncedAt, error, isSyncing } = useSync();
+  const { syncedAt, error } = useSync();
   const isOnline = useIsOnline();
   const now = useNow();
+  const Retry = useRoom().isCramped ? IconButton : RetryButton;
   if (syncedAt === null) return null;
   const isToday = new Date(syncedAt).toDateString() === new Date(now).toDateString();
   return (
@@ -43,13 +50,7 @@ export const LastSync = memo(function LastSync(): ReactElement | null {
           : t('directory.synced', { time: formatMoment(syncedAt) })}
       </Text>
       {(error !== null || !isOnline) && (
-        <Button
-          kind="plain"
-          icon="refresh-cw"
-          label={t('common.retry')}
-          isBusy={isSyncing}
-          onPress={() => void syncNow()}
-        />
+        <Retry icon="refresh-cw" label={t('common.retry')} onPress={() => void syncNow()} />
       )}
     </Row>
   );

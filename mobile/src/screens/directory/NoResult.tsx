@@ -17,8 +17,15 @@ function shortened(text: string): string {
     : text;
 }
 
+interface NoResultProps {
+  index: DirectoryIndex;
+  query: Query;
+  /** They say enough, and need the room. */
+  hasCloseMatches: boolean;
+}
+
 /** Says what was searched, and offers to drop the chips that stand in the way. */
-export function NoResult({ index, query }: { index: DirectoryIndex; query: Query }): ReactElement {
+export function NoResult({ index, query, hasCloseMatches }: NoResultProps): ReactElement {
   const { t } = useTranslation();
   const group = useFilterName('groupId', query.groupId);
   const family = useFilterName('familyId', query.familyId);
@@ -26,7 +33,11 @@ export function NoResult({ index, query }: { index: DirectoryIndex; query: Query
   const text = shortened(query.text);
 
   const withoutChips = (name: string | undefined, dropped: Partial<Query>) => {
-    const count = name ? countOf(index.search(query.text, { ...query, ...dropped })) : 0;
+    if (!name) return [];
+    const chips = { ...query, ...dropped };
+    const count =
+      countOf(index.search(query.text, chips)) ||
+      (hasCloseMatches ? 0 : index.closeMatches(query.text, chips).length);
     return count > 0 ? [{ name, dropped, count }] : [];
   };
   const single = [
@@ -38,6 +49,15 @@ export function NoResult({ index, query }: { index: DirectoryIndex; query: Query
       ? withoutChips(within, { groupId: null, familyId: null })
       : single;
 
+  const buttons = offers.map(({ name, dropped, count }, at) => (
+    <Button
+      key={at}
+      kind="secondary"
+      label={t('directory.dropChip', { name, count })}
+      onPress={() => changeSearch(dropped)}
+    />
+  ));
+  if (hasCloseMatches) return <>{buttons}</>;
   return (
     <Card>
       <Text look="title">
@@ -45,14 +65,7 @@ export function NoResult({ index, query }: { index: DirectoryIndex; query: Query
           ? t('directory.noOneFor', { text })
           : t(text ? 'directory.noOneForWithin' : 'directory.noOneWithin', { text, within })}
       </Text>
-      {offers.map(({ name, dropped, count }, at) => (
-        <Button
-          key={at}
-          kind="secondary"
-          label={t('directory.dropChip', { name, count })}
-          onPress={() => changeSearch(dropped)}
-        />
-      ))}
+      {buttons}
     </Card>
   );
 }

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/directory/Avatar';
 import { color, radius, space, typography } from '@/constants/theme';
 import { LeanView, LeanText, LeanSpan, LeanPressable } from '@/platform/lean';
+import { labelText } from '../families/familyLabel';
 import { ROW_PADDING } from './list/useRowMetrics';
 import type { Detail, HeadingRow, PersonRow } from './rows';
 
@@ -19,12 +20,11 @@ function marked(name: string | Named, text: string): ReactNode[] {
   );
 }
 
-function detailLine(detail: Detail | undefined, text: string): ReactNode {
-  if (!detail) return null;
+function detailLine(detail: Detail, text: string, at: number): ReactElement {
   const { before, name, after, lines, isReason } = detail;
   return (
-    <LeanText numberOfLines={lines} style={styles.detail}>
-      {isReason ? [before, ...marked(name, text), after] : before + name + after}
+    <LeanText key={at} numberOfLines={lines} style={styles.detail}>
+      {isReason ? [before, ...marked(name, text), after] : labelText(detail)}
     </LeanText>
   );
 }
@@ -71,8 +71,7 @@ export const ResultRow = memo(function ResultRow({
         <LeanText numberOfLines={row.nameLines} style={text ? styles.searchedName : styles.name}>
           {text ? marked(person, text) : fullName(person)}
         </LeanText>
-        {detailLine(row.family, text)}
-        {detailLine(row.groups, text)}
+        {row.details.map((detail, at) => detailLine(detail, text, at))}
       </LeanView>
     </LeanPressable>
   );

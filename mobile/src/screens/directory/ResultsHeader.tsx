@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { HomeScreenTip } from '@/components/session/HomeScreenTip';
 import { color, space, typography } from '@/constants/theme';
 import { LeanView, LeanText } from '@/platform/lean';
 import { FilterChip } from './FilterChip';
@@ -16,20 +17,21 @@ const ANNOUNCE_AFTER_MS = 700;
 
 /** What stands above the people and scrolls away with them. */
 export function ResultsHeader({
-  results: { index, query, found, sections },
+  results: { index, query, found, close },
   needsRoom,
+  isScant,
 }: {
   results: Results;
   needsRoom: boolean;
+  isScant: boolean;
 }): ReactElement {
   const { t } = useTranslation();
   const count = countOf(found);
   const isNarrowed = Boolean(query.text || query.groupId || query.familyId);
-  const closeCount = sections.find(({ kind }) => kind === 'close')?.people.length;
-  const tally =
-    count === 0 && closeCount
-      ? t('directory.closeCount', { count: closeCount })
-      : t('directory.people', { count });
+  const hasOnlyClose = count === 0 && close.length > 0;
+  const tally = hasOnlyClose
+    ? t('directory.closeCount', { count: close.length })
+    : t('directory.people', { count });
 
   // Browsers read out the `status` below; phones have to be told.
   useEffect(() => {
@@ -40,17 +42,22 @@ export function ResultsHeader({
   }, [tally, isNarrowed]);
 
   return (
-    <LeanView style={[styles.header, query.text !== '' && styles.aboveRows]}>
+    <LeanView style={[styles.header, query.text !== '' && !hasOnlyClose && styles.aboveRows]}>
       {!needsRoom && <CopyWarnings />}
+      {!isNarrowed && <HomeScreenTip />}
       <LeanView style={styles.chips}>
-        {(!needsRoom || query.groupId) && <FilterChip filter="groupId" id={query.groupId} />}
-        {(!needsRoom || query.familyId) && <FilterChip filter="familyId" id={query.familyId} />}
-        <LeanText role="status" style={styles.tally}>
+        {(!isScant || query.groupId) && <FilterChip filter="groupId" id={query.groupId} />}
+        {(!isScant || query.familyId) && <FilterChip filter="familyId" id={query.familyId} />}
+        <LeanText role="status" style={needsRoom && hasOnlyClose ? styles.unseen : styles.tally}>
           {tally}
         </LeanText>
       </LeanView>
       <Suggestions families={found.families} groups={found.groups} query={query} />
-      {isNarrowed ? count === 0 && <NoResult index={index} query={query} /> : <FirstPeople />}
+      {isNarrowed ? (
+        count === 0 && <NoResult index={index} query={query} hasCloseMatches={hasOnlyClose} />
+      ) : (
+        <FirstPeople />
+      )}
     </LeanView>
   );
 }
@@ -59,6 +66,8 @@ const styles = StyleSheet.create({
   header: { gap: space.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
   aboveRows: { paddingBottom: space.sm },
+  // Still read out, while the heading over the close matches says it to the eye.
+  unseen: { position: 'absolute', width: 1, height: 1, overflow: 'hidden', opacity: 0 },
   tally: {
     ...typography.label,
     color: color.quiet,

@@ -2,11 +2,14 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useId, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View, type TextInput } from 'react-native';
+import { Badge } from '@/components/ui/Badge';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { space } from '@/constants/theme';
 import { useCopy } from '@/hooks/useCopy';
+import { useRoom } from '@/hooks/useRoom';
 import { LeanView } from '@/platform/lean';
 import { watchSearchKeys } from '@/platform/searchKeys';
+import { useIsOnline } from '@/stores/connection';
 import { changeSearch, useSearch } from '@/stores/copy/search';
 import { familyWording } from '../families/familyLabel';
 import { LastSync } from './Freshness';
@@ -25,7 +28,7 @@ interface SearchPaneProps {
   openId?: string;
   onOpen: (personId: string) => void;
   isBesidePerson: boolean;
-  /** Only the box and its results may take up height. */
+  /** The page's head is hidden, and only the box, the chips and the results may take up height. */
   needsRoom: boolean;
 }
 
@@ -45,10 +48,12 @@ export function SearchPane({
   const id = useId();
   const box = useRef<TextInput>(null);
   const list = useRef<WindowedListHandle>(null);
+  const { isScant } = useRoom();
+  const isOnline = useIsOnline();
   const typed = useSearch(({ text }) => text);
   const families = useCopy((copy) => copy.families);
   const results = useResults();
-  const { index, query, found, sections } = results;
+  const { index, query, found, close, sections } = results;
   const { text } = query;
 
   const { metrics, ruler } = useRowMetrics();
@@ -56,6 +61,7 @@ export function SearchPane({
     () => ({
       familyWording: familyWording(t),
       groupWording: { before: t('directory.beforeGroups'), after: '' },
+      otherNamesWording: { before: t('directory.beforeOtherNames'), after: '' },
     }),
     [t],
   );
@@ -79,7 +85,7 @@ export function SearchPane({
 
   /** With several people found and none pointed at, a phone's Search key only puts the keyboard away. */
   function submit() {
-    const opensFirst = countOf(found) === 1 || (isBesidePerson && text !== '');
+    const opensFirst = (countOf(found) || close.length) === 1 || (isBesidePerson && text !== '');
     const position = cursor.position ?? (opensFirst ? layout.find(isPerson) : undefined);
     const person = position === undefined ? undefined : layout.at(position)?.person;
     if (person) onOpen(person.id);
@@ -108,12 +114,19 @@ export function SearchPane({
           />
         </LeanView>
         {!text && sections.length > 1 && <LetterJump sections={sections} onJump={jumpTo} />}
+        {needsRoom && !isOnline && (
+          <LeanView style={styles.badge}>
+            <Badge mood="warning" icon="wifi-off" label={t('common.offline')} />
+          </LeanView>
+        )}
       </LeanView>
       <WindowedList
         ref={list}
         layout={layout}
         subject={query}
-        header={<ResultsHeader results={results} needsRoom={needsRoom} />}
+        header={
+          <ResultsHeader results={results} needsRoom={needsRoom} isScant={needsRoom && isScant} />
+        }
         renderRow={(row, position) =>
           row.person ? (
             <ResultRow
@@ -140,4 +153,5 @@ const styles = StyleSheet.create({
   pane: { flex: 1 },
   top: { flexDirection: 'row', gap: space.sm, paddingBottom: space.sm },
   box: { flex: 1 },
+  badge: { justifyContent: 'center', maxWidth: '45%' },
 });

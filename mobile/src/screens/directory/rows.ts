@@ -1,6 +1,6 @@
 import { fullName, type DirectoryIndex, type Family, type Person } from '@church-directory/core';
 import { findById } from '@/stores/copy/lookups';
-import { familyLabel, type Label, type LabelWording } from '../families/familyLabel';
+import { familyLabel, labelText, type Label, type LabelWording } from '../families/familyLabel';
 import { RowLayout, type SizedRow } from './list/RowLayout';
 import type { RowMetrics } from './list/useRowMetrics';
 import type { Section } from './sections';
@@ -20,8 +20,7 @@ export interface Detail extends Label {
 export interface PersonRow extends SizedRow {
   person: Person;
   nameLines: number;
-  family?: Detail;
-  groups?: Detail;
+  details: Detail[];
   opensSection: boolean;
   closesSection: boolean;
 }
@@ -39,37 +38,47 @@ interface Setting {
   metrics: RowMetrics;
   familyWording: LabelWording;
   groupWording: LabelWording;
+  otherNamesWording: LabelWording;
+}
+
+function reasonsFor(person: Person, { kind }: Section, { index, text }: Setting) {
+  if (kind === 'close') return index.closeReasons(person, text);
+  const isPlain = !text || (kind !== 'byGroup' && !person.otherNames);
+  return isPlain ? undefined : index.reasons(person, text);
+}
+
+function detailsOf(person: Person, section: Section, setting: Setting): Detail[] {
+  const details: Detail[] = [];
+  const add = (label: Label, isReason: boolean) =>
+    details.push({ ...label, isReason, lines: setting.metrics.detailLines(labelText(label)) });
+
+  const reasons = reasonsFor(person, section, setting);
+  if (reasons?.otherNames) add({ ...setting.otherNamesWording, name: reasons.otherNames }, true);
+  const family = findById(setting.families, person.familyId);
+  if (family)
+    add(
+      familyLabel(family, setting.familyWording),
+      section.kind === 'byFamily' || Boolean(reasons?.family),
+    );
+  const groups = reasons?.groups.map(({ name }) => name).join(', ');
+  if (groups) add({ ...setting.groupWording, name: groups }, true);
+  return details;
 }
 
 function personRow(section: Section, at: number, setting: Setting): PersonRow {
-  const { index, text, metrics } = setting;
+  const { metrics } = setting;
   const person = section.people[at]!;
-  const detail = (label: Label, isReason: boolean): Detail => ({
-    ...label,
-    isReason,
-    lines: metrics.detailLines(label.before + label.name + label.after),
-  });
-
-  const reasons = section.kind === 'byGroup' ? index.reasons(person, text) : undefined;
-  const groupNames = reasons?.groups.map(({ name }) => name).join(', ');
-  const groups = groupNames
-    ? detail({ ...setting.groupWording, name: groupNames }, true)
-    : undefined;
-  const ownFamily = findById(setting.families, person.familyId);
-  const family =
-    ownFamily &&
-    detail(
-      familyLabel(ownFamily, setting.familyWording),
-      section.kind === 'byFamily' || Boolean(reasons?.family),
-    );
+  const details = detailsOf(person, section, setting);
   const nameLines = metrics.nameLines(fullName(person));
   return {
     key: section.kind === 'recent' ? `recent ${person.id}` : person.id,
-    height: metrics.personHeight(nameLines, (family?.lines ?? 0) + (groups?.lines ?? 0)),
+    height: metrics.personHeight(
+      nameLines,
+      details.reduce((sum, { lines }) => sum + lines, 0),
+    ),
     person,
     nameLines,
-    family,
-    groups,
+    details,
     opensSection: at === section.start,
     closesSection: at === section.end - 1,
   };
@@ -77,8 +86,8 @@ function personRow(section: Section, at: number, setting: Setting): PersonRow {
 
 function* rowsOf(sections: Section[], setting: Setting): Generator<Row> {
   for (const section of sections) {
-    const { title } = section;
-    if (title) yield { key: title, title, height: setting.metrics.headingHeight(title) };
+    const { title, id } = section;
+    if (title) yield { key: id ?? title, title, height: setting.metrics.headingHeight(title) };
     for (let at = section.start; at < section.end; at++) yield personRow(section, at, setting);
   }
 }

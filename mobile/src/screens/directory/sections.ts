@@ -1,5 +1,11 @@
-import { letterSections, type Person, type SearchResult } from '@church-directory/core';
+import {
+  letterSections,
+  type DirectoryIndex,
+  type Person,
+  type SearchResult,
+} from '@church-directory/core';
 import type { TFunction } from 'i18next';
+import { familyLabel, familyWording, labelText } from '../families/familyLabel';
 
 export type Matches = Pick<SearchResult<Person, never, never>, 'byName' | 'byFamily' | 'byGroup'>;
 
@@ -7,13 +13,20 @@ export type Matches = Pick<SearchResult<Person, never, never>, 'byName' | 'byFam
 export interface Section {
   kind: keyof Matches | 'letter' | 'recent' | 'close';
   title?: string;
+  /** Tells apart two sections of one title. */
+  id?: string;
   people: readonly Person[];
   start: number;
   end: number;
 }
 
-function whole(kind: Section['kind'], people: readonly Person[], title?: string): Section[] {
-  return people.length > 0 ? [{ kind, title, people, start: 0, end: people.length }] : [];
+function whole(
+  kind: Section['kind'],
+  people: readonly Person[],
+  title?: string,
+  id?: string,
+): Section[] {
+  return people.length > 0 ? [{ kind, title, id, people, start: 0, end: people.length }] : [];
 }
 
 const byLetter = new WeakMap<readonly Person[], Section[]>();
@@ -33,13 +46,30 @@ export function browsingSections(everyone: Person[], recents: Person[], t: TFunc
   return [...whole('recent', recents, t('directory.recents')), ...lettersOf(everyone)];
 }
 
-export function matchSections(matches: Matches, close: Person[], t: TFunction): Section[] {
+export function matchSections(
+  index: DirectoryIndex,
+  text: string,
+  matches: Matches,
+  t: TFunction,
+): Section[] {
+  const wording = familyWording(t);
   return [
     ...whole('byName', matches.byName),
-    ...whole('byFamily', matches.byFamily, t('directory.byFamily')),
-    ...whole('byGroup', matches.byGroup, t('directory.byGroup')),
-    ...whole('close', close, t('directory.closeMatches')),
+    ...index
+      .underFamilies(matches.byFamily)
+      .flatMap(({ under, people }) =>
+        whole('byFamily', people, labelText(familyLabel(under, wording)), under.id),
+      ),
+    ...index
+      .underGroups(matches.byGroup, text)
+      .flatMap(({ under, people }) => whole('byGroup', people, under.name, under.id)),
   ];
+}
+
+export function withCloseMatches(sections: Section[], close: Person[], t: TFunction): Section[] {
+  if (close.length === 0) return sections;
+  const title = t(sections.length > 0 ? 'directory.closeMatches' : 'directory.didYouMean');
+  return sections.concat(whole('close', close, title));
 }
 
 export function countOf({ byName, byFamily, byGroup }: Matches): number {

@@ -3,12 +3,19 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopy } from '@/hooks/useCopy';
+import { useIsTimeForClose } from '@/hooks/useIsTimeForClose';
 import { AFTER_PAINT_MS, useSearchIndex } from '@/hooks/useSearchIndex';
 import { findById } from '@/stores/copy/lookups';
 import { restoreRecents, useRecentIds } from '@/stores/copy/recents';
 import { findActivePerson } from '@/stores/copy/rosters';
 import { useSearch, type Query } from '@/stores/copy/search';
-import { browsingSections, matchSections, type Section } from './sections';
+import {
+  browsingSections,
+  countOf,
+  matchSections,
+  withCloseMatches,
+  type Section,
+} from './sections';
 
 const NO_ONE: Person[] = [];
 
@@ -20,19 +27,27 @@ function useLiveQuery(): Query {
   return useMemo(() => ({ text: text.trim(), groupId, familyId }), [text, groupId, familyId]);
 }
 
-/** A sync leaves the earlier answer up until the new one is there, so that the list does not jump. */
-function useCloseMatches(index: DirectoryIndex, query: Query): Person[] {
-  const [answer, setAnswer] = useState<{ query: Query; people: Person[] }>();
-  const shown = answer?.query === query ? answer.people : NO_ONE;
+function useCloseMatches(index: DirectoryIndex, query: Query, hasMatches: boolean): Person[] {
+  const isTime = useIsTimeForClose(query.text, hasMatches);
+  return useMemo(() => {
+    const people = isTime ? index.closeMatches(query.text, query) : NO_ONE;
+    return people.length > 0 ? people : NO_ONE;
+  }, [index, query, isTime]);
+}
+
+/** Builds the index before the typing rather than during it, in steps that a keystroke can come between. */
+function useWarmUp(index: DirectoryIndex): void {
   useEffect(() => {
-    if (!query.text) return;
-    const timer = setTimeout(() => {
-      const people = index.closeMatches(query.text, query);
-      setAnswer(people.length > 0 ? { query, people } : undefined);
+    const closeSteps = index.warmUpClose();
+    function nextStep() {
+      if (!closeSteps.next().done) timer = setTimeout(nextStep);
+    }
+    let timer = setTimeout(() => {
+      index.warmUp();
+      timer = setTimeout(nextStep, AFTER_PAINT_MS);
     }, AFTER_PAINT_MS);
     return () => clearTimeout(timer);
-  }, [index, query]);
-  return shown;
+  }, [index]);
 }
 
 /** They change only while out of sight, so that opening someone never shifts the list under the pointer. */
@@ -54,6 +69,7 @@ export interface Results {
   index: DirectoryIndex;
   query: Query;
   found: ReturnType<DirectoryIndex['search']>;
+  close: Person[];
   sections: Section[];
 }
 
@@ -62,22 +78,16 @@ export function useResults(): Results {
   const index = useSearchIndex();
   const query = useLiveQuery();
   const found = useMemo(() => index.search(query.text, query), [index, query]);
-  const close = useCloseMatches(index, query);
+  const close = useCloseMatches(index, query, countOf(found) > 0);
   const recents = useRecents(!query.text && !query.groupId && !query.familyId);
-  const sections = useMemo(
+  const matched = useMemo(
     () =>
-      query.text ? matchSections(found, close, t) : browsingSections(found.byName, recents, t),
-    [query, found, close, recents, t],
+      query.text
+        ? matchSections(index, query.text, found, t)
+        : browsingSections(found.byName, recents, t),
+    [index, query, found, recents, t],
   );
-
-  useEffect(() => {
-    const timers = [
-      setTimeout(() => index.warmUp(), AFTER_PAINT_MS),
-      // The first call builds an index, which takes more than a frame: better before the typing than during it.
-      setTimeout(() => index.closeMatches('a'), 3 * AFTER_PAINT_MS),
-    ];
-    return () => timers.forEach(clearTimeout);
-  }, [index]);
-
-  return { index, query, found, sections };
+  const sections = useMemo(() => withCloseMatches(matched, close, t), [matched, close, t]);
+  useWarmUp(index);
+  return { index, query, found, close, sections };
 }

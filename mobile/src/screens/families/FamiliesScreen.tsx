@@ -1,6 +1,8 @@
+import { findFamilies } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FamilyRow } from '@/components/directory/FamilyRow';
+import { mapFound } from '@/components/directory/listed';
 import { Page } from '@/components/ui/Page';
 import { Placeholder } from '@/components/ui/Placeholder';
 import { RowCard } from '@/components/ui/RowCard';
@@ -20,7 +22,9 @@ export function FamiliesScreen({ navigation }: ScreenProps<'Families'>): ReactEl
       <SearchableList
         label={t('directory.searchFamilies')}
         find={(text) =>
-          index.searchFamilies(text).filter(({ id }) => peopleOfFamily(people, id).length > 0)
+          mapFound(findFamilies(index, text), (families) =>
+            families.filter(({ id }) => peopleOfFamily(people, id).length > 0),
+          )
         }
         renderRow={(family) => (
           <RowCard>

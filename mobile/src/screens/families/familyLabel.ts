@@ -22,7 +22,10 @@ export function familyLabel({ name }: Family, wording: LabelWording): Label {
   return SAYS_FAMILY.test(name) ? { before: '', name, after: '' } : { ...wording, name };
 }
 
-export function familyTitle(family: Family, t: TFunction): string {
-  const { before, name, after } = familyLabel(family, familyWording(t));
+export function labelText({ before, name, after }: Label): string {
   return before + name + after;
+}
+
+export function familyTitle(family: Family, t: TFunction): string {
+  return labelText(familyLabel(family, familyWording(t)));
 }

@@ -1,4 +1,7 @@
 import { create } from 'zustand';
+import { keptInTab } from '@/platform/tabStorage';
+import { parseStored } from '@/stores/readJson';
+import { useSession } from '@/stores/session/session';
 import { whenSignedOut } from '@/stores/session/signOutTasks';
 
 export interface Query {
@@ -7,11 +10,24 @@ export interface Query {
   familyId: string | null;
 }
 
-/** What the Directory is asked for. It lives in memory only, and never in the address. */
-export const useSearch = create<Query>(() => ({ text: '', groupId: null, familyId: null }));
+const EMPTY: Query = { text: '', groupId: null, familyId: null };
+const kept = keptInTab('search');
+const userId = () => useSession.getState().account?.userId;
+
+function keptQuery(): Query {
+  const stored = parseStored<{ userId?: string; query: Query }>(kept.get() ?? undefined);
+  return stored && stored.userId === userId() ? stored.query : EMPTY;
+}
+
+/** What the Directory is asked for. It outlasts a reload, and is never in the address. */
+export const useSearch = create<Query>(keptQuery);
 
 export function changeSearch(changes: Partial<Query>): void {
   useSearch.setState(changes);
+  kept.set(JSON.stringify({ userId: userId(), query: useSearch.getState() }));
 }
 
-whenSignedOut(() => changeSearch(useSearch.getInitialState()));
+whenSignedOut(() => {
+  useSearch.setState(EMPTY);
+  kept.set(null);
+});

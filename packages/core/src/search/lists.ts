@@ -11,10 +11,11 @@ export interface Found<Row> {
   close: () => Row[];
 }
 
-export function findPeople<Person extends PersonRow>(
-  index: DirectoryIndex<Person, NamedRow, NamedRow>,
-  text: string,
-): Found<Person> {
+export function findPeople<
+  Person extends PersonRow,
+  Family extends NamedRow,
+  Group extends NamedRow,
+>(index: DirectoryIndex<Person, Family, Group>, text: string): Found<Person> {
   const { byName, byFamily, byGroup } = index.search(text);
   return { matches: byName.concat(byFamily, byGroup), close: () => index.closeMatches(text) };
 }
@@ -46,10 +47,11 @@ function findRows<Row>(ownMatches: Row[], text: string, standIns: () => StandIns
 }
 
 /** By their own name first, and then by their people's first names too. */
-export function findFamilies<Family extends NamedRow>(
-  index: DirectoryIndex<PersonRow, Family, NamedRow>,
-  text: string,
-): Found<Family> {
+export function findFamilies<
+  Person extends PersonRow,
+  Family extends NamedRow,
+  Group extends NamedRow,
+>(index: DirectoryIndex<Person, Family, Group>, text: string): Found<Family> {
   return findRows(index.searchFamilies(text), text, () =>
     once(familyStandIns, index, () => {
       const families = index.searchFamilies('');
@@ -66,10 +68,11 @@ export function findFamilies<Family extends NamedRow>(
   );
 }
 
-export function findGroups<Group extends NamedRow>(
-  index: DirectoryIndex<PersonRow, NamedRow, Group>,
-  text: string,
-): Found<Group> {
+export function findGroups<
+  Person extends PersonRow,
+  Family extends NamedRow,
+  Group extends NamedRow,
+>(index: DirectoryIndex<Person, Family, Group>, text: string): Found<Group> {
   return findRows(index.searchGroups(text), text, () =>
     once(groupStandIns, index, () => {
       const groups = index.searchGroups('');

@@ -1,4 +1,4 @@
-import type { Family } from '@church-directory/core';
+import { findFamilies, type Family } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
@@ -12,7 +12,7 @@ export function FamilyPicker(props: PickerProps<Family>): ReactElement {
     <Picker
       {...props}
       label={t('directory.searchFamilies')}
-      find={(text) => index.searchFamilies(text)}
+      find={(text) => findFamilies(index, text)}
       renderRow={(family, onPress) => <FamilyRow family={family} onPress={onPress} />}
     />
   );

@@ -1,4 +1,4 @@
-import type { Group } from '@church-directory/core';
+import { findGroups, type Group } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
@@ -12,7 +12,7 @@ export function GroupPicker(props: PickerProps<Group>): ReactElement {
     <Picker
       {...props}
       label={t('directory.searchGroups')}
-      find={(text) => index.searchGroups(text)}
+      find={(text) => findGroups(index, text)}
       renderRow={(group, onPress) => <GroupRow group={group} onPress={onPress} />}
     />
   );

@@ -1,17 +1,12 @@
-import type { DirectoryIndex, Person } from '@church-directory/core';
+import { findPeople, type Person } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { findById } from '@/stores/copy/lookups';
+import { joinFound } from '@/components/directory/listed';
 import { PersonRow } from '@/components/directory/PersonRow';
 import { Picker, type PickerProps } from './Picker';
-
-function matchesIn(index: DirectoryIndex, text: string): Person[] {
-  const { byName, byFamily, byGroup } = index.search(text);
-  const matches = byName.concat(byFamily, byGroup);
-  return matches.length > 0 ? matches : index.closeMatches(text);
-}
 
 export function PersonPicker({
   includesArchived,
@@ -26,12 +21,13 @@ export function PersonPicker({
     <Picker
       {...props}
       label={t('directory.searchPeople')}
-      find={(text) => indexes.flatMap((index) => matchesIn(index, text))}
+      find={(text) => joinFound(indexes.map((index) => findPeople(index, text)))}
       renderRow={(person, onPress) => (
         <PersonRow
           person={person}
           detail={[
             person.status === 'archived' && t('directory.archived'),
+            person.otherNames,
             findById(families, person.familyId)?.name,
             person.email,
           ]

@@ -1,8 +1,10 @@
+import type { Found } from '@church-directory/core';
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { asFound, mapFound } from '@/components/directory/listed';
 import { SearchableList, type SearchableListHandle } from '@/components/directory/SearchableList';
 
 export interface PickerProps<Row> {
@@ -28,7 +30,7 @@ export function Picker<Row extends { id: string }>({
   renderRow,
 }: PickerProps<Row> & {
   label: string;
-  find: (text: string) => Row[];
+  find: (text: string) => Row[] | Found<Row>;
   renderRow: (row: Row, onPress: () => void) => ReactElement;
 }): ReactElement {
   const { t } = useTranslation();
@@ -43,7 +45,9 @@ export function Picker<Row extends { id: string }>({
       <SearchableList
         ref={list}
         label={label}
-        find={(text) => find(text).filter(({ id }) => !excluded.has(id))}
+        find={(text) =>
+          mapFound(asFound(find(text)), (rows) => rows.filter(({ id }) => !excluded.has(id)))
+        }
         renderRow={(row) => renderRow(row, () => pick(row))}
         whenEmpty={<Placeholder icon="search" title={t('directory.nothingToPick')} />}
         onOnlyRow={pick}

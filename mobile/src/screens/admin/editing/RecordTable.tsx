@@ -1,5 +1,6 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type FlatList } from 'react-native';
+import { CloseHeading, type Listed } from '@/components/directory/listed';
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { List } from '@/components/ui/List';
@@ -20,12 +21,14 @@ interface TableColumn<Item> {
 }
 
 interface RecordTableProps<Item> {
-  items: Item[];
+  items: Listed<Item>;
   /** The list returns to its top when this changes. */
   query: string;
   /** The first holds the name. */
   columns: [TableColumn<Item>, ...TableColumn<Item>[]];
   pictureOf: (item: Item) => ReactElement;
+  /** A badge to go with the name. */
+  markOf?: (item: Item) => ReactNode;
   onOpen: (item: Item) => void;
 }
 
@@ -35,6 +38,7 @@ export function RecordTable<Item extends { id: string }>({
   query,
   columns,
   pictureOf,
+  markOf,
   onOpen,
 }: RecordTableProps<Item>): ReactElement {
   const { hasTwoPanes } = useLayout();
@@ -46,28 +50,29 @@ export function RecordTable<Item extends { id: string }>({
     <Pressable onPress={() => onOpen(item)} style={styles.cells}>
       {pictureOf(item)}
       {columns.map((column) => (
-        <Text
-          key={column.heading}
-          look={column === name ? 'title' : 'body'}
-          numberOfLines={2}
-          style={{ flex: column.flex }}
-        >
-          {column.textOf(item)}
-        </Text>
+        <View key={column.heading} style={[styles.cell, { flex: column.flex }]}>
+          <Text look={column === name ? 'title' : 'body'} numberOfLines={2} style={styles.text}>
+            {column.textOf(item)}
+          </Text>
+          {column === name && markOf?.(item)}
+        </View>
       ))}
       <Icon name="chevron-right" size={CHEVRON} tone="outline" />
     </Pressable>
   );
   const listRow = (item: Item) => (
-    <ListRow
-      title={name.textOf(item) ?? ''}
-      detail={details
-        .map(({ textOf, isWideOnly }) => !isWideOnly && textOf(item))
-        .filter(Boolean)
-        .join(' · ')}
-      start={pictureOf(item)}
-      onPress={() => onOpen(item)}
-    />
+    <>
+      <ListRow
+        title={name.textOf(item) ?? ''}
+        detail={details
+          .map(({ textOf, isWideOnly }) => !isWideOnly && textOf(item))
+          .filter(Boolean)
+          .join(' · ')}
+        start={pictureOf(item)}
+        onPress={() => onOpen(item)}
+      />
+      <View style={[styles.cell, styles.underName]}>{markOf?.(item)}</View>
+    </>
   );
 
   return (
@@ -83,10 +88,13 @@ export function RecordTable<Item extends { id: string }>({
       )}
       <List
         ref={list}
-        data={items}
+        data={items.rows}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => (
-          <View style={styles.line}>{hasTwoPanes ? tableRow(item) : listRow(item)}</View>
+        renderItem={({ item, index }) => (
+          <>
+            {index === items.closeFrom && <CloseHeading isAlone={index === 0} />}
+            <View style={styles.line}>{hasTwoPanes ? tableRow(item) : listRow(item)}</View>
+          </>
         )}
       />
     </Card>
@@ -108,5 +116,8 @@ const styles = StyleSheet.create({
     paddingLeft: space.lg + TOUCH_TARGET + space.md,
     paddingRight: space.lg + CHEVRON + space.md,
   },
+  cell: { alignItems: 'flex-start' },
+  text: { maxWidth: '100%' },
+  underName: { paddingLeft: TOUCH_TARGET + space.md },
   cells: { flexDirection: 'row', alignItems: 'center', gap: space.md },
 });

@@ -1,5 +1,7 @@
+import { findFamilies } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useListed } from '@/components/directory/listed';
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Page } from '@/components/ui/Page';
@@ -16,7 +18,7 @@ export function ManageFamiliesScreen({ navigation }: ScreenProps<'ManageFamilies
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const people = useCopy((copy) => copy.people);
-  const families = useSearchIndex().searchFamilies(text);
+  const families = useListed(text, findFamilies(useSearchIndex(), text));
   const open = (id: string) => navigation.navigate('EditFamily', { id });
   return (
     <Page
@@ -26,7 +28,7 @@ export function ManageFamiliesScreen({ navigation }: ScreenProps<'ManageFamilies
       actions={<Button icon="plus" label={t('editors.family.add')} onPress={() => open(NEW)} />}
     >
       <SearchBox label={t('directory.searchFamilies')} value={text} onChangeText={setText} />
-      {families.length > 0 ? (
+      {families.rows.length > 0 ? (
         <RecordTable
           items={families}
           query={text}

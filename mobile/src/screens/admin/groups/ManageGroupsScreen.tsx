@@ -1,6 +1,7 @@
-import { fullName, type Group } from '@church-directory/core';
+import { findGroups, fullName, type Group } from '@church-directory/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useListed } from '@/components/directory/listed';
 import { Button } from '@/components/ui/Button';
 import { IconDisc } from '@/components/ui/IconDisc';
 import { Page } from '@/components/ui/Page';
@@ -18,7 +19,7 @@ export function ManageGroupsScreen({ navigation }: ScreenProps<'ManageGroups'>):
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const copy = useCopy((whole) => whole);
-  const groups = useSearchIndex().searchGroups(text);
+  const groups = useListed(text, findGroups(useSearchIndex(), text));
   const open = (id: string) => navigation.navigate('EditGroup', { id });
   const leadersOf = ({ id }: Group) =>
     rowsOfGroup(copy.groupMembers, id)
@@ -35,7 +36,7 @@ export function ManageGroupsScreen({ navigation }: ScreenProps<'ManageGroups'>):
       actions={<Button icon="plus" label={t('editors.group.add')} onPress={() => open(NEW)} />}
     >
       <SearchBox label={t('directory.searchGroups')} value={text} onChangeText={setText} />
-      {groups.length > 0 ? (
+      {groups.rows.length > 0 ? (
         <RecordTable
           items={groups}
           query={text}

@@ -2,6 +2,9 @@ import { fullName, type Person } from '@church-directory/core';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Avatar } from '@/components/directory/Avatar';
+import { findByNameOrContact } from '@/components/directory/findByNameOrContact';
+import { useListed, type Listed } from '@/components/directory/listed';
+import { Badge } from '@/components/ui/Badge';
 import { Button } from '@/components/ui/Button';
 import { Choice } from '@/components/form/Choice';
 import { Page } from '@/components/ui/Page';
@@ -16,12 +19,12 @@ import { RecordTable } from '../editing/RecordTable';
 
 const statuses = ['active', 'archived'] as const;
 
-function useMatches(status: Person['status'], text: string): Person[] {
+function useMatches(status: Person['status'], text: string): Listed<Person> {
   const index = useSearchIndex(status);
-  return useMemo(() => {
-    const { byName, byFamily, byGroup } = index.search(text);
-    return byName.concat(byFamily, byGroup);
-  }, [index, text]);
+  return useListed(
+    text,
+    useMemo(() => findByNameOrContact(index, text), [index, text]),
+  );
 }
 
 export function ManagePeopleScreen({ navigation }: ScreenProps<'ManagePeople'>): ReactElement {
@@ -40,7 +43,12 @@ export function ManagePeopleScreen({ navigation }: ScreenProps<'ManagePeople'>):
       holdsList
       actions={<Button icon="plus" label={t('editors.person.add')} onPress={() => open(NEW)} />}
     >
-      <SearchBox label={t('directory.searchPeople')} value={text} onChangeText={setText} />
+      <SearchBox
+        label={t('directory.searchPeople')}
+        placeholder={t('directory.searchPeopleHint')}
+        value={text}
+        onChangeText={setText}
+      />
       <Choice
         label={t('editors.person.status')}
         isLabelHidden
@@ -48,14 +56,17 @@ export function ManagePeopleScreen({ navigation }: ScreenProps<'ManagePeople'>):
         onChange={setStatus}
         options={statuses.map((value) => ({
           value,
-          label: t(`editors.person.${value}Count`, { total: matches[value].length }),
+          label: t(`editors.person.${value}Count`, { total: matches[value].rows.length }),
         }))}
       />
-      {matches[status].length > 0 ? (
+      {matches[status].rows.length > 0 ? (
         <RecordTable
           items={matches[status]}
           query={`${status} ${text}`}
           pictureOf={(person) => <Avatar person={person} />}
+          markOf={({ unlisted }) =>
+            unlisted && <Badge icon="lock" label={t('directory.unlisted')} />
+          }
           onOpen={({ id }) => open(id)}
           columns={[
             { heading: t('editors.name'), flex: 3, textOf: fullName },
@@ -75,7 +86,7 @@ export function ManagePeopleScreen({ navigation }: ScreenProps<'ManagePeople'>):
         />
       ) : text ? (
         <Placeholder icon="search" title={t('directory.nothingFound')}>
-          {matches[otherStatus].length > 0 && (
+          {matches[otherStatus].rows.length > 0 && (
             <Button
               kind="secondary"
               label={t(`editors.person.${otherStatus}Matches`)}

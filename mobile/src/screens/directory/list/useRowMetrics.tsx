@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Dimensions, StyleSheet } from 'react-native';
 import { Text } from '@/components/ui/Text';
 import { space, TOUCH_TARGET } from '@/constants/theme';
+import { useTextScale } from '@/hooks/useRoom';
 import { lineCount } from './lineCount';
 
 export const ROW_PADDING = space.md;
@@ -14,6 +15,8 @@ const NAME_CHARACTER = 9.4;
 const DETAIL_CHARACTER = 6.9;
 /** Capitals and most other scripts are this much wider than small Latin letters. */
 const WITHOUT_SMALL_LETTERS = 1.3;
+/** Han, kana and Hangul are as wide as two of them. */
+const FULL_WIDTH = /[\u2e80-\ud7af\uf900-\ufaff\uff01-\uff60]/g;
 const BESIDE_TEXT = TOUCH_TARGET + 3 * ROW_PADDING;
 
 export interface RowMetrics {
@@ -25,7 +28,8 @@ export interface RowMetrics {
 
 function metricsFor(width: number, scale: number): RowMetrics {
   const linesIn = (room: number, character: number) => {
-    return (text: string) => {
+    return (spelled: string) => {
+      const text = spelled.replace(FULL_WIDTH, 'xx');
       const each = character * scale * (/[a-z]/.test(text) ? 1 : WITHOUT_SMALL_LETTERS);
       return lineCount(text, Math.max(1, Math.floor(room / each)));
     };
@@ -50,9 +54,8 @@ function metricsFor(width: number, scale: number): RowMetrics {
  * unseen line of text to put beside the list, since a browser reports its text size no other way.
  */
 export function useRowMetrics(): { metrics: RowMetrics; ruler: ReactElement } {
-  const { width: windowWidth, fontScale } = Dimensions.get('window');
-  const [width, setWidth] = useState(windowWidth - 2 * space.lg);
-  const [scale, setScale] = useState(fontScale);
+  const [width, setWidth] = useState(Dimensions.get('window').width - 2 * space.lg);
+  const scale = useTextScale();
   const metrics = useMemo(() => metricsFor(width, scale), [width, scale]);
   const ruler = useMemo(
     () => (
@@ -61,8 +64,10 @@ export function useRowMetrics(): { metrics: RowMetrics; ruler: ReactElement } {
         aria-hidden
         style={styles.ruler}
         onLayout={({ nativeEvent: { layout } }) => {
+          // A screen that another covers measures nothing.
+          if (layout.height === 0) return;
           setWidth(layout.width);
-          setScale(layout.height / NAME_LINE);
+          useTextScale.setState(layout.height / NAME_LINE);
         }}
       >
         {'\u00a0'}
