@@ -1,9 +1,9 @@
 import { initials, type Named } from '@church-directory/core';
-import { Image } from 'expo-image';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { avatarColors, color, radius } from '@/constants/theme';
 import { usePhoto } from '@/hooks/usePhoto';
+import { FillingImage } from '@/platform/FillingImage';
 import { LeanView, LeanText } from '@/platform/lean';
 import { fontFamily } from '@/platform/typeface';
 
@@ -17,15 +17,7 @@ function colorOf(id: string): string | undefined {
 
 function Portrait({ photoUrl, size }: { photoUrl: string; size: number }): ReactElement | null {
   const source = usePhoto(photoUrl, size <= THUMBNAIL_UP_TO ? 'thumbnail' : 'full');
-  return source ? (
-    <Image
-      source={source}
-      recyclingKey={source}
-      cachePolicy="memory"
-      accessibilityLabel=""
-      style={StyleSheet.absoluteFill}
-    />
-  ) : null;
+  return source ? <FillingImage source={source} /> : null;
 }
 
 /** A person's photo, over the initials that show until it does. The name always stands beside it. */
