@@ -1,9 +1,12 @@
+import { clearTabStorage } from './tabStorage.web';
+
 let mustLeave = false;
 
 // Tabs share one cookie and one storage, so none may go on as a user who has left.
 const accountChanges = 'BroadcastChannel' in window ? new BroadcastChannel('account') : null;
 accountChanges?.addEventListener('message', () => {
   mustLeave = true;
+  clearTabStorage();
   location.replace('/');
 });
 
