@@ -1,3 +1,5 @@
+// Sets up the loader that fetches the polyfills.
+import 'expo';
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { withPolyfills } from '@/platform/polyfills';

@@ -6,7 +6,7 @@ const onPhones = {
 
 /** The browser tests run without these. No test runs a phone's bundle, so it keeps them. */
 const onTheWeb = {
-  zod: /\/(locales\/index|compile|serialize|deserialize|from-json-schema|json-schema-generator)\./,
+  zod: /\/(locales\/index|compile|serialize|deserialize|[\w-]*json-schema[\w-]*)\./,
   // Only XMLHttpRequest reports an upload's progress, and axios prefers it.
   axios: /^\.\/fetch\.js$/,
   // Animated's lists, which would run at every launch.

@@ -49,7 +49,7 @@
           visibility: hidden;
         }
       }
-      /* Safari 15, Chrome 88 and Firefox 89 are the first with this, and the oldest that run the app. */
+      /* It came with Safari 15 and Chrome 88, the oldest that run the app. */
       #root {
         display: none;
       }
@@ -68,11 +68,11 @@
     <div id="too-old" class="note">
       <p>
         This browser is too old for the directory. Please update it, or use another device. It needs
-        iOS 15, Chrome 88 or Firefox 89, or later.
+        iOS 15, Chrome 88 or Firefox 90, or later.
       </p>
       <p lang="es">
         Este navegador es demasiado antiguo para el directorio. Actualízalo o usa otro dispositivo.
-        Se necesita iOS 15, Chrome 88 o Firefox 89, o posterior.
+        Se necesita iOS 15, Chrome 88 o Firefox 90, o posterior.
       </p>
     </div>
     <div id="root">

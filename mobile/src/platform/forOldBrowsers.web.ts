@@ -1,4 +1,4 @@
-// What the app or its libraries use, and Safari 15, Chrome 88 or Firefox 89 lacks.
+// What the app or its libraries use, and Safari 15, Chrome 88 or Firefox 90 lacks.
 import 'core-js/stable/array/at';
 import 'core-js/stable/array/find-last';
 import 'core-js/stable/array/find-last-index';
