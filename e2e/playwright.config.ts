@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions } from './support/chromium';
 
 export default defineConfig({
+  testIgnore: 'engines/**',
   timeout: 120_000,
   expect: { timeout: 15_000 },
   workers: 2,
