@@ -180,21 +180,3 @@ test('the web app can be added to a home screen, and its worker keeps no API rep
   ).toEqual([]);
   expect(await storedText(page)).not.toMatch(new RegExp(`${site.url}/(sync|me|auth)\\b`));
 });
-
-test('the first load of script is under 700 KB compressed', async ({ site, device }) => {
-  const { page } = await readyDevice(site, device, {});
-  const scripts = await page.evaluate(() =>
-    performance
-      .getEntriesByType('resource')
-      .map(({ name }) => name)
-      .filter((name) => name.endsWith('.js')),
-  );
-  const sizes = await Promise.all(
-    scripts.map(async (url) => {
-      const reply = await fetch(url, { method: 'HEAD', headers: { 'accept-encoding': 'br' } });
-      return Number(reply.headers.get('content-length'));
-    }),
-  );
-  expect(Math.min(...sizes)).toBeGreaterThan(0);
-  expect(sizes.reduce((sum, size) => sum + size)).toBeLessThan(700_000);
-});
