@@ -6,8 +6,8 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Page } from '@/components/ui/Page';
 import { space } from '@/constants/theme';
-import { useIsCramped } from '@/hooks/useIsCramped';
 import { useLayout } from '@/hooks/useLayout';
+import { useRoom } from '@/hooks/useRoom';
 import { pushParams } from '@/navigation/pushParams';
 import type { TabRoutes } from '@/navigation/routes';
 import { useTabBarRoom } from '@/navigation/tabBarRoom';
@@ -22,9 +22,9 @@ export function DirectoryScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { hasTwoPanes, hasSideBar } = useLayout();
-  const isCramped = useIsCramped();
+  const { isCramped, isLow } = useRoom();
   const needsRoom = useSearch(({ text }) => text !== '' && isCramped);
-  useTabBarRoom(needsRoom);
+  useTabBarRoom(needsRoom && isLow);
   const isFocused = useIsFocused();
   const openId = route.params?.personId;
 
