@@ -24,6 +24,7 @@ test('a reload on a person keeps the search, and signing out wipes it', async ({
   const page = await device((await smallParish(site)).member, { size: 'desktop' });
   await box(page).fill('ruiz');
   await button(page, /^Ana Ruiz/).click();
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('ruiz'));
   await page.reload();
   await expect(heading(page, 'Ana Ruiz')).toBeVisible();
   await expect(box(page)).toHaveValue('ruiz');
@@ -31,8 +32,9 @@ test('a reload on a person keeps the search, and signing out wipes it', async ({
 
   const otherTab = await page.context().newPage();
   await otherTab.goto('/settings');
-  await button(otherTab, 'Sign out').first().click();
-  await expect(page.getByRole('textbox', { name: 'E-mail' })).toBeVisible();
+  await button(otherTab, 'Sign out').click();
+  await button(otherTab.getByRole('dialog'), 'Sign out').click();
+  await expect(page).toHaveURL(/sign-in/);
   expect(await page.evaluate(() => JSON.stringify(sessionStorage))).not.toContain('ruiz');
 });
 
@@ -63,11 +65,7 @@ test('the admin’s People table finds by phone and e-mail, and marks the unlist
 }) => {
   const parish = await smallParish(site);
   await parish.addPerson({ firstName: 'Una', lastName: 'Quiet', unlisted: true });
-  const page = await device(parish.admin, { size: 'desktop' });
-  await button(page, 'People')
-    .or(page.getByRole('link', { name: 'People' }))
-    .first()
-    .click();
+  const page = await device(parish.admin, { size: 'desktop', path: '/manage/people' });
   const search = page.getByRole('searchbox', { name: 'Search people' });
   for (const [text, found] of [
     ['555-0100', /^Ana Ruiz/],
@@ -118,6 +116,7 @@ test('a low window keeps the chips and the Offline badge, and close matches work
   await expect(rows(page)).toHaveCount(3);
   await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await page.evaluate(() => navigator.locks.request('user storage', () => {}));
+  await page.waitForFunction(() => JSON.stringify(sessionStorage).includes('smtih'));
   await page.context().setOffline(true);
   await page.reload();
   await expect(tally(page)).toHaveText('3 close matches');

@@ -14,7 +14,7 @@ import { useCopy } from './useCopy';
 
 type Status = Person['status'];
 
-/** Long enough for a list to be painted first, and for a quick typist's next letter. */
+/** Long enough for a list to be painted first. */
 export const AFTER_PAINT_MS = 120;
 
 const searchedLists = ['people', 'families', 'groups', 'groupMembers'] as const;

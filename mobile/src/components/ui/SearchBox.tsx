@@ -14,10 +14,24 @@ interface SearchBoxProps extends InputProps {
   onChangeText: (text: string) => void;
 }
 
-const ClearButton = memo(IconButton);
+const Glass = memo(function Glass(): ReactElement {
+  return (
+    <LeanView style={styles.glass}>
+      <Icon name="search" />
+    </LeanView>
+  );
+});
+
+const ClearButton = memo(function ClearButton({ onPress }: { onPress: () => void }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <LeanView style={styles.clear}>
+      <IconButton icon="x" label={t('directory.clear')} onPress={onPress} />
+    </LeanView>
+  );
+});
 
 export function SearchBox({ label, ref, ...props }: SearchBoxProps): ReactElement {
-  const { t } = useTranslation();
   const input = useRef<TextInput>(null);
   useImperativeHandle(ref, () => input.current!, []);
   const { onChangeText } = props;
@@ -41,14 +55,8 @@ export function SearchBox({ label, ref, ...props }: SearchBoxProps): ReactElemen
         style={styles.input}
         {...props}
       />
-      <LeanView style={styles.glass}>
-        <Icon name="search" />
-      </LeanView>
-      {props.value !== '' && (
-        <LeanView style={styles.clear}>
-          <ClearButton icon="x" label={t('directory.clear')} onPress={clear} />
-        </LeanView>
-      )}
+      <Glass />
+      {props.value !== '' && <ClearButton onPress={clear} />}
     </LeanView>
   );
 }

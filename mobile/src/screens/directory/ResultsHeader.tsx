@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { HomeScreenTip } from '@/components/session/HomeScreenTip';
@@ -29,9 +29,14 @@ export function ResultsHeader({
   const count = countOf(found);
   const isNarrowed = Boolean(query.text || query.groupId || query.familyId);
   const hasOnlyClose = count === 0 && close.length > 0;
-  const tally = hasOnlyClose
-    ? t('directory.closeCount', { count: close.length })
-    : t('directory.people', { count });
+  const closeCount = hasOnlyClose ? close.length : 0;
+  const tally = useMemo(
+    () =>
+      closeCount
+        ? t('directory.closeCount', { count: closeCount })
+        : t('directory.people', { count }),
+    [count, closeCount, t],
+  );
 
   // Browsers read out the `status` below; phones have to be told.
   useEffect(() => {

@@ -52,19 +52,22 @@ export function SearchPane({
   const isOnline = useIsOnline();
   const typed = useSearch(({ text }) => text);
   const families = useCopy((copy) => copy.families);
-  const results = useResults();
-  const { index, query, found, close, sections } = results;
-  const { text } = query;
 
   const { metrics, ruler } = useRowMetrics();
+  // Looking up a text costs more than a search does.
   const wording = useMemo(
     () => ({
+      label: t('directory.search'),
+      hint: t('directory.searchHint'),
       familyWording: familyWording(t),
       groupWording: { before: t('directory.beforeGroups'), after: '' },
       otherNamesWording: { before: t('directory.beforeOtherNames'), after: '' },
     }),
     [t],
   );
+  const results = useResults(wording.familyWording);
+  const { index, query, found, close, sections } = results;
+  const { text } = query;
   const layout = useMemo(
     () => layOut(sections, { index, families, text, metrics, ...wording }),
     [sections, index, families, text, metrics, wording],
@@ -104,8 +107,8 @@ export function SearchPane({
         <LeanView style={styles.box}>
           <SearchBox
             ref={box}
-            label={t('directory.search')}
-            placeholder={t('directory.searchHint')}
+            label={wording.label}
+            placeholder={wording.hint}
             value={typed}
             onChangeText={setText}
             onSubmitEditing={submit}

@@ -1,5 +1,5 @@
 import type { Family, Group } from '@church-directory/core';
-import { memo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
@@ -71,6 +71,7 @@ export function Suggestions({
 }): ReactElement | null {
   const { t } = useTranslation();
   const people = useCopy((copy) => copy.people);
+  const purpose = useMemo(() => t('directory.showOnly'), [t]);
   const groupOffers = nearest(groups, families.length > 0 ? MOST_GROUPS : MOST_IN_ALL)
     .filter(({ id }) => id !== query.groupId)
     .map(({ id, name, type }): Offer => ({
@@ -89,7 +90,6 @@ export function Suggestions({
     .filter(({ id, detail }) => detail && id !== query.familyId);
   const offers = [...groupOffers, ...familyOffers];
   if (offers.length === 0) return null;
-  const purpose = t('directory.showOnly');
   return (
     <LeanScrollRow style={styles.strip}>
       {offers.map((offer, at) => (

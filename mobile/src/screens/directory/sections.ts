@@ -5,7 +5,7 @@ import {
   type SearchResult,
 } from '@church-directory/core';
 import type { TFunction } from 'i18next';
-import { familyLabel, familyWording, labelText } from '../families/familyLabel';
+import { familyLabel, labelText, type LabelWording } from '../families/familyLabel';
 
 export type Matches = Pick<SearchResult<Person, never, never>, 'byName' | 'byFamily' | 'byGroup'>;
 
@@ -50,9 +50,8 @@ export function matchSections(
   index: DirectoryIndex,
   text: string,
   matches: Matches,
-  t: TFunction,
+  wording: LabelWording,
 ): Section[] {
-  const wording = familyWording(t);
   return [
     ...whole('byName', matches.byName),
     ...index

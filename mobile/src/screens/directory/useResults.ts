@@ -9,6 +9,7 @@ import { findById } from '@/stores/copy/lookups';
 import { restoreRecents, useRecentIds } from '@/stores/copy/recents';
 import { findActivePerson } from '@/stores/copy/rosters';
 import { useSearch, type Query } from '@/stores/copy/search';
+import type { LabelWording } from '../families/familyLabel';
 import {
   browsingSections,
   countOf,
@@ -73,7 +74,7 @@ export interface Results {
   sections: Section[];
 }
 
-export function useResults(): Results {
+export function useResults(familyWording: LabelWording): Results {
   const { t } = useTranslation();
   const index = useSearchIndex();
   const query = useLiveQuery();
@@ -83,9 +84,9 @@ export function useResults(): Results {
   const matched = useMemo(
     () =>
       query.text
-        ? matchSections(index, query.text, found, t)
+        ? matchSections(index, query.text, found, familyWording)
         : browsingSections(found.byName, recents, t),
-    [index, query, found, recents, t],
+    [index, query, found, recents, familyWording, t],
   );
   const sections = useMemo(() => withCloseMatches(matched, close, t), [matched, close, t]);
   useWarmUp(index);

@@ -10,6 +10,9 @@ export interface Query {
   familyId: string | null;
 }
 
+/** Writing at once would be a tenth of a keystroke's work before its paint. */
+const SAVE_AFTER_MS = 50;
+
 const EMPTY: Query = { text: '', groupId: null, familyId: null };
 const kept = keptInTab('search');
 const userId = () => useSession.getState().account?.userId;
@@ -22,12 +25,19 @@ function keptQuery(): Query {
 /** What the Directory is asked for. It outlasts a reload, and is never in the address. */
 export const useSearch = create<Query>(keptQuery);
 
+let saving: ReturnType<typeof setTimeout> | undefined;
+
 export function changeSearch(changes: Partial<Query>): void {
   useSearch.setState(changes);
-  kept.set(JSON.stringify({ userId: userId(), query: useSearch.getState() }));
+  clearTimeout(saving);
+  saving = setTimeout(
+    () => kept.set(JSON.stringify({ userId: userId(), query: useSearch.getState() })),
+    SAVE_AFTER_MS,
+  );
 }
 
 whenSignedOut(() => {
+  clearTimeout(saving);
   useSearch.setState(EMPTY);
   kept.set(null);
 });

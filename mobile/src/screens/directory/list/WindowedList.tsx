@@ -122,7 +122,7 @@ export function WindowedList<Row extends SizedRow>({
 }
 
 const styles = StyleSheet.create({
-  // Browsers would otherwise also move the list to keep its place.
-  scroller: { overflowAnchor: 'none' } as ViewStyle,
+  // Browsers would otherwise also move the list to keep its place, and lay out the page around it.
+  scroller: { overflowAnchor: 'none', contain: 'strict' } as ViewStyle,
   content: { paddingBottom: space.lg },
 });

@@ -31,8 +31,8 @@ const WEIGHT_OF: Record<Field, number> = {
   family: 0.93,
   group: 0.9,
 };
-/** So that `chior` has the Choir before the Northside Choir. */
-const EACH_LETTER_OF_GROUP = 0.001;
+/** For the rest of a name, so that `chior` has the Choir before the Northside Choir. */
+const EACH_OTHER_LETTER = 0.0005;
 /** A group brings dozens of people, so a faint likeness to its name is not enough. */
 const FAINTEST_GROUP = 0.5;
 const ABOUT_AS_WELL = 0.9;
@@ -69,7 +69,7 @@ function fitsAsOneWord(term: string, vocabulary: Vocabulary, leeway: Leeway): Fi
       if (onlyIn?.includes(field) === false || (field === 'group' && quality < FAINTEST_GROUP))
         continue;
       const weight =
-        WEIGHT_OF[field] - (field === 'group' ? EACH_LETTER_OF_GROUP * text.length : 0);
+        WEIGHT_OF[field] - EACH_OTHER_LETTER * Math.max(0, text.length - form.spelling.length);
       fits.push({ quality: quality * weight, name, word: form.spelling });
     }
   }
