@@ -137,6 +137,32 @@ test.each([
   expect(await namesIn('Name,Phone', `"${cell}",555-0100`)).toEqual(names);
 });
 
+test.each([
+  ['Family,Names', 'The Vash Family,"Owen, Greta, Sam"', 'Owen|Vash', 'Greta|Vash', 'Sam|Vash'],
+  ['Family,Names', 'Vash,Owen & Greta', 'Owen|Vash', 'Greta|Vash'],
+  ['Family,Name', 'Vash,"Abra, Sam"', 'Sam|Abra'],
+  ['Last,Husband,Wife', 'Vash,Owen,Greta\nQuill,,Nora', 'Owen|Vash', 'Greta|Vash', 'Nora|Quill'],
+  ['Last,First,Spouse,Children', 'Vash,Owen,widower,grown', 'Owen|Vash'],
+  ['Last,First', 'Vash / Lind,Owen / Greta', 'Owen|Vash', 'Greta|Lind'],
+  [
+    'Apellidos,Nombre,Cónyuge',
+    'Soto Lara,Luis,María Elena Ríos Vega',
+    'Luis|Soto Lara',
+    'María Elena|Ríos Vega',
+  ],
+])('under "%s", the row %j holds %s', async (header, row, ...names) => {
+  expect(await namesIn(header, row)).toEqual(names);
+});
+
+test.each([
+  ['Al: 555-0101 Bo: 555-0102', '555-0101', '555-0102'],
+  ['555-0102 (B); 555-0101 (A)', '555-0101', '555-0102'],
+  ['555-0102 (Bo)', '555-0100', '555-0102'],
+])('a couple’s mobile cell "%s" gives each their own number', async (cell, ...phones) => {
+  const { rows } = await preview(admin, csv('Name,Home Ph.,Cell', `Al & Bo Fox,555-0100,${cell}`));
+  expect(rows.map(({ person }) => person.phone)).toEqual(phones);
+});
+
 test('a row without a last name starts no household, and joins none after a gap or elsewhere', async () => {
   const lines = [
     'Last,First,Address',

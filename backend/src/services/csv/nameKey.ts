@@ -6,9 +6,13 @@ export function nameKey(name: string): string {
   return foldName(name) || name;
 }
 
-/** "The Smith Family", "Smith Household" and "Smith" are one name. */
+/** `Smith` for "The Smith Family" and "Smith Household". */
+export function bareFamilyName(name: string): string {
+  return name.replace(/^(the|(la )?familia) | (family|household)$/gi, '');
+}
+
 export function familyKey(name: string): string {
-  return nameKey(name.replace(/^(the|(la )?familia) | (family|household)$/gi, ''));
+  return nameKey(bareFamilyName(name));
 }
 
 /** The same for a father and his "Jr.", and for Kowalski and Kowalska. */

@@ -59,18 +59,32 @@ export function isRoundedNumber(text: string): boolean {
   return /^\d([.,]\d+)?e\+?\d+$/i.test(text);
 }
 
+const NUMBER = /[+(]?\d[\d ()+.-]{5,30}\d/g;
+
+/** Each number of a cell with the words that go with it, as in `Al: 555-0100 Bo: 555-0101`. */
+export function phonesIn(text: string): string[] {
+  const hasNumber = (part: string) => part.replace(/\D/g, '').length >= 7;
+  const parts = text.split(/:::|[;,/|\n]| or? /).filter((part) => part.trim());
+  if (parts.length > 1 && parts.every(hasNumber)) return parts;
+  const numbers = [...text.matchAll(NUMBER)].filter(([number]) => hasNumber(number));
+  if (numbers.length < 2) return [text];
+  const isLabelFirst = /^\p{L}/u.test(text);
+  const cuts = isLabelFirst
+    ? numbers.slice(0, -1).map(({ index, 0: number }) => index + number.length)
+    : numbers.slice(1).map(({ index }) => index);
+  return [0, ...cuts].map((start, at) => text.slice(start, cuts[at]).trim());
+}
+
 /** The first number of the cell, or the one marked as mobile. */
 export function firstPhone(text: string): string {
   if (/^[\d ()+.-]+$/.test(text)) return text;
-  const hasNumber = (part: string) => part.replace(/\D/g, '').length >= 7;
-  const parts = text.split(/:::|[;,/|\n]| or? /).filter((part) => part.trim());
-  const isList = parts.length > 0 && parts.every(hasNumber);
-  const number = (isList && (parts.find(isMobileLabel) ?? parts[0])) || text;
+  const numbers = phonesIn(text);
   return (
-    number
+    (numbers.find(isMobileLabel) ?? numbers[0] ?? text)
       .replace(ASIDE, '')
       .replace(PHONE_LABEL, '')
       .replace(/^'/, '')
+      .trim()
       .replace(WORDS_AROUND, '$1')
       // An area code may end in a slash.
       .replace(/^([^/]{2,8})\/(?=[^/]{6,}$)/, '$1 ')

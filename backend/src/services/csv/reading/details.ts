@@ -17,7 +17,7 @@ import type { Entry } from './entry';
 import { marksPrivacy, withoutPrivacyMark } from './marks';
 import { joined, type RowReader } from './rowReader';
 
-const LONGEST_CONTACT = 500;
+export const LONGEST_CONTACT = 500;
 /** These are read with the names, or from several columns. */
 const READ_APART: PersonField[] = [
   'firstName',

@@ -37,6 +37,8 @@ export function guessMapping({ headers, rows }: Table): ColumnMapping {
   revise(/^(family|household|familia|hogar)$/, (values) =>
     areNumbers(values) ? 'familyId' : 'family',
   );
+  if (!has('firstName') && !has('fullName'))
+    revise(/^husbands?(first)?(name)?$/, () => 'firstName');
   const lacksLastName = has('firstName') && !has('lastName');
   if (lacksLastName) revise(/^familyname$/, () => 'lastName');
   revise(/^(name|nombre)$/, () =>

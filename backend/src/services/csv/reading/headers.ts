@@ -12,7 +12,7 @@ const DETAIL = '(home|cell|mobile)?(phone|cell|number|email|address|birthday)';
  * A column that is headed by the name of its kind, as in our export, needs no entry.
  */
 const HEADERS: Partial<Record<ColumnKind, string>> = {
-  firstName: 'first|f(irst)?name|(given|christian|fore)names?|nombres|primernombre|nombredepila',
+  firstName: 'first|f(irst)?names?|(given|christian|fore)names?|nombres|primernombre|nombredepila',
   lastName:
     'last|l(ast)?name|surnames?|apellidos?|(primer|segundo|1er|2do|2o)apellido|apellido([12]|paterno|materno)',
   otherNames:
@@ -23,18 +23,18 @@ const HEADERS: Partial<Record<ColumnKind, string>> = {
   email:
     '(home|work|other|personal|primary|main|contact|family)?e?mail\\d?(address|value)?\\d?|(direcciond?e?)?correoe?(lectronico)?\\d?',
   mobile:
-    '(mobile|cell|cellular)(phone|tel)?(number|no)?\\d?|phone(mobile|cell)|(telefono|tel|numero)?(de)?(movil|celular|cel)\\d?|whatsapp',
+    '(mobile|mob|cell|cellular)(phone|ph|tel)?(number|no)?\\d?|phone(mobile|cell)|(telefono|tel|numero)?(de)?(movil|celular|cel)\\d?|whatsapp',
   phone:
-    '(home|work|business|other|primary|main|contact|day|evening)?(phone|telephone|tel)(number|no|home|work)?\\d?(value)?|contactnumber|landline|home|work|(numerode)?(telefonos?|tel|tfno|tlf)(de|del)?(casa|fijo|trabajo|particular|contacto)?\\d?',
+    '(home|hm|work|wk|business|other|primary|main|contact|day|evening|family)?(phones?|ph|telephone|tel)(number|no|home|work)?\\d?(value)?|contactnumber|landline|home|work|(numerode)?(telefonos?|tel|tfno|tlf)(de|del)?(casa|fijo|trabajo|particular|contacto)?\\d?',
   address: `${HOME}(address|street|streetaddress|addressstreet)(line)?\\d?|address1(formatted|street|pobox|extendedaddress)|homeaddresspobox|(apt|apartment|unit)(no|number)?|direccion\\d?|domicilio|calle|colonia`,
-  city: `${HOME}(address1?)?(city|town|suburb)|ciudad|localidad|poblacion|municipio`,
+  city: `${HOME}(address1?)?(city(st(ate)?)?(zip(code)?)?|town|suburb)|ciudad|localidad|poblacion|municipio`,
   region: `${HOME}(address1?)?(state|province|stateprovince|region|county)|provincia|estado`,
   postalCode: `${HOME}(address1?)?(zip|zipcode|postcode|postalcode|zippostalcode)|codigopostal|cp`,
   country: `${HOME}(address1?)?country(region)?|pais`,
   birthday:
-    'birthday|birthdate|dateofbirth|dob|born|bday|(fecha|f)?(de)?(nacimiento|nac|cumpleanos)',
+    'birth(days?|date)?|dateofbirth|dob|born|bday|(fecha|f)?(de)?(nacimiento|nac|cumpleanos)',
   anniversary:
-    '(wedding)?anniversary(date)?|(wedding|marriage)date|dateofmarriage|(fecha)?(de)?(aniversario|boda|matrimonio)(debodas?)?',
+    '(wedding)?anniv(ersary)?(date)?|(wedding|marriage)date|dateofmarriage|(fecha)?(de)?(aniversario|boda|matrimonio)(debodas?)?',
   baptismDate: 'bapti[sz](m|ed|mal)(date|on)?|date(of)?bapti[sz](m|ed)|(fecha)?(de)?bauti(smo|zo)',
   joinDate:
     'join(ed)?date|(date)?joined(on|church)?|membershipdate|membersince|(fecha)?(de)?(ingreso|alta)|fechademembresia|miembrodesde',

@@ -17,6 +17,10 @@ export interface WrittenName extends Named {
 const AND = /\s?[&+/]\s?|\s(?:and|y)\s/i;
 const LIST = new RegExp(`[,;\\n]|${AND.source}`, 'i');
 const ASIDE = /\(([^()]*)\)|["“]([^"“”]*)["”]|([†✝]|^the late |^late )/gi;
+/** What offices write under Spouse or Children in place of a name. */
+const NO_NAME =
+  /^(\P{L}.*|none|no|grown( up)?|adults?|several|married|single|widow(ed|er)?|divorced|separated|ningun[oa]|casad[oa]|solter[oa]|viud[oa])$/iu;
+const TWO_SURNAMES = /^\p{Lu}\p{L}{3,} \p{Lu}/u;
 const PLAIN_WORD = /^[\p{L}'’-]+$/u;
 /** Where two words may be first and last name, these are more often a second first name. */
 const SECOND_NAME =
@@ -73,11 +77,19 @@ export function hasUnnamedSpouse(text: string): boolean {
   return pieces.length > 1 && pieces.some((piece) => isOnlyTitles(piece.text));
 }
 
+/** `Nora`, `Lyle & Petra` or `Owen, Greta, Sam`. Two words around a comma are last and first name. */
+export function hasOnlyFirstNames(text: string, familyName: string): boolean {
+  const pieces = piecesOf(text, LIST);
+  const isFirstName = (piece: { text: string }) =>
+    piece.text !== familyName && !withLastName(piece.text, '').lastName;
+  return pieces.every(isFirstName) && (!text.includes(',') || text.split(',').length > 2);
+}
+
 /** The people of a first-name cell and a last-name cell, such as `Lyle & Petra` and `Tarrow`. */
 export function namesInParts(firstNames: string, lastNames: string): WrittenName[] {
   if (PLAIN_WORD.test(firstNames) && PLAIN_WORD.test(lastNames))
     return [{ firstName: firstNames, lastName: lastNames, asides: [] }];
-  const all = piecesOf(firstNames, AND.test(firstNames) ? LIST : AND);
+  const all = piecesOf(firstNames, AND.test(firstNames) || /,.*,/.test(firstNames) ? LIST : AND);
   const people = all.length > 1 ? all.filter(({ text }) => !isOnlyTitles(text)) : all;
   const surnames = piecesOf(lastNames, people.length > 1 ? /[&/]| and /i : /$^/);
   return people.map(({ text, asides }, at) => {
@@ -126,10 +138,11 @@ export function namesInList(text: string, lastName: string): WrittenName[] {
   const withAges = text
     .replace(/,\s?(?=[js]r\b)/gi, ' ')
     .replace(/(?<=\p{L})[ -]{1,3}(\d[\d/.-]*)(?![^()]*\))/gu, ' ($1)');
+  const shared = withoutSuffix(lastName);
   return piecesOf(withAges, LIST)
-    .filter((piece) => /\p{L}/u.test(piece.text) && !marksDeath(piece.text))
+    .filter((piece) => !NO_NAME.test(piece.text) && !marksDeath(piece.text))
     .map((piece) => ({
-      ...withLastName(piece.text, withoutSuffix(lastName)),
+      ...withLastName(piece.text, shared, { twoSurnames: TWO_SURNAMES.test(shared) }),
       asides: piece.asides,
     }));
 }

@@ -1,11 +1,12 @@
 import { nameField, tidyName, withoutSuffix } from '@church-directory/core';
-import { nameKey } from '../nameKey';
+import { bareFamilyName, nameKey } from '../nameKey';
 import type { Cell } from './columns';
 import { meaningsOf } from './dates';
 import type { Entry } from './entry';
 import { headerKey } from './headers';
 import { marksDeath, marksPrivacy, readTick } from './marks';
 import {
+  hasOnlyFirstNames,
   hasUnnamedSpouse,
   namesInFull,
   namesInList,
@@ -54,13 +55,20 @@ function entryOf(
 }
 
 function namesOf(reader: RowReader, first?: Cell, last?: Cell, full?: Cell): WrittenName[] {
-  const cell = [first, last, full].find((cell) => cell && cell.text.length > LONGEST_NAMES);
+  const cell = [first, last, full, reader.first('family')].find(
+    (cell) => cell && cell.text.length > LONGEST_NAMES,
+  );
   if (cell) return reader.refuse('name', cell) ?? [];
   if (reader.isOwnExport && reader.first('id'))
     return [{ firstName: first?.text ?? '', lastName: last?.text ?? '', asides: [] }];
 
   const source = full ?? first;
   if (source && hasUnnamedSpouse(source.text)) reader.note('unnamedSpouse', source);
+  // A list may have the last name under Family, and only first names beside it.
+  const family = reader.style.columns.columnsOf('lastName').length === 0 && reader.first('family');
+  const familyName = family && bareFamilyName(family.text);
+  if (source && familyName && hasOnlyFirstNames(source.text, familyName))
+    return namesInParts(source.text, familyName);
   if (!full) return namesInParts(first?.text ?? '', last?.text ?? '');
   const names = namesInFull(full.text, nameStyleOf(headerKey(full.header)));
   if (names.length === 0) reader.refuse('noName', full);
@@ -98,7 +106,9 @@ function addOtherNames(reader: RowReader, entry: Entry): void {
 
 /** `above` is the last name of the household that this row may continue. */
 export function readPeople(reader: RowReader, above: string | undefined): RowPeople {
-  const first = reader.first('firstName');
+  const [own, spouseOrOnly] = [reader.first('firstName'), reader.first('spouse')];
+  // Under Husband and Wife, a widow has only the second filled in.
+  const first = own ?? (reader.first('fullName') ? undefined : spouseOrOnly);
   const written = joined(reader.filled('lastName'), ' ');
   const last = written && !reader.isOwnExport && DITTO.test(written.text) ? undefined : written;
   const full = first && last ? undefined : reader.first('fullName');
@@ -123,7 +133,7 @@ export function readPeople(reader: RowReader, above: string | undefined): RowPeo
   addOtherNames(reader, named[0]);
   if (!name.lastName) return { named, children: [], isContinuation };
 
-  const spouseCell = others.length === 0 ? reader.first('spouse') : undefined;
+  const spouseCell = others.length === 0 && first !== spouseOrOnly ? spouseOrOnly : undefined;
   const spouseSurname = reader.first('spouseLastName')?.text ?? name.lastName;
   const [spouse] = spouseCell ? mentionedIn(reader, spouseCell, spouseSurname) : [];
   const children = reader

@@ -1,9 +1,10 @@
-import { nameField, type RelationKind } from '@church-directory/core';
+import { nameField } from '@church-directory/core';
 import { LONGEST_CELL, type Cell } from './columns';
-import { keepPrivate, readDate, readDetails, readEmail, readPhone } from './details';
+import { readDetails } from './details';
 import type { Entry } from './entry';
 import { readRole, readTick } from './marks';
-import { readPeople, type RowPeople } from './people';
+import { readPeople } from './people';
+import { relate, shareOut } from './rowHousehold';
 import type { RowReader } from './rowReader';
 import { readMark, readStanding } from './standing';
 
@@ -42,56 +43,6 @@ function readBelonging(reader: RowReader, entry: Entry): void {
   if (!reader.isOwnExport) return;
   const version = Number(reader.row.cells[reader.style.columns.headers.indexOf('version')]);
   if (version > 0) entry.version = version;
-}
-
-/** Of `a@example.org; b@example.org` in a couple's row, the second is the partner's. */
-function secondEmailIn(cells: Cell[]): Cell[] {
-  const emails = cells.flatMap((cell) =>
-    cell.text.split(/[;,/|\s]/).flatMap((text) => (text.includes('@') ? { ...cell, text } : [])),
-  );
-  return emails.slice(1, 2);
-}
-
-/** What a row says of its first person may hold for the others, but a birthday never does. */
-function shareOut(
-  reader: RowReader,
-  { named: [head, ...partners], spouse, children }: RowPeople,
-): void {
-  const { address, anniversary, email, phone } = head.details;
-  for (const other of [...partners, ...(spouse ? [spouse] : []), ...children]) {
-    const { familyId, family, hasNoStreet, status } = head;
-    Object.assign(other, { familyId, family, hasNoStreet, status });
-    other.unlisted ??= head.unlisted;
-    other.details.address = address;
-    keepPrivate(other, head.privateFields ?? []);
-  }
-  for (const partner of partners) {
-    Object.assign(partner.details, { email, phone, joinDate: head.details.joinDate });
-    partner.groups = head.groups?.map((group) => ({ ...group, isLeader: undefined }));
-    readEmail(reader, partner, secondEmailIn(reader.filled('email')));
-  }
-
-  const partner = spouse ?? partners[0];
-  if (!partner) return;
-  partner.details.anniversary = anniversary;
-  partner.shortYears = head.shortYears?.filter((field) => field !== 'birthday');
-  readEmail(reader, partner, reader.filled('spouseEmail'));
-  const own = reader.filled('spousePhone');
-  readPhone(reader, partner, own.length > 0 ? own : reader.filled('phone').slice(0, 1));
-  readDate(reader, partner, 'birthday', reader.first('spouseBirthday'));
-}
-
-function relate({ named: [head, ...partners], spouse, children }: RowPeople): void {
-  const link = (entry: Entry, kind: RelationKind, { key }: Entry) =>
-    (entry.relatives ??= []).push({ key, kind });
-  // Two names in a cell may be a brother and sister, unless they have a wedding date or children.
-  const isMarried = partners.length === 1 && (head.details.anniversary ?? children.length > 0);
-  const partner = spouse ?? (isMarried ? partners[0] : undefined);
-  if (partner) link(head, 'spouse', partner);
-  for (const child of children) {
-    link(child, 'parent', head);
-    if (partner) link(child, 'parent', partner);
-  }
 }
 
 /** Everyone whom a row holds. `above` is the last name of the household that it may continue. */
