@@ -1,5 +1,7 @@
+import { join } from 'node:path';
 import { expect, test } from 'vitest';
-import { startTestServer } from '../support/server';
+import { writeBackup } from '../../src/backup/writeBackup';
+import { START, startTestServer } from '../support/server';
 
 const server = await startTestServer();
 
@@ -7,7 +9,7 @@ const dashboardOf = async ({ admin }) => (await admin.get('/admin/dashboard')).b
 
 test('an empty church has twelve empty months, ending with this one', async () => {
   const { newMembers, ...figures } = await dashboardOf(await server.church());
-  expect(figures).toEqual({ activeMembers: 0, pendingItems: 0, groupCount: 0 });
+  expect(figures).toEqual({ activeMembers: 0, pendingItems: 0, groupCount: 0, lastBackupAt: null });
   expect(newMembers).toHaveLength(12);
   expect(newMembers[0]).toEqual({ month: '2026-02', count: 0 });
   expect(newMembers[11]).toEqual({ month: '2027-01', count: 0 });
@@ -57,4 +59,12 @@ test('pending items are all that await a decision, stale requests too', async ()
   await db.group.create({ data: { churchId, name: 'Choir', type: 'ministry' } });
 
   expect(await dashboardOf(church)).toMatchObject({ pendingItems: 4, groupCount: 1 });
+});
+
+test('admins see when the last backup that was finished began', async () => {
+  const church = await server.church();
+  await writeBackup(server.context, join(server.dataDir, 'church.backup'));
+  server.passTime(60_000);
+  await expect(writeBackup(server.context, join(server.dataDir, 'missing/file'))).rejects.toThrow();
+  expect((await dashboardOf(church)).lastBackupAt).toBe(START);
 });

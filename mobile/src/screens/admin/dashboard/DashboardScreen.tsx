@@ -14,6 +14,7 @@ import { Pressable } from '@/components/ui/Pressable';
 import { Text } from '@/components/ui/Text';
 import { space } from '@/constants/theme';
 import { useTextShare } from '../useTextShare';
+import { BackupCard } from './BackupCard';
 import { GrowthChart } from './GrowthChart';
 
 const tiles = [
@@ -48,6 +49,7 @@ function Figures({ dashboard }: { dashboard: Dashboard }): ReactElement {
         <GrowthChart newMembers={newMembers} />
         <Text look="caption">{t('admin.growthHint')}</Text>
       </Card>
+      <BackupCard madeAt={dashboard.lastBackupAt} />
     </>
   );
 }
