@@ -48,12 +48,13 @@ CREATE TRIGGER record_access AFTER UPDATE ON "Person" FOR EACH ROW
 
 -- Joining as a member withdraws nothing. Admins are recorded, since a church must keep one.
 CREATE TRIGGER record_access AFTER UPDATE ON "User" FOR EACH ROW
-  WHEN ((OLD."email", OLD."role", OLD."announcementEmails") <> (NEW."email", NEW."role", NEW."announcementEmails")
+  WHEN ((OLD."email", OLD."role", OLD."announcementEmails", OLD."requestEmails")
+      <> (NEW."email", NEW."role", NEW."announcementEmails", NEW."requestEmails")
     OR OLD."status" <> 'applicant' AND (OLD."status", OLD."personId") IS DISTINCT FROM (NEW."status", NEW."personId"))
-  EXECUTE FUNCTION record_access('{id}', '{email,churchId,role,status,personId,announcementEmails}');
+  EXECUTE FUNCTION record_access('{id}', '{email,churchId,role,status,personId,announcementEmails,requestEmails}');
 CREATE TRIGGER record_admin AFTER INSERT ON "User" FOR EACH ROW
   WHEN (NEW."role" = 'admin')
-  EXECUTE FUNCTION record_access('{id}', '{email,churchId,role,status,personId,announcementEmails}');
+  EXECUTE FUNCTION record_access('{id}', '{email,churchId,role,status,personId,announcementEmails,requestEmails}');
 
 CREATE TRIGGER record_access AFTER INSERT ON "Erasure" FOR EACH ROW
   EXECUTE FUNCTION record_access('{id}', '{churchId,userId,personId,at}');

@@ -10,6 +10,10 @@ export interface Withdrawal {
 const isRelinked = `u."id" = later."id" AND u."personId" <> coalesce(later."personId", '')`;
 const isMoved = `u."id" = later."id" AND u."email" <> later."email"`;
 
+const turnOff = (setting: string) => `
+  UPDATE "User" u SET "${setting}" = false FROM later
+  WHERE u."id" = later."id" AND u."${setting}" AND NOT later."${setting}"`;
+
 /** Each only takes away. What was granted since the backup is lost, like any other change. */
 export const withdrawals: Withdrawal[] = [
   {
@@ -55,10 +59,12 @@ export const withdrawals: Withdrawal[] = [
   {
     label: 'Announcement e-mails turned off',
     source: 'User',
-    statements: [
-      `UPDATE "User" u SET "announcementEmails" = false FROM later
-       WHERE u."id" = later."id" AND u."announcementEmails" AND NOT later."announcementEmails"`,
-    ],
+    statements: [turnOff('announcementEmails')],
+  },
+  {
+    label: 'E-mails about requests turned off',
+    source: 'User',
+    statements: [turnOff('requestEmails')],
   },
   {
     label: 'Invitations withdrawn, used or lapsed',

@@ -4,18 +4,18 @@ import { writeBackup } from '../backup/writeBackup';
 import type { Context } from '../context';
 import { freeBytesIn, LOG_FILE_BYTES } from '../database/diskSpace';
 import { betweenRequests } from '../database/snapshot';
+import { DAY_MS, MINUTE_MS } from '../durations';
 import { UNFINISHED_SUFFIX } from '../flushToDisk';
 import { OperatorError } from '../operatorError';
 import type { Job } from './job';
 
-const DAY_MS = 86_400_000;
 const DAYS_KEPT = 14;
 const NIGHTLY_FILE = /^nightly-\d{4}-\d\d-\d\d\.backup$/;
 
 /** A night begins at 03:00 by the server's own clock. */
 function fileOfNight(time: number): string {
   const minutesBehindUtc = new Date(time).getTimezoneOffset() + 3 * 60;
-  return `nightly-${new Date(time - minutesBehindUtc * 60_000).toISOString().slice(0, 10)}.backup`;
+  return `nightly-${new Date(time - minutesBehindUtc * MINUTE_MS).toISOString().slice(0, 10)}.backup`;
 }
 
 /** A backup that filled the disk would stop the database. Files go, oldest first, only if that is enough. */

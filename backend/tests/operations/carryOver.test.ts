@@ -90,11 +90,13 @@ describe.each([
     await shy.put(`/privacy/${shy.person.id}`, { privateFields: ['email'], unlisted: false });
     await unlisted.put(`/privacy/${unlisted.person.id}`, { privateFields: [], unlisted: true });
     await shy.patch('/me', { announcementEmails: false });
+    await church.admin.patch('/me', { requestEmails: false });
 
     expect((await restoreAfterLoss(file)).carried).toEqual({
       'People with more fields private': 1,
       'People unlisted': 1,
       'Announcement e-mails turned off': 1,
+      'E-mails about requests turned off': 1,
     });
     expect(await personOf(shy.person)).toMatchObject({ privateFields: ['email', 'phone'] });
     expect(await personOf(unlisted.person)).toMatchObject({ unlisted: true });
@@ -240,6 +242,5 @@ test('every switch on a church, an account or a person is recorded, or known to 
     'User.announcementAlerts',
     'User.birthdayAlerts',
     'User.language',
-    'User.requestEmails',
   ]);
 });

@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
-import { brotliDecompressSync } from 'node:zlib';
+import { brotliDecompressSync, gunzipSync, gzipSync } from 'node:zlib';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { createApp } from '../../src/app';
 import { restoreBackup } from '../../src/backup/restoreBackup';
@@ -55,5 +56,21 @@ describe('what earlier releases stored', { timeout: 180_000 }, () => {
     const input = brotliDecompressSync(readFileSync(folder + name));
     execFileSync('tar', ['-xf', '-', '-C', DATA_DIR], { input });
     await expectTheChurch(await open({ DATA_DIR }));
+  });
+
+  test('a suspension made under 0.1.0 outlasts the upgrade and an older backup', async () => {
+    const context = await open(await newSettings());
+    const older = `${folder}0.1.0.backup`;
+    const newer = join(newFolder(), 'newer.backup');
+    const rows = gunzipSync(readFileSync(older)).toString();
+    const suspended = rows.replace(
+      /("email":"member@example.org".*"status":)"active"/,
+      '$1"suspended"',
+    );
+    writeFileSync(newer, gzipSync(suspended));
+
+    await restoreBackup(context, newer, { overwrite: false });
+    const { carried } = await restoreBackup(context, older, { overwrite: true });
+    expect(carried).toEqual({ 'Accounts suspended': 1 });
   });
 });
