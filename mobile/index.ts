@@ -1,5 +1,3 @@
-// Sets up the loader that fetches the polyfills.
-import 'expo';
 import { registerRootComponent } from 'expo';
 import { App } from '@/App';
 import { withPolyfills } from '@/platform/polyfills';

@@ -1,3 +1,5 @@
+// Sets up the loader of further scripts.
+import 'expo';
 import { reportUnexpected } from './reportError';
 
 /** Only a browser that lacks something fetches the polyfills, and `start` waits for them. */
