@@ -117,6 +117,30 @@ test('acceptance check 8: a closed phone alerts at 08:00 church time, and not ag
   expect([...waiting.keys()]).toEqual(['birthday:person-0:2028-01-07']);
 });
 
+test('a launch sets again the alarms that a force-stop dropped, though Notifee still lists them', async () => {
+  await synced();
+  notifee.createTriggerNotification.mockClear();
+  const notifeeModule = jest.requireMock('@notifee/react-native');
+  let deliverAfterLaunch;
+  jest.isolateModules(() => {
+    jest.doMock('@notifee/react-native', () => notifeeModule);
+    require('expo-notifications').getPermissionsAsync.mockResolvedValue({ granted: true });
+    require('@/stores/session/userStorage').openUserStorage('user-1');
+    require('@/stores/copy/sync').useSync.setState({ copy: followingAna() });
+    deliverAfterLaunch = require('@/stores/alerts/noticeDelivery').deliverNotices;
+  });
+  await deliverAfterLaunch();
+  await deliverAfterLaunch();
+  expect(notifee.createTriggerNotification.mock.calls.map(([{ id }]) => id)).toEqual([ID]);
+});
+
+test('the date in an alert’s id leaves the device when its person makes the birthday private', async () => {
+  await synced(withNotices(birthday));
+  expect(await AsyncStorage.getItem('user/user-1/alerts')).toContain(ID);
+  await synced((copy) => delete copy.people[0].birthday);
+  expect(await AsyncStorage.getItem('user/user-1/alerts')).not.toContain('01-07');
+});
+
 test('an alert that a dozing phone still holds stays, until the server’s notice takes its place', async () => {
   await synced();
   jest.setSystemTime(new Date('2027-01-07T14:05:00Z'));

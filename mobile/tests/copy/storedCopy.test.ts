@@ -61,13 +61,27 @@ test('a field that became hidden leaves the device even when the new copy cannot
   expect(await everything()).toEqual([]);
 });
 
-test('a copy with a missing or damaged chunk counts as none', async () => {
+test.each([
+  ['made a field private', (people) => delete people[3].phone],
+  ['left the list', (people) => people.splice(3, 1)],
+])('the old copy goes too if someone in it has %s', async (_change, change) => {
+  await saveCopy({ copy: copyOf(10), syncedAt: 1 });
+  const copy = copyOf(10);
+  change(copy.people);
+  failAfter(0);
+  await expect(saveCopy({ copy, syncedAt: 2 })).rejects.toThrow();
+  expect(await everything()).toEqual([]);
+});
+
+test('a copy with a missing or damaged chunk counts as none, and is reported', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
   await saveCopy({ copy: copyOf(600), syncedAt: 1 });
   const chunk = (await AsyncStorage.getAllKeys()).find((key) => key.includes('people'));
   await AsyncStorage.setItem(chunk, '[{"id":');
   expect(await loadCopy()).toBeNull();
   await AsyncStorage.removeItem(chunk);
   expect(await loadCopy()).toBeNull();
+  expect(logged).toHaveBeenCalledTimes(2);
 });
 
 test('a save under way at sign-out leaves nothing behind', async () => {

@@ -154,8 +154,11 @@ test('a launch that cannot read the storage wipes nothing, and the next refresh 
   setReachable(false);
   const stored = await userKeys();
   const app = restart();
-  AsyncStorage.getItem.mockRejectedValueOnce(new Error('Failed to read storage file.'));
+  const failure = new Error('Failed to read storage file.');
+  const logged = jest.spyOn(console, 'error').mockImplementationOnce(() => {});
+  AsyncStorage.getItem.mockRejectedValueOnce(failure);
   await app.restoreSession();
+  expect(logged).toHaveBeenCalledWith(failure);
   expect([app.useSession.getState().account, await userKeys()]).toEqual([null, stored]);
   await app.refreshAccount();
   expect(app.useSync.getState().copy.people).toHaveLength(3);
