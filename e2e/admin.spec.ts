@@ -43,8 +43,8 @@ test('the time zone is picked by its country or everyday name, with no help from
   const page = await device(church.admin, { path: '/manage/church' });
   await page.evaluate(() => delete Intl.supportedValuesOf);
   await page.getByLabel('Time zone: America/Chicago').click();
-  await page.getByRole('searchbox').fill('eastern united');
-  await expect(page.getByRole('button', { name: /New York, United States/ })).toBeVisible();
+  await page.getByRole('searchbox').fill('central');
+  await expect(page.getByRole('button', { name: /Chicago, United States/ })).toBeInViewport();
   await expectAccessible(page);
   await page.getByRole('searchbox').fill('south korea');
   await page.keyboard.press('Enter');

@@ -16,8 +16,11 @@ import { Text } from '@/components/ui/Text';
 import type { SchemaForm } from '@/hooks/useSchemaForm';
 import { boxStyles, Field } from './Field';
 
-function searchOver(zones: TimeZone[]): (text: string) => TimeZone[] {
-  const searchable = zones.map((zone) => ({
+/** Many countries have a "Central Time", so the zones of the present one's country come first. */
+function searchOver(zones: TimeZone[], presentId: string): (text: string) => TimeZone[] {
+  const country = zones.find(({ id }) => id === presentId)?.countries[0];
+  const nearby = zones.filter(({ countries }) => countries[0] === country);
+  const searchable = [...new Set([...nearby, ...zones])].map((zone) => ({
     zone,
     texts: [zone.id, zone.city, zone.name, ...zone.countries].map(foldName),
   }));
@@ -30,15 +33,20 @@ function searchOver(zones: TimeZone[]): (text: string) => TimeZone[] {
 }
 
 function TimeZonePicker({
+  presentId,
   onPick,
   onClose,
 }: {
+  presentId: string;
   onPick: (zone: TimeZone) => void;
   onClose: () => void;
 }): ReactElement {
   const { t, i18n } = useTranslation();
   const query = useQuery({ queryKey: ['timeZones', i18n.language], queryFn: fetchTimeZones });
-  const find = useMemo(() => query.data && searchOver(query.data), [query.data]);
+  const find = useMemo(
+    () => query.data && searchOver(query.data, presentId),
+    [query.data, presentId],
+  );
   const frame = { title: t('timeZones.choose'), onClose };
   return find ? (
     <Picker
@@ -71,7 +79,8 @@ export function FormTimeZone<Values extends FieldValues, Parsed>({
   const { field, fieldState } = useController({ control: form.fields.control, name });
   const error = fieldState.error?.message;
   const label = t('timeZones.label');
-  const shown = String(field.value).replace(/_/g, ' ') || t('timeZones.choose');
+  const zoneId = String(field.value);
+  const shown = zoneId.replace(/_/g, ' ') || t('timeZones.choose');
   return (
     <Field label={label} hint={t('timeZones.hint')} error={error} noteId={noteId}>
       <Pressable
@@ -86,6 +95,7 @@ export function FormTimeZone<Values extends FieldValues, Parsed>({
       </Pressable>
       {isPicking && (
         <TimeZonePicker
+          presentId={zoneId}
           onClose={() => setPicking(false)}
           onPick={({ id }) => {
             setPicking(false);

@@ -17,6 +17,7 @@ export const en = {
   conflict: 'Not saved yet: someone else changed this while you were editing.',
   conflictNext: 'What you typed is still in the form. Check it, then save again.',
   notSaved: 'Not saved. The end of the form says why.',
+  unanswered: 'No answer came, so this may not be saved. It is safe to try again.',
   emptied: '(empty)',
   saveAgain: 'Save again',
   person: {
@@ -177,6 +178,7 @@ export const es: typeof en = {
   conflict: 'Aún no se guardó: otra persona cambió estos datos mientras editabas.',
   conflictNext: 'Lo que escribiste sigue en el formulario. Revísalo y guarda de nuevo.',
   notSaved: 'No se guardó. El motivo está al final del formulario.',
+  unanswered: 'No hubo respuesta, así que quizá no se guardó. Puedes volver a intentarlo.',
   emptied: '(vacío)',
   saveAgain: 'Guardar de nuevo',
   person: {

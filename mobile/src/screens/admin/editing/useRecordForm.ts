@@ -102,7 +102,9 @@ export function useRecordForm<Row, Values extends object, Parsed extends object>
   // Enter saves from any field, and the reason for a failure may then be below the screen's edge.
   const { failure } = form;
   useEffect(() => {
-    if (failure || conflict) toast(t('editors.notSaved'), 'warning');
+    const isUnanswered = failure instanceof ApiError && failure.status === 0;
+    if (failure || conflict)
+      toast(t(isUnanswered ? 'editors.unanswered' : 'editors.notSaved'), 'warning');
   }, [failure, conflict, t]);
 
   const followSync = useEffectEvent((copy: LocalCopy) => {

@@ -45,7 +45,6 @@ export function EditPersonScreen({ route, navigation }: ScreenProps<'EditPerson'
                 </Column>
               </Row>
             </Card>
-            <PrivacyCard person={person} />
             <FamilyCard person={person} onOpen={(id) => navigation.push('EditFamily', { id })} />
             <RelativesCard person={person} onOpen={(id) => navigation.push('EditPerson', { id })} />
             <GroupsCard person={person} onOpen={(id) => navigation.push('EditGroup', { id })} />
@@ -58,6 +57,7 @@ export function EditPersonScreen({ route, navigation }: ScreenProps<'EditPerson'
     >
       {person && <ArchivedNote person={person} />}
       <DetailsCard person={person} onCreated={({ id }) => navigation.setParams({ id })} />
+      {person && <PrivacyCard person={person} />}
     </EditorPage>
   );
 }
