@@ -4,6 +4,7 @@ import type { Erasure } from '../../generated/client';
 import { found, Refusal } from '../../refusal';
 import type { ChurchWrite, Logged } from '../write/churchWrite';
 import { keepAnAdmin } from '../accounts/lastAdmin';
+import { markErasedName } from '../csv/erasedNames';
 import { viewDeletionRequest } from '../requests/requestViews';
 import { eraseFromLog } from './logErasure';
 
@@ -39,6 +40,7 @@ async function deletePerson(tx: Queries, personId: string): Promise<string[]> {
     select: { id: true },
   });
   await tx.person.delete({ where: { id: personId } });
+  await markErasedName(tx, person);
   return deleteEmptyFamilies(
     tx,
     mentioned.filter((id) => !people.some((other) => other.id === id)),

@@ -75,6 +75,9 @@ export const en = {
     updated: 'People updated',
     unchanged: 'Unchanged',
     skipped: 'Rows skipped',
+    removed: 'People removed',
+    restored: 'People changed back',
+    kept: 'Left as they are',
     people: 'People',
   },
   entity: {
@@ -202,6 +205,9 @@ export const es: typeof en = {
     updated: 'Personas actualizadas',
     unchanged: 'Sin cambios',
     skipped: 'Filas omitidas',
+    removed: 'Personas quitadas',
+    restored: 'Personas restablecidas',
+    kept: 'Se quedaron igual',
     people: 'Personas',
   },
   entity: {
