@@ -141,6 +141,13 @@ test('a title may be a name, and says which name is meant', () => {
   expect(findClose('the xylophone')).toEqual([]);
 });
 
+test('an initial or a small word is no reason to list anyone', () => {
+  const { findClose } = directoryOf('Emily|Moss', 'Jo|Li');
+  expect(findClose('xylophone m')).toEqual([]);
+  expect(findClose('family')).toEqual([]);
+  expect(findClose('xylophone li')).toEqual(['Jo Li']);
+});
+
 test('a Korean title may be written onto the name, and initials may stand beside one', () => {
   const { findClose } = directoryOf('민수|김', '지훈|박');
   for (const typed of ['김민수집사님', '민수씨', '김집사', 'ㄱㅁㅅ 집사님', '김민슈'])

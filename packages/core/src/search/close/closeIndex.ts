@@ -65,10 +65,10 @@ export class CloseIndex {
     if (!ask) return [];
     const scores: Scores = new Map();
     if (ask.terms.length > 0) {
-      this.listByTerms(ask.terms, search, scores);
+      this.listByTerms(ask.terms, 'any', search, scores);
       this.listBySmallWords(ask, search, scores);
     } else {
-      for (const word of ask.smallWords) this.listByTerms([word], search, scores);
+      for (const word of ask.smallWords) this.listByTerms([word], 'spelling', search, scores);
     }
     for (const rank of search.matchesOf(text)) scores.delete(rank);
     this.favour(ask, scores);
@@ -89,10 +89,15 @@ export class CloseIndex {
     };
   }
 
-  private listByTerms(terms: string[], { isWanted, matchesOf }: CloseSearch, listed: Scores): void {
-    const reaches = terms.map((term) => this.reach(term, 'any'));
+  private listByTerms(
+    terms: string[],
+    leeway: Leeway,
+    { isWanted, matchesOf }: CloseSearch,
+    listed: Scores,
+  ): void {
+    const reaches = terms.map((term) => this.reach(term, leeway));
     const joins = this.joinsOf(terms);
-    const scoring = new Scoring(reaches, joins, this.familyOf);
+    const scoring = new Scoring(terms, reaches, joins, this.familyOf);
     const enough = Math.min(ALWAYS_ENOUGH, this.resembles + EACH_FURTHER_TERM * (terms.length - 1));
 
     const scores: Scores = new Map();

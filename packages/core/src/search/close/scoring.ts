@@ -9,6 +9,10 @@ const SURE_FIRST_NAME = 0.7;
 const HOUSEMATE = 0.8;
 /** How well two terms run together must fit: `mc donald`. */
 const SURE_JOINED = 0.7;
+/** A letter or two start so many names that, unless they are one, they are little reason to list anyone. */
+const INITIAL = /^[a-z]{1,2}$/i;
+const WHOLE_WORD = 0.92;
+const BY_CHANCE = 0.3;
 
 /** The terms from `first` to `last`, run together. */
 export interface Joined {
@@ -28,12 +32,14 @@ export class Scoring {
   evidence = 0;
 
   private readonly weights: number[];
+  private readonly isInitial: boolean[];
   /** For each term, by family: how well it fits a first name there. */
   private readonly households: Map<number, number>[];
   private readonly qualities: number[] = [];
   private readonly words: (string | undefined)[] = [];
 
   constructor(
+    terms: string[],
     private readonly reaches: Reach[],
     private readonly joins: Joined[],
     /** By rank, or -1. */
@@ -44,6 +50,7 @@ export class Scoring {
       const together = best && reaches.filter(({ groups }) => groups.has(best.name)).length;
       return together && together > 1 ? (weight * WHOLE_GROUP_NAME) / together : weight;
     });
+    this.isInitial = terms.map((term) => terms.length > 1 && INITIAL.test(term));
     this.perfect = this.weights.reduce((sum, weight) => sum + weight, 0);
     this.households = reaches.map(({ people }) => {
       const best = new Map<number, number>();
@@ -84,7 +91,8 @@ export class Scoring {
     this.evidence = 0;
     for (let nth = 0; nth < count; nth++) {
       score += qualities[nth]! * this.weights[nth]!;
-      this.evidence += qualities[nth]!;
+      const quality = qualities[nth]!;
+      this.evidence += this.isInitial[nth] && quality < WHOLE_WORD ? quality * BY_CHANCE : quality;
     }
     return score;
   }
