@@ -92,10 +92,13 @@ test.each([
   const { stamp } = await copyOf(friend);
   const logged = await server.db.actionLog.count({ where: { churchId } });
   expect(tablesOf(await rowsMatching(DETAILS))).toEqual([
+    'AccessChange',
     'ActionLog',
     'Application',
     'ChangeRequest',
     'Family',
+    'FormerValue',
+    'ImportChange',
     'ImportPreview',
     'Milestone',
     'Notice',
@@ -106,6 +109,7 @@ test.each([
   await ok(erase(history));
   expect(await rowsMatching(DETAILS)).toEqual([]);
   expect(tablesOf(await rowsMatching(new RegExp(`${user.id}|${personId}`)))).toEqual([
+    'AccessChange',
     'ActionLog',
     'Erasure',
   ]);
@@ -159,9 +163,11 @@ test('asking twice for deletion gives the same open request, and erases nothing 
   expect((await meOf(member)).deletionRequest).toEqual(first);
 });
 
-test("the only admin's deletion waits until there is another", async () => {
+test('the deletion of an admin who has become the only one waits until there is another', async () => {
   const church = await server.church();
+  const other = await church.addMember({ role: 'admin' });
   const { id } = await ok(church.admin.post('/deletion-requests'));
+  await ok(church.admin.patch(`/admin/users/${other.id}`, { role: 'member' }));
   expect((await approve(church.admin, id)).body.code).toBe('last_admin');
 
   await church.addMember({ role: 'admin' });

@@ -2,7 +2,7 @@ import { fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { setLanguage } from '@/i18n';
 import { GrowthChart } from '@/screens/admin/dashboard/GrowthChart';
-import { actorOf, fieldsOf, headlineOf } from '@/screens/admin/log/entryInWords';
+import { bylineOf, fieldsOf, headlineOf } from '@/screens/admin/log/entryText';
 
 beforeEach(() => setLanguage('en'));
 
@@ -16,12 +16,26 @@ test('the growth chart draws, and reads out every month', () => {
   expect(screen.getByLabelText('December 2026: 0; January 2027: 3')).toBeTruthy();
 });
 
-const entry = (values) => ({ action: 'update', label: null, before: null, after: null, ...values });
+const entry = (values) => ({
+  action: 'update',
+  label: null,
+  before: null,
+  after: null,
+  erasedFields: [],
+  churchTime: '2027-01-06T09:00',
+  ...values,
+});
 
 test('a blanked entry by an erased admin still says what was done', () => {
   const blanked = entry({ entity: 'person', actorUserId: 'gone', actorName: null });
-  expect([actorOf(blanked), headlineOf(blanked)]).toEqual(['An erased user', 'Edited (erased)']);
+  expect(bylineOf(blanked)).toMatch(/^An erased user · Jan 6, 2027, 9:00/);
+  expect(headlineOf(blanked)).toBe('Edited (erased)');
   expect(fieldsOf(blanked)).toEqual([]);
+});
+
+test('a value that named someone erased is said to be erased, not to be empty', () => {
+  const moved = entry({ before: {}, after: { family: 'Soto' }, erasedFields: ['family'] });
+  expect(fieldsOf(moved)).toEqual([{ field: 'Family', before: '(erased)', value: 'Soto' }]);
 });
 
 test('stored values are put in words, and one that stayed the same is shown once', () => {

@@ -1,7 +1,8 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { api } from '@/api/client';
+import * as client from '@/api/client';
 import { Confirmations } from '@/components/ui/Confirmations';
 import { setLanguage } from '@/i18n';
 import { EditGroupScreen } from '@/screens/admin/groups/EditGroupScreen';
@@ -15,22 +16,24 @@ const settle = () => act(() => jest.advanceTimersByTimeAsync(200));
 
 async function open(name) {
   render(
-    <NavigationContainer>
-      <Stack.Navigator initialRouteName={name}>
-        <Stack.Screen name="ManagePeople" component={ManagePeopleScreen} />
-        <Stack.Screen
-          name="EditPerson"
-          component={EditPersonScreen}
-          initialParams={{ id: 'person-0' }}
-        />
-        <Stack.Screen
-          name="EditGroup"
-          component={EditGroupScreen}
-          initialParams={{ id: 'choir' }}
-        />
-      </Stack.Navigator>
-      <Confirmations />
-    </NavigationContainer>,
+    <QueryClientProvider client={new QueryClient()}>
+      <NavigationContainer>
+        <Stack.Navigator initialRouteName={name}>
+          <Stack.Screen name="ManagePeople" component={ManagePeopleScreen} />
+          <Stack.Screen
+            name="EditPerson"
+            component={EditPersonScreen}
+            initialParams={{ id: 'person-0' }}
+          />
+          <Stack.Screen
+            name="EditGroup"
+            component={EditGroupScreen}
+            initialParams={{ id: 'choir' }}
+          />
+        </Stack.Navigator>
+        <Confirmations />
+      </NavigationContainer>
+    </QueryClientProvider>,
   );
   await settle();
 }
@@ -57,10 +60,14 @@ beforeEach(() => {
     isLeader: id === 'person-0',
   }));
   useSync.setState({ copy });
+  // Reads are left unanswered.
   jest
-    .spyOn(api, 'patch')
-    .mockImplementation(async (_path, edit) => ({ ...copy.people[0], ...edit }));
-  jest.spyOn(api, 'delete').mockResolvedValue(undefined);
+    .spyOn(client, 'call')
+    .mockImplementation((name, parts) =>
+      name.startsWith('GET')
+        ? new Promise(() => {})
+        : Promise.resolve({ ...copy.people[0], ...parts.body }),
+    );
 });
 
 test('the list draws only a screenful, and a search leads to the editor', async () => {
@@ -80,9 +87,9 @@ test.each([
   await settle();
   syncAna({ ...synced, version: 2 });
   await press('Save');
-  expect(api.patch).toHaveBeenLastCalledWith('/admin/people/person-0', {
-    phone: '5550111',
-    version,
+  expect(client.call).toHaveBeenCalledWith('PATCH /admin/people/:id', {
+    ids: { id: 'person-0' },
+    body: { phone: '5550111', version },
   });
 });
 
@@ -95,7 +102,11 @@ test('a long roster starts with its leaders, grows on request, and asks before i
 
   fireEvent.press(screen.getByLabelText('Remove Ana Ruiz'));
   await settle();
-  expect(api.delete).not.toHaveBeenCalled();
+  const removal = [
+    'DELETE /admin/groups/:id/members/:personId',
+    { ids: { id: 'choir', personId: 'person-0' } },
+  ];
+  expect(client.call).not.toHaveBeenCalledWith(...removal);
   await press('Remove');
-  expect(api.delete).toHaveBeenCalledWith('/admin/groups/choir/members/person-0');
+  expect(client.call).toHaveBeenCalledWith(...removal);
 });
