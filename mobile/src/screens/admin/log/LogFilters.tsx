@@ -15,6 +15,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Fetched } from '@/components/ui/Fetched';
 import { FormDate, FormSubmit } from '@/components/form/FormFields';
 import { ListRow } from '@/components/ui/ListRow';
+import { asFound, mapFound } from '@/components/directory/listed';
 import { Picker, type PickerProps } from '@/components/directory/pickers/Picker';
 import { PersonPicker } from '@/components/directory/pickers/PersonPicker';
 import { Row } from '@/components/ui/Stack';
@@ -41,7 +42,9 @@ function ActorPicker({
   const search = useAccountSearch(accounts);
   // A member may once have been an admin, so they can be found, after today's admins.
   const find = (text: string) =>
-    search(text).sort((one, other) => +(other.role === 'admin') - +(one.role === 'admin'));
+    mapFound(asFound(search(text)), (found) =>
+      [...found].sort((one, other) => +(other.role === 'admin') - +(one.role === 'admin')),
+    );
   return (
     <Picker
       {...props}
