@@ -2,9 +2,9 @@ import { reportUnexpected } from './reportError';
 import type { TabValue } from './tabStorage';
 
 /** A browser that refuses storage loses the value at a reload, and no more. */
-function withStorage<Result>(use: (storage: Storage) => Result): Result | null {
+function withStorage<Result>(work: (storage: Storage) => Result): Result | null {
   try {
-    return use(sessionStorage);
+    return work(sessionStorage);
   } catch (error) {
     reportUnexpected(error);
     return null;
