@@ -197,7 +197,7 @@ test('the office checks households, leaves someone out, loses a reply and undoes
   await page.getByRole('switch', { name: 'Inactive' }).click();
   await expect(page.getByRole('switch', { name: 'Inactive' })).not.toBeChecked();
   await button(page, 'Next').click();
-  await button(page, 'Import 4 people without the faulty cells').click();
+  await button(page, 'Include 4 people without the faulty cells').click();
   await expect(page.getByText('This makes 1 new household.')).toBeVisible();
   await button(page, 'Leave out Jo Tarrow').click();
   await expectAccessible(page);

@@ -104,3 +104,15 @@ CREATE TRIGGER keep_former_name AFTER UPDATE ON "Group"
   FOR EACH ROW WHEN (OLD."name" <> NEW."name") EXECUTE FUNCTION keep_former_links();
 CREATE TRIGGER keep_former_name AFTER UPDATE ON "Family"
   FOR EACH ROW WHEN (OLD."name" <> NEW."name") EXECUTE FUNCTION keep_former_links();
+
+-- For earlier changes there is only the log. Those that an import made are told by their time.
+INSERT INTO "FormerValue"
+SELECT DISTINCT p."churchId", p."id", was.key, coalesce(was.value, ''), 0
+FROM "ActionLog" entry
+JOIN "Person" p ON p."id" = CASE entry."entity" WHEN 'person' THEN entry."entityId" ELSE entry."about"[2] END
+CROSS JOIN jsonb_each_text(
+  CASE entry."action" WHEN 'archive' THEN '{"status": "active"}' ELSE entry."before" END) was
+WHERE (entry."entity", entry."action") IN (('person', 'update'), ('person', 'archive'), ('changeRequest', 'approve'))
+  AND was.key IN ('firstName', 'lastName', 'email', 'phone', 'address', 'birthday', 'anniversary',
+    'baptismDate', 'joinDate', 'status')
+  AND (entry."churchId", entry."at") NOT IN (SELECT "churchId", "at" FROM "ActionLog" WHERE "action" = 'import');

@@ -105,6 +105,22 @@ test.each([
     ['Al Bo Cy'],
   ],
   [
+    'two heads of one family name, with no address',
+    [
+      'First,Last,Family,Role',
+      'Al,Fox,Fox,Head',
+      'Bo,Fox,Fox,Spouse',
+      'Cy,Fox,Fox,Head',
+      'Di,Fox,Fox,Child',
+    ],
+    ['Al Bo', 'Cy Di'],
+  ],
+  [
+    'an empty row under each',
+    ['Last,First,Phone', 'Fox,Al,555-0100', '', ',Bo,555-0101'],
+    ['Al Bo'],
+  ],
+  [
     'a son with his father’s name',
     ['First,Last,Children,Phone', 'Al,Fox,"Al, Bo (7)",555-0100'],
     ['Al Al Bo'],

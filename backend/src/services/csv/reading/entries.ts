@@ -41,6 +41,14 @@ const MEMBERSHIP_LIMIT = 50_000;
 const PEOPLE_LIMIT = 10_000;
 const LONGEST_STATUS = 50;
 
+const EXPORTED_ID = /^[\da-f-]{36}$/i;
+
+/** A row with one of our ids is someone's own, and a lone word after an empty row may be a heading. */
+function mayContinue(above: Block, row: TableRow, { columns }: FileStyle): boolean {
+  if (columns.isOwnExport || EXPORTED_ID.test(columns.first(row, 'id')?.text ?? '')) return false;
+  return above.at(-1)?.line === row.line - 1 || row.cells.filter(Boolean).length > 1;
+}
+
 /** Nothing in the row, such as another address, says that it is a household of its own. */
 function fitsUnder([head]: Block, entry: Entry, addresses: AddressBook): boolean {
   const agree = (a?: string, b?: string) => !a || !b || a === b;
@@ -61,12 +69,10 @@ function readBlocks(
   const counts = { people: 0, memberships: 0, mendable: 0 };
   for (const row of rows) {
     const above = blocks.at(-1);
-    // An empty row ends a household, and a row with an id is someone's own.
-    const isAdjacent = above?.at(-1)?.line === row.line - 1 && !style.columns.isOwnExport;
     let reader = new RowReader(row, style);
     let { entries, isContinuation } = readRow(
       reader,
-      isAdjacent ? above[0].details.lastName : undefined,
+      above && mayContinue(above, row, style) ? above[0].details.lastName : undefined,
     );
     if (above && isContinuation && !fitsUnder(above, entries[0], addresses))
       ({ entries, isContinuation } = readRow((reader = new RowReader(row, style)), undefined));

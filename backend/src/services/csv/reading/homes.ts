@@ -10,17 +10,20 @@ function join(block: Block, [first]: Block): void {
   for (const entry of block) entry.home = first.home;
 }
 
-/** Blocks of one family name are a household for each address. */
+/** Blocks of one family name are a household for each address, and for each head who gives none. */
 function splitByAddress(blocks: Block[], above: Map<Block, Block>, addresses: AddressBook): void {
   const placeOf = (block: Block) => addresses.placeOf(block.map(streetAddressOf).find(Boolean));
   const byPlace: Map<Place, Block[]> = groupBy(blocks, placeOf);
   const [[only = blocks[0]!] = []] = byPlace.values();
+  const headed = new Set<string>();
   for (const [at, block] of blocks.entries()) {
-    const [first] = byPlace.get(placeOf(block) ?? '') ?? [];
-    const previous = blocks[at - 1];
-    if (first) join(block, first);
-    else if (byPlace.size <= 1) join(block, only);
-    else if (previous && previous === above.get(block)) join(block, previous);
+    const [housemate] = byPlace.get(placeOf(block) ?? '') ?? [];
+    const previous = blocks[at - 1] === above.get(block) ? blocks[at - 1] : undefined;
+    const likeliest = previous ?? (byPlace.size <= 1 ? only : undefined);
+    const isHead = block[0].role === 'head';
+    if (housemate) join(block, housemate);
+    else if (likeliest && !(isHead && headed.has(likeliest[0].home))) join(block, likeliest);
+    if (isHead) headed.add(block[0].home);
   }
 }
 

@@ -29,7 +29,8 @@ export interface RowPeople {
 
 const LONGEST_NAMES = 300;
 const DITTO = /^(["”〃]|''|ditto)$/i;
-const NO_PERSON = /[\d:]|^(sub)?totale?s?$|^\p{Lu}$/iu;
+/** A total, an index letter or a sentence under a list. */
+const NO_PERSON = /[\d:]|^\P{L}|^(?:[Ss]ub)?[Tt](?:otal|OTAL)|^\p{Lu}$|^\p{Lu}\S* \p{Ll}{2}/u;
 
 function entryOf(
   reader: RowReader,

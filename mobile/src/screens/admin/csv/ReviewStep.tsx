@@ -32,17 +32,10 @@ function shelve(rows: ImportRow[], households: Household[]): Map<Shelf, Item[]> 
   return new Map([['all', all], ...shelves.filter(([, shelved]) => shelved.length > 0)]);
 }
 
-function ProblemsNote({
-  flow,
-  draft,
-  count,
-}: {
-  flow: ImportFlow;
-  draft: Draft;
-  count: number;
-}): ReactElement {
+function ProblemsNote({ flow, draft }: { flow: ImportFlow; draft: Draft }): ReactElement {
   const { t } = useTranslation();
-  const { mendable } = draft.preview;
+  const { mendable, rows } = draft.preview;
+  const count = new Set(rows.flatMap(({ action, line }) => (action === 'error' ? line : []))).size;
   const omit = (omitFaultyCells: boolean) => () => flow.reread({ omitFaultyCells });
   return (
     <>
@@ -94,7 +87,7 @@ export function ReviewStep({ flow, draft }: { flow: ImportFlow; draft: Draft }):
       title={t('csv.reviewTitle')}
       intro={
         <>
-          <ProblemsNote flow={flow} draft={draft} count={countOf('error')} />
+          <ProblemsNote flow={flow} draft={draft} />
           {newHouseholds > 0 && <Text>{t('csv.households', { count: newHouseholds })}</Text>}
           {newGroups.length > 0 && (
             <Text numberOfLines={4}>

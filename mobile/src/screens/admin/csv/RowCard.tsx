@@ -34,6 +34,14 @@ function inWords({ field, before, after }: ImportChange): string {
   });
 }
 
+function bothValues({ field, before, after }: ImportChange): string {
+  return t('csv.appOrFile', {
+    field: kindLabel(field),
+    before: valueLabel(field, before ?? ''),
+    after: valueLabel(field, after),
+  });
+}
+
 function listValues(values: ImportRow['person']): string {
   return importedFields
     .flatMap((field) => {
@@ -100,9 +108,7 @@ function HeldBack({ row, choice, onChoose }: RowCardProps): ReactElement | null 
         value={choice === 'overwrite' ? choice : 'keep'}
         onChange={(value) => onChoose(value === 'keep' ? keep : value)}
       />
-      <Text tone={choice === 'overwrite' ? undefined : 'quiet'}>
-        {heldBack.map(inWords).join('\n')}
-      </Text>
+      <Text>{heldBack.map(bothValues).join('\n')}</Text>
     </>
   );
 }
