@@ -50,6 +50,20 @@ export default defineConfig(
     },
   },
   { files: ['mobile/src/**'], extends: [reactHooks.configs.flat.recommended] },
+  {
+    files: ['mobile/src/**'],
+    ignores: ['mobile/src/screens/admin/**', 'mobile/src/api/csv.ts'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name=t] > Literal[value=/^(admin|announce|csv|editors|inbox|printing)\\./]',
+          message: "These texts are loaded with the admin's screens.",
+        },
+      ],
+    },
+  },
   mayNotImport(
     ['packages/core/src/**'],
     ['node:*', 'react*', 'expo*'],

@@ -2,7 +2,7 @@ import { chooseLanguage, languages, type Language } from '@church-directory/core
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { setDocumentLanguage } from '@/platform/appWindow';
-import { catalogueIn, type Catalogue } from './catalogues';
+import { areas, type Catalogue } from './catalogues';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -12,13 +12,22 @@ declare module 'i18next' {
 
 void i18next.use(initReactI18next).init({
   lng: 'en',
-  resources: Object.fromEntries(
-    languages.map((language) => [language, { translation: catalogueIn(language) }]),
-  ),
+  resources: {},
   initAsync: false,
   // React shows every value as text.
   interpolation: { escapeValue: false },
 });
+
+export function addTexts(added: Record<string, Record<Language, object>>): void {
+  for (const language of languages) {
+    const texts = Object.entries(added).map(([area, all]) => [area, all[language]]);
+    i18next.addResourceBundle(language, 'translation', Object.fromEntries(texts), false, true, {
+      skipCopy: true,
+    });
+  }
+}
+
+addTexts(areas);
 
 export function currentLanguage(): Language {
   return chooseLanguage([i18next.language]);

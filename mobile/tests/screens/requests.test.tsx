@@ -4,7 +4,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
-import '@/i18n';
+import '@/i18n/adminTexts';
 import { InboxScreen } from '@/screens/admin/inbox/InboxScreen';
 import { JoinScreen } from '@/screens/joining/JoinScreen';
 import { ProfileScreen } from '@/screens/profile/ProfileScreen';

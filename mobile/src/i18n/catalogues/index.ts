@@ -1,19 +1,13 @@
-import type { Language } from '@church-directory/core';
+import type { adminAreas } from './adminAreas';
 import * as actionLog from './actionLog';
-import * as announce from './announce';
 import * as celebrations from './celebrations';
 import * as common from './common';
-import * as csv from './csv';
 import * as device from './device';
 import * as directory from './directory';
-import * as editors from './editors';
-import * as inbox from './inbox';
 import * as invitations from './invitations';
 import * as joining from './joining';
 import * as notices from './notices';
-import * as admin from './admin';
 import * as person from './person';
-import * as printing from './printing';
 import * as profile from './profile';
 import * as queue from './queue';
 import * as screens from './screens';
@@ -21,22 +15,16 @@ import * as settings from './settings';
 import * as signIn from './signIn';
 import * as timeZones from './timeZones';
 
-const areas = {
+export const areas = {
   actionLog,
-  announce,
   celebrations,
   common,
-  csv,
   device,
   directory,
-  editors,
-  inbox,
   invitations,
   joining,
   notices,
-  admin,
   person,
-  printing,
   profile,
   queue,
   screens,
@@ -45,10 +33,5 @@ const areas = {
   timeZones,
 };
 
-export type Catalogue = { [Area in keyof typeof areas]: (typeof areas)[Area]['en'] };
-
-export function catalogueIn(language: Language): Catalogue {
-  return Object.fromEntries(
-    Object.entries(areas).map(([area, texts]) => [area, texts[language]]),
-  ) as Catalogue;
-}
+type Areas = typeof areas & typeof adminAreas;
+export type Catalogue = { [Area in keyof Areas]: Areas[Area]['en'] };

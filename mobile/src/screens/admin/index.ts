@@ -1,3 +1,5 @@
+import '@/i18n/adminTexts';
+
 export { ActionLogScreen } from './log/ActionLogScreen';
 export { AdminHomeScreen } from './AdminHomeScreen';
 export { AnnounceScreen } from './announce/AnnounceScreen';

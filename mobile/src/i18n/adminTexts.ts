@@ -1,0 +1,4 @@
+import { addTexts } from '.';
+import { adminAreas } from './catalogues/adminAreas';
+
+addTexts(adminAreas);
