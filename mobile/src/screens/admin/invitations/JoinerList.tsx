@@ -1,4 +1,5 @@
 import {
+  findPeople,
   canBeInvited,
   fullName,
   type InvitationsReply,
@@ -9,6 +10,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { withdrawInvitation } from '@/api/accounts';
+import { mapFound } from '@/components/directory/listed';
 import { SearchableList } from '@/components/directory/SearchableList';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -74,10 +76,12 @@ export function JoinerList({
     <SearchableList
       label={t('invitations.search')}
       find={(text) =>
-        index.search(text).byName.flatMap((person) => {
-          const state = states.get(person.id);
-          return state && isOnList(list, state) ? { id: person.id, person, state } : [];
-        })
+        mapFound(findPeople(index, text), (found) =>
+          found.flatMap((person) => {
+            const state = states.get(person.id);
+            return state && isOnList(list, state) ? { id: person.id, person, state } : [];
+          }),
+        )
       }
       whenEmpty={<Placeholder icon={lists[list].icon} title={t('invitations.nobody')} />}
       renderRow={({ person, state }) => <JoinerCard person={person} state={state} />}

@@ -5,6 +5,7 @@ import { Choice } from '@/components/form/Choice';
 import { Fetched } from '@/components/ui/Fetched';
 import { Page } from '@/components/ui/Page';
 import { Placeholder } from '@/components/ui/Placeholder';
+import { mapFound } from '@/components/directory/listed';
 import { SearchableList } from '@/components/directory/SearchableList';
 import { AccountCard } from './AccountCard';
 import { useAccounts, useAccountSearch } from './useAccounts';
@@ -35,7 +36,7 @@ function AccountList({ accounts }: { accounts: Account[] }): ReactElement {
       />
       <SearchableList
         label={t('admin.searchUsers')}
-        find={(text) => search(text).filter(filters[filter])}
+        find={(text) => mapFound(search(text), (found) => found.filter(filters[filter]))}
         whenEmpty={<Placeholder icon="users" title={t('admin.noUsers')} />}
         renderRow={(account) => (
           <AccountCard

@@ -1,7 +1,14 @@
-import { fullName, type Account, type Person } from '@church-directory/core';
+import {
+  findPeople,
+  fullName,
+  type Account,
+  type Found,
+  type Person,
+} from '@church-directory/core';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { fetchAccounts } from '@/api/admin';
+import { joinFound, mapFound } from '@/components/directory/listed';
 import { useCopy } from '@/hooks/useCopy';
 import { useSearchIndex } from '@/hooks/useSearchIndex';
 import { findById } from '@/stores/copy/lookups';
@@ -21,8 +28,8 @@ export function linkedPeople(accounts: readonly Account[] = []): string[] {
   return accounts.flatMap(({ personId }) => personId ?? []);
 }
 
-/** Finds users by their person's name, in the directory's order, and then by any part of their address. */
-export function useAccountSearch(accounts: Account[]): (text: string) => NamedAccount[] {
+/** Finds users by their person, as the directory does, and then by any part of their address. */
+export function useAccountSearch(accounts: Account[]): (text: string) => Found<NamedAccount> {
   const people = useCopy((copy) => copy.people);
   const active = useSearchIndex();
   const archived = useSearchIndex('archived');
@@ -33,11 +40,20 @@ export function useAccountSearch(accounts: Account[]): (text: string) => NamedAc
     });
     const byPerson = new Map(named.map((account) => [account.personId, account]));
     return (text) => {
-      const byName = [active, archived]
-        .flatMap((index) => index.search(text).byName)
-        .flatMap(({ id }) => byPerson.get(id) ?? []);
+      const byName = mapFound(
+        joinFound([active, archived].map((index) => findPeople(index, text))),
+        (found) => found.flatMap(({ id }) => byPerson.get(id) ?? []),
+      );
       const typed = text.trim().toLowerCase();
-      return [...new Set([...byName, ...named.filter(({ email }) => email.includes(typed))])];
+      const matches = new Set([
+        ...byName.matches,
+        ...named.filter(({ email }) => email.includes(typed)),
+      ]);
+      return {
+        matches: [...matches],
+        close: () =>
+          typed.includes('@') ? [] : byName.close().filter((account) => !matches.has(account)),
+      };
     };
   }, [accounts, people, active, archived]);
 }
