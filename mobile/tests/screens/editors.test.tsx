@@ -5,6 +5,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import * as client from '@/api/client';
 import { Confirmations } from '@/components/ui/Confirmations';
 import { setLanguage } from '@/i18n';
+import '@/i18n/adminTexts';
 import { EditGroupScreen } from '@/screens/admin/groups/EditGroupScreen';
 import { EditPersonScreen } from '@/screens/admin/people/EditPersonScreen';
 import { ManagePeopleScreen } from '@/screens/admin/people/ManagePeopleScreen';
