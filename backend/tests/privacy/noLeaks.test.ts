@@ -130,13 +130,17 @@ test('after any changes and syncs, nothing private or unlisted reaches another m
         const { allowed, secrets } = await expectations(world);
         const isMember = copy.viewer.role === 'member';
         const printed = await directoryForMembers(server.context, church.id);
-        for (const received of isMember ? [printed, [copy, (await viewer.get('/me')).body]] : [printed]) {
+        for (const received of isMember
+          ? [printed, [copy, (await viewer.get('/me')).body]]
+          : [printed]) {
           const text = JSON.stringify(received);
           expect(secrets.filter((secret) => text.includes(secret))).toEqual([]);
           expect(allowed.filter((value) => !text.includes(value))).toEqual([]);
         }
         for (const url of [...allowed, ...secrets].filter((value) => value.startsWith('/photos/')))
-          expect((await viewer.get(url)).status).toBe(isMember && secrets.includes(url) ? 404 : 200);
+          expect((await viewer.get(url)).status).toBe(
+            isMember && secrets.includes(url) ? 404 : 200,
+          );
       }
     }),
     { seed: 2027, numRuns: 8, endOnFailure: true },

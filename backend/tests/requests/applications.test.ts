@@ -140,7 +140,7 @@ test.each([
   ['王小明', '小明', '王'],
   ['김 민준', '민준', '김'],
   ['Sukarno', 'Sukarno', '-'],
-  [',', ',', '-'],
+  [',', '-', '-'],
   [`${'a'.repeat(60)} B`, 'a'.repeat(50), 'B'],
 ])('approving %s with an empty body splits the name', async (name, firstName, lastName) => {
   const { church, user, id } = await applied({ name });

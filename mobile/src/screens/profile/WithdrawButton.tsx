@@ -4,7 +4,6 @@ import { Button } from '@/components/ui/Button';
 import { askFirst } from '@/components/ui/Confirmations';
 import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
-import { amendMe } from '@/hooks/useMe';
 import { refreshAccount } from '@/stores/session/session';
 
 interface WithdrawButtonProps {
@@ -22,12 +21,8 @@ export function WithdrawButton({ request, withdraw }: WithdrawButtonProps): Reac
       action: t('profile.withdraw.action'),
     });
     if (!agreed) return;
-    await withdraw().catch((error: unknown) => {
-      // An admin may have answered it meanwhile.
-      void refreshAccount();
-      throw error;
-    });
-    amendMe({ [request]: null });
+    // Also after a refusal: an admin may have answered it meanwhile.
+    await withdraw().finally(() => void refreshAccount());
     toast(t('profile.withdraw.done'));
   });
   return (

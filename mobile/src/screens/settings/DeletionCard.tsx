@@ -8,7 +8,7 @@ import { askFirst } from '@/components/ui/Confirmations';
 import { Row } from '@/components/ui/Stack';
 import { toast } from '@/components/ui/Toasts';
 import { useAction } from '@/hooks/useAction';
-import { amendMe, useMe } from '@/hooks/useMe';
+import { useMe } from '@/hooks/useMe';
 import { formatMoment } from '@/i18n/dates';
 import { signOut } from '@/stores/session/session';
 import { WithdrawButton } from '../profile/WithdrawButton';
@@ -24,11 +24,9 @@ export function DeletionCard({ isMember }: { isMember: boolean }): ReactElement 
       action: t(`settings.${who}DeletionAction`),
     });
     if (!agreed) return;
-    const deletionRequest = await requestDeletion();
-    if (deletionRequest.status === 'open') {
-      amendMe({ deletionRequest });
-      return me.refetch();
-    }
+    const { status } = await requestDeletion(isMember);
+    // An applicant may have been approved meanwhile.
+    if (status === 'open') return isMember || me.refetch();
     await signOut();
     toast(t('settings.erased'));
   });
