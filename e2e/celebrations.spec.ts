@@ -129,7 +129,7 @@ test('with alerts denied and no server, following still works and a note says th
   await expect(page.getByText('Alerts are off on this device.')).toBeVisible();
   await page.goto('/celebrations');
   await page.getByRole('radio', { name: 'Following' }).click();
-  await expect(row(page, 'Ana Ruiz')).toContainText('Following');
+  await expect(row(page, 'Ana Ruiz')).toHaveAccessibleName(/Following$/);
   await expect(row(page, 'Mel Member')).toHaveCount(0);
 
   await site.start();
@@ -137,4 +137,12 @@ test('with alerts denied and no server, following still works and a note says th
   await expect
     .poll(async () => (await site.call(member, 'GET', '/sync')).follows)
     .toMatchObject([{ personId: ana.id }]);
+});
+
+test('nine celebrations fit on a phone’s screen', async ({ site, device }) => {
+  const church = await site.church();
+  for (let count = 0; count < 9; count++) await church.addPerson({ birthday: '--01-08' });
+  const page = await device(await church.addMember());
+  await openCelebrationsAt(page, '2027-01-06T18:00:00Z');
+  await expect(row(page, 'Ana Ruiz').nth(8)).toBeInViewport({ ratio: 1 });
 });

@@ -26,7 +26,7 @@ for (const size of Object.keys(sizes)) {
     ]);
     await expectAccessible(page);
     await button(page, /^Ana Ruiz/).click();
-    await expect(page.getByText('5550100')).toBeVisible();
+    await expect(page.getByRole('main').getByText('5550100')).toBeVisible();
   });
 }
 

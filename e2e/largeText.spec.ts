@@ -1,4 +1,4 @@
-import { expect, test } from './support/test';
+import { bringToFront, expect, test } from './support/test';
 
 const firstName = 'María de los Ángeles Guadalupe Concepción Trinidad';
 const lastName = 'Wolfeschlegelsteinhausenbergerdorffwelchevoraltern';
@@ -60,3 +60,19 @@ for (const [setting, width, fontSize] of [
     }
   });
 }
+
+test('going offline moves nothing in the Spanish header of the smallest phone', async ({
+  site,
+  device,
+}) => {
+  const member = await (await site.church()).addMember();
+  const page = await device(member, { viewport: { width: 320, height: 568 }, locale: 'es-MX' });
+  const top = async () => (await page.getByRole('searchbox').boundingBox()).y;
+  await page.getByRole('heading', { name: 'Directorio' }).waitFor();
+  await page.evaluate(() => document.fonts.ready.then(() => {}));
+  const online = await top();
+  await page.context().setOffline(true);
+  await bringToFront(page);
+  await expect(page.getByText('Sin conexión', { exact: true })).toBeVisible();
+  expect(await top()).toBe(online);
+});
