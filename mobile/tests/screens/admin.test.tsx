@@ -1,6 +1,7 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { View } from 'react-native';
 import { setLanguage } from '@/i18n';
+import '@/i18n/adminTexts';
 import { GrowthChart } from '@/screens/admin/dashboard/GrowthChart';
 import { bylineOf, fieldsOf, headlineOf } from '@/screens/admin/log/entryText';
 
