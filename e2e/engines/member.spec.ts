@@ -10,6 +10,7 @@ async function signedInTab(driver, site) {
   const find = (locator) => driver.wait(until.elementLocated(locator), 20_000);
   const tab = {
     driver,
+    find,
     open: (path) => driver.get(site.url + path),
     // A page that is being replaced answers with an error.
     see: (text) => expect.poll(() => driver.executeScript(shownText).catch(String)).toContain(text),
@@ -108,4 +109,21 @@ test('a page that is left blocks no other, and works again on Back', async ({ ta
   await driver.navigate().back();
   await tab.see('José Muñoz');
   await untilStorageIsFree();
+});
+
+test('Back after signing out offline does not bring the directory back', async ({ tab, site }) => {
+  const { driver } = tab;
+  await site.stop();
+  await tab.open('/settings');
+  for (const within of ['main', 'dialog']) {
+    const button = By.xpath(`//*[@role="${within}"]//button[contains(., "Sign out")]`);
+    await driver.executeScript((found) => found.click(), await tab.find(button));
+  }
+  await tab.see('Send code');
+  await driver.executeScript(() => (window.isLaterPage = true));
+  await expect(async () => {
+    if (await driver.executeScript(() => window.isLaterPage)) await driver.navigate().back();
+    expect(await driver.executeScript(() => window.isLaterPage)).toBeNull();
+  }).toPass({ timeout: 20_000, intervals: [500] });
+  await tab.see('Send code');
 });

@@ -1,3 +1,4 @@
+/* global caches, self */
 // A page that is open during an upgrade may yet ask for a script of its own build, which the server no
 // longer has. So before a new build is installed, the scripts at hand are set aside for such pages.
 async function keepEarlierBuild() {

@@ -49,5 +49,6 @@ function navigatorOn<State extends NavigationState>(
   };
 }
 
-export const createStackNavigator = () => createNavigatorFactory(navigatorOn(StackRouter))();
-export const createTabNavigator = () => createNavigatorFactory(navigatorOn(TabRouter))();
+export const createStackNavigator = (): unknown =>
+  createNavigatorFactory(navigatorOn(StackRouter))();
+export const createTabNavigator = (): unknown => createNavigatorFactory(navigatorOn(TabRouter))();

@@ -1,19 +1,21 @@
+import { hasResumableSession } from './credentials.web';
+
 // Browsers freeze a page that is left, to show it again on Back. Frozen with a lock or an IndexedDB
 // transaction in hand, it would block every other page of the app. So it lets go of them as it leaves.
 
 const unfinished = new Set<AbortController>();
-let wasCutShort = false;
+let mustReload = false;
 let isAway = false;
 
 addEventListener('pagehide', () => {
   isAway = true;
-  wasCutShort ||= unfinished.size > 0;
+  // Other pages may change the storage or sign the user out before this one is shown again.
+  mustReload ||= unfinished.size > 0 || hasResumableSession();
   for (const work of unfinished) work.abort();
 });
 
 addEventListener('pageshow', () => {
-  // Half-done work cannot go on, since other pages may have changed the storage meanwhile.
-  if (wasCutShort) location.reload();
+  if (mustReload) location.reload();
   else isAway = false;
 });
 
@@ -24,7 +26,7 @@ export async function untilPageIsLeft<Result>(
   work: (left: AbortSignal) => Promise<Result>,
 ): Promise<Result> {
   if (isAway) {
-    wasCutShort = true;
+    mustReload = true;
     return never;
   }
   const own = new AbortController();
