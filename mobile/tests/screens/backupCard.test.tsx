@@ -1,5 +1,6 @@
 import { render, screen } from '@testing-library/react-native';
 import { setLanguage } from '@/i18n';
+import '@/i18n/adminTexts';
 import { BackupCard } from '@/screens/admin/dashboard/BackupCard';
 
 beforeEach(() => setLanguage('en'));
