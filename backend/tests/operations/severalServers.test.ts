@@ -54,7 +54,7 @@ describe.runIf(postgresUrl)('two servers on one PostgreSQL', () => {
         Array.from({ length: 5 }, () => server.anonymous.post('/auth/otp/request', { email })),
       ),
     );
-    expect(replies.filter(({ status }) => status === 200)).toHaveLength(5);
+    expect(replies.filter(({ body }) => body.sent)).toHaveLength(5);
     expect(smtp.mails.filter(({ to }) => to.includes(email))).toHaveLength(5);
   });
 
