@@ -34,6 +34,7 @@ beforeEach(async () => {
 });
 
 test('a queue stored in format 1 opens, and each user sends only their own', async () => {
+  const reported = jest.spyOn(console, 'error').mockImplementation(() => {});
   const store = () =>
     AsyncStorage.multiSet([
       ...Object.entries(format1).map(([key, entry]) => [key, JSON.stringify(entry)]),
@@ -56,6 +57,8 @@ test('a queue stored in format 1 opens, and each user sends only their own', asy
     { call: 'DELETE /follows/person-1', as: 'user-1' },
     { call: 'POST /applications', key: 'key-4', as: 'user-2', body: { joinCode: 'ACDEFG' } },
   ]);
+  expect(reported).toHaveBeenCalledWith(expect.any(SyntaxError));
+  reported.mockRestore();
 });
 
 test('writes go in order and once, and only the last word on a follow goes', async () => {
