@@ -3,7 +3,7 @@ import type { CloseIndex } from './close/closeIndex';
 import { loadedClose } from './closeLoader';
 import { queryTerms } from './fold';
 import { gather } from './gather';
-import { GroupFinder, isInGroupsMeant } from './groupFinder';
+import { GroupFinder } from './groupFinder';
 import { FAMILIES_OR_GROUPS, list, PEOPLE, type Listing } from './listing';
 import { bySlot, Matcher, type OrderedRows } from './matcher';
 import { explain } from './reasons';
@@ -180,26 +180,8 @@ export class DirectoryIndex<
     }
     const ready = terms.length === 1 && this.answerToLetter.get(terms[0]!);
     if (ready) return ready;
-    const matcher = (this.built.matcher ??= new Matcher(this.rows, this.ties));
-    const found = matcher.match<Person, Family, Group>(
-      terms,
-      (this.built.slots ??= bySlot(this.rows)),
-    );
-    if (terms.length > 1 && found.byGroup.length > 0)
-      found.byGroup = this.inGroupsMeant(found.byGroup, terms);
-    return found;
-  }
-
-  private inGroupsMeant(people: Person[], terms: string[]): Person[] {
-    const found = this.groupFinder.find(terms);
-    if ([...found.values()].every(({ length }) => length === 1)) return people;
-    return people.filter((person) => {
-      const own = this.ties.groupsOf(person);
-      return (
-        own.some((rank) => found.get(rank)?.length === terms.length) ||
-        isInGroupsMeant(explain(terms, person, this.familyOf(person)).left, own, found)
-      );
-    });
+    const matcher = (this.built.matcher ??= new Matcher(this.rows, this.ties, this.groupFinder));
+    return matcher.match(terms, (this.built.slots ??= bySlot(this.rows)));
   }
 
   private familyOf(person: Person): Family | undefined {

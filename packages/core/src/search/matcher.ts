@@ -1,5 +1,6 @@
 import { fullName, isWrittenLastFirst } from '../names';
 import { append } from '../multimap';
+import type { GroupFinder, GroupsMeant } from './groupFinder';
 import {
   FAMILY,
   LABEL_BITS,
@@ -50,8 +51,17 @@ export class Matcher {
   private readonly index: PrefixIndex;
   /** Working space: by slot, the best list that one term gives. */
   private readonly bestLists: Uint8Array;
+  /** Working space: by slot, a bit for each term that a name or the family matches. */
+  private readonly ownTerms: Int32Array;
+  /** The same for single letters, kept, since each reaches a large part of the church. */
+  private readonly bestListsOfLetter = new Map<string, Uint8Array>();
+  private readonly groupsOf: (readonly number[])[] = [];
 
-  constructor({ people, families, groups }: OrderedRows, ties: Ties) {
+  constructor(
+    { people, families, groups }: OrderedRows,
+    ties: Ties,
+    private readonly groupFinder: GroupFinder,
+  ) {
     const entriesOfName = new Map<string, number[]>();
     const file = (name: string, slot: number, list: number, labels: Labels) =>
       append(entriesOfName, name, (slot << SLOT_SHIFT) | (list << LABEL_BITS) | labels);
@@ -63,7 +73,7 @@ export class Matcher {
         file(name, slot, BY_NAME, name === family ? FAMILY : 0);
       if (person.otherNames) file(person.otherNames, slot, BY_NAME, 0);
       if (family && family !== person.lastName) file(family, slot, BY_FAMILY, FAMILY);
-      for (const group of ties.groupsOf(person))
+      for (const group of (this.groupsOf[slot] = ties.groupsOf(person)))
         file(groups[group]!.name, slot, BY_GROUP, groupLabels[group]!);
     });
     let slot = people.length;
@@ -76,6 +86,7 @@ export class Matcher {
 
     this.index = new PrefixIndex(entriesOfName);
     this.bestLists = new Uint8Array(slot);
+    this.ownTerms = new Int32Array(slot);
   }
 
   /** What matches each of one or more distinct terms. `rows` is from `bySlot`. */
@@ -108,29 +119,75 @@ export class Matcher {
       const labels = labelsOfTerm(terms[at]!);
       return labels ? withLabelled(own, byName, labels) : own;
     });
-    found.sort((left, right) => left.length - right.length);
-    let entries: Int32Array = found[0]!.slice();
-    for (let at = 1; at < found.length && entries.length > 0; at++) {
-      entries = this.narrow(entries, found[at]!);
+    let rarest = 0;
+    for (let nth = 1; nth < found.length; nth++)
+      if (found[nth]!.length < found[rarest]!.length) rarest = nth;
+    const ownTerms = this.ownTerms.fill(0);
+    let entries: Int32Array = found[rarest]!.slice();
+    for (let at = 0, count = entries.length; at < count; at++) {
+      const entry = entries[at]!;
+      if (((entry >> LABEL_BITS) & LIST_MASK) < BY_GROUP)
+        ownTerms[entry >> SLOT_SHIFT] = 1 << rarest;
     }
-    return entries;
+    for (let nth = 0; nth < found.length && entries.length > 0; nth++) {
+      if (nth === rarest) continue;
+      const bestLists = this.bestListsOf(terms[nth]!, byName[nth]!);
+      markBest(bestLists, found[nth]!, byName[nth]!.length);
+      entries = this.narrow(entries, bestLists, 1 << nth);
+    }
+    return entries.length > 0 ? this.inGroupsMeant(entries, terms) : entries;
   }
 
-  /** Keeps the entries whose slot the other term reaches too, each in the weaker of the two lists. */
-  private narrow(entries: Int32Array, others: Int32Array): Int32Array {
-    const bestLists = this.bestLists.fill(NOWHERE);
-    for (let at = 0, count = others.length; at < count; at++) {
-      const other = others[at]!;
-      const list = (other >> LABEL_BITS) & LIST_MASK;
-      if (list < bestLists[other >> SLOT_SHIFT]!) bestLists[other >> SLOT_SHIFT] = list;
+  private inGroupsMeant(entries: Int32Array, terms: string[]): Int32Array {
+    const { ownTerms, groupsOf } = this;
+    const all = (2 ** terms.length - 1) | 0;
+    let meant: GroupsMeant | undefined;
+    let kept = 0;
+    for (let at = 0, count = entries.length; at < count; at++) {
+      const entry = entries[at]!;
+      const slot = entry >> SLOT_SHIFT;
+      const left = all & ~ownTerms[slot]!;
+      if (left & (left - 1) && ((entry >> LABEL_BITS) & LIST_MASK) === BY_GROUP) {
+        meant ??= this.groupFinder.meantBy(terms);
+        if (!meant.areAmong(groupsOf[slot]!, left)) continue;
+      }
+      entries[kept++] = entry;
     }
+    return entries.subarray(0, kept);
+  }
+
+  private bestListsOf(term: string, entries: Int32Array): Uint8Array {
+    const { bestLists } = this;
+    const kept = this.bestListsOfLetter.get(term);
+    if (kept) {
+      bestLists.set(kept);
+    } else {
+      markBest(bestLists.fill(NOWHERE), entries, 0);
+      if (term.length === 1 && term <= 'z') this.bestListsOfLetter.set(term, bestLists.slice());
+    }
+    return bestLists;
+  }
+
+  /** Keeps the entries whose slot another term reaches too, each in the weaker of the two lists. */
+  private narrow(entries: Int32Array, bestLists: Uint8Array, term: number): Int32Array {
+    const { ownTerms } = this;
     let kept = 0;
     for (let at = 0, count = entries.length; at < count; at++) {
       const entry = entries[at]!;
       const list = bestLists[entry >> SLOT_SHIFT]!;
-      if (list !== NOWHERE) entries[kept++] = noBetterThan(list, entry);
+      if (list === NOWHERE) continue;
+      if (list < BY_GROUP) ownTerms[entry >> SLOT_SHIFT]! |= term;
+      entries[kept++] = list === BY_NAME ? entry : noBetterThan(list, entry);
     }
     return entries.subarray(0, kept);
+  }
+}
+
+function markBest(bestLists: Uint8Array, entries: Int32Array, from: number): void {
+  for (let at = from, count = entries.length; at < count; at++) {
+    const entry = entries[at]!;
+    const list = (entry >> LABEL_BITS) & LIST_MASK;
+    if (list < bestLists[entry >> SLOT_SHIFT]!) bestLists[entry >> SLOT_SHIFT] = list;
   }
 }
 
