@@ -117,11 +117,11 @@ test('an admin sees the age and can edit, and an archived person is gone for the
 test('the people last opened lead the list, until sign-out', async ({ site, device }) => {
   const { member } = await smallParish(site);
   const page = await device(member);
-  for (const name of [/^José García/, /^Ana Ruiz/]) {
+  for (const name of [/^José García/, /^Tom Baker/]) {
     await button(page, name).click();
     await button(page, 'Back').click();
   }
-  await expect(rows(page)).toContainText(['Ana Ruiz', 'José García', 'Billie Adams']);
+  await expect(rows(page)).toContainText(['Tom Baker', 'José García', 'Billie Adams']);
   await page.reload();
   await expect(heading(page, 'Recently opened')).toBeVisible();
 
