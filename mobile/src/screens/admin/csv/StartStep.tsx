@@ -27,7 +27,7 @@ export function StartStep({ flow }: { flow: ImportFlow }): ReactElement {
       <Card title={t('csv.importTitle')}>
         <Text>{t('csv.importIntro')}</Text>
         <Text tone="quiet">{t('csv.importHint')}</Text>
-        <FailureNote failure={flow.failure} />{' '}
+        <FailureNote failure={flow.failure} />
         <Row wrap>
           <Button
             icon="upload"
@@ -41,7 +41,7 @@ export function StartStep({ flow }: { flow: ImportFlow }): ReactElement {
             label={t('csv.downloadSample')}
             onPress={sample.run}
           />
-        </Row>{' '}
+        </Row>
       </Card>
       <UndoCard />
       <Card title={t('csv.exportTitle')}>
