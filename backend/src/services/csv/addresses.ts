@@ -72,8 +72,8 @@ export class AddressBook {
 
   placeOf(address: string | null | undefined): Place | undefined {
     if (!address) return undefined;
-    const place = this.written.get(address) ?? this.find(address);
-    this.written.set(address, place);
+    let place = this.written.get(address);
+    if (!place) this.written.set(address, (place = this.find(address)));
     return place;
   }
 

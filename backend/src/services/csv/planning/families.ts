@@ -12,6 +12,7 @@ const RESIDENT_LIMIT = 50;
 
 /** Of equally common values, the first. */
 export function commonest(values: (string | null | undefined)[]): string | undefined {
+  if (values.every((value) => value === values[0])) return values[0] || undefined;
   const runs = [...groupBy(values, (value) => value)];
   return runs.sort(([, a], [, b]) => b.length - a.length)[0]?.[0];
 }
@@ -72,6 +73,7 @@ export class Families {
 
   /** The family that most of these people are in now. */
   holding(rows: Match[]): StoredFamily | undefined {
+    if (!rows.some(({ person }) => person)) return undefined;
     const settled = this.settled(rows);
     const voters = settled.length > 0 ? settled : rows;
     const isNamed = ({ person, identity }: Match) => {

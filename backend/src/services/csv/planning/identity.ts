@@ -1,12 +1,13 @@
 import {
-  fullName,
   hasYear,
+  isWrittenLastFirst,
   withoutSuffix,
   withoutYear,
   type CalendarDate,
   type PersonField,
 } from '@church-directory/core';
-import type { Place } from '../addresses';
+import { AddressBook, type Place } from '../addresses';
+import { memoized } from '../memoized';
 import { familyKey, nameKey, surnameKey } from '../nameKey';
 
 /** What tells one person from another, folded for comparing. Empty where it is not known. */
@@ -29,18 +30,31 @@ export function phoneDigits(phone: string): string {
   return phone.replace(/\D/g, '').replace(/^0+/, '');
 }
 
-export function identityOf(person: Known, place: Place = '', family = ''): Identity {
-  const [firstName, lastName] = [person.firstName ?? '', person.lastName ?? ''];
-  return {
-    firstName: nameKey(firstName),
+export type Identify = (person: Known, address?: string | null, family?: string) => Identity;
+
+export function createIdentifier(): Identify {
+  const addresses = new AddressBook();
+  const [firstKeyOf, familyKeyOf] = [memoized(nameKey), memoized(familyKey)];
+  const lastKeysOf = memoized((lastName: string) => ({
+    key: nameKey(lastName),
     surname: surnameKey(lastName),
     suffix: nameKey(lastName.slice(withoutSuffix(lastName).length)),
-    name: firstName && lastName && nameKey(fullName({ firstName, lastName })),
-    email: person.email ?? '',
-    birthday: person.birthday ?? '',
-    phone: phoneDigits(person.phone ?? ''),
-    place,
-    family: family && familyKey(family),
+  }));
+  return (person, address, family = '') => {
+    const named = { firstName: person.firstName ?? '', lastName: person.lastName ?? '' };
+    const firstName = firstKeyOf(named.firstName);
+    const { key, surname, suffix } = lastKeysOf(named.lastName);
+    return {
+      firstName,
+      surname,
+      suffix,
+      name: firstName && key && (isWrittenLastFirst(named) ? key + firstName : firstName + key),
+      email: person.email ?? '',
+      birthday: person.birthday ?? '',
+      phone: phoneDigits(person.phone ?? ''),
+      place: addresses.placeOf(address) ?? '',
+      family: familyKeyOf(family),
+    };
   };
 }
 

@@ -1,10 +1,10 @@
 import { groupBy } from '@church-directory/core';
 import { Refusal } from '../../../refusal';
-import type { AddressBook } from '../addresses';
+
 import { nameMark } from '../nameKey';
 import { streetAddressOf, type Entry } from '../reading/entry';
 import { doubtAbout } from './doubts';
-import { emailAndFirstName, identityOf, phoneDigits, type Identity } from './identity';
+import { emailAndFirstName, phoneDigits, type Identity } from './identity';
 import { isSound, type ImportSource, type Match } from './match';
 import { Matcher } from './matcher';
 import { reportRepeats } from './repeats';
@@ -22,15 +22,15 @@ function refuseCrowds(matches: Match[]): void {
   }
 }
 
-function toMatches(entries: Entry[], addresses: AddressBook): Match[] {
+function toMatches(entries: Entry[], { identify }: Roster): Match[] {
   const homeAddresses = new Map<string, string | undefined>();
   for (const entry of entries)
     homeAddresses.set(entry.home, homeAddresses.get(entry.home) ?? streetAddressOf(entry));
   return entries.map((entry) => {
-    const place = addresses.placeOf(streetAddressOf(entry) ?? homeAddresses.get(entry.home));
+    const address = streetAddressOf(entry) ?? homeAddresses.get(entry.home);
     return {
       entry,
-      identity: identityOf(entry.details, place, entry.family),
+      identity: identify(entry.details, address, entry.family),
       problems: [...(entry.problems ?? [])],
       notes: [...(entry.notes ?? [])],
     };
@@ -58,12 +58,11 @@ function forgiveRounding(match: Match): void {
 export function matchPeople(
   { entries, isOwnExport, skippedNames }: ImportSource,
   roster: Roster,
-  addresses: AddressBook,
   knownHomes: Map<string, string>,
 ): Match[] {
   const { erasedIds, erasedNames } = roster.directory;
   const matcher = new Matcher(roster, knownHomes, isOwnExport);
-  const matches = toMatches(entries, addresses);
+  const matches = toMatches(entries, roster);
   refuseCrowds(matches);
   const skipped = new Set(skippedNames);
   if (skipped.size > 0)
@@ -78,7 +77,7 @@ export function matchPeople(
     else if (!match.identity.name && isSound(match)) match.problems.push({ code: 'noName' });
     else if (!roster.byId.has(id)) open.push(match);
   }
-  matcher.matchByName(open);
+  if (roster.all.length > 0) matcher.matchByName(open);
 
   reportRepeats(matches, isOwnExport);
   for (const match of open) {

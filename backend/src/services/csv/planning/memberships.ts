@@ -1,6 +1,7 @@
 import { groupBy, type GroupMember } from '@church-directory/core';
 import type { Directory, StoredGroup } from '../directory';
 import type { GroupEntry } from '../groupCell';
+import { memoized } from '../memoized';
 import { nameKey } from '../nameKey';
 
 /** A group of the directory, or one that the import would add, under a passing id. */
@@ -13,6 +14,7 @@ export interface PlannedMembership {
 
 /** Finds groups by name, and remembers those that would have to be added. */
 export class GroupFinder {
+  private readonly keyOf = memoized(nameKey);
   private readonly keys: Map<string, string>;
   private readonly byName: Map<string, StoredGroup[]>;
   private readonly byNameAndType: Map<string, StoredGroup[]>;
@@ -40,7 +42,7 @@ export class GroupFinder {
   }
 
   private find({ name, type, ordinal }: GroupEntry, own: Map<string, GroupMember[]>): PlannedGroup {
-    const key = nameKey(name);
+    const key = this.keyOf(name);
     const namesakes = this.byName.get(key) ?? [];
     const likeliest = type
       ? this.byNameAndType.get(`${type} ${key}`)?.[0]

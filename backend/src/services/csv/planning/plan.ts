@@ -10,10 +10,9 @@ import {
   type ImportChoices,
 } from '@church-directory/core';
 import { Refusal } from '../../../refusal';
-import { AddressBook } from '../addresses';
+
 import type { Directory, StoredPerson } from '../directory';
 import { householdMark } from '../layouts';
-
 import { changesOf, type Effect } from './effect';
 import { placeInFamilies } from './households';
 import { isSound, type ImportSource, type Match } from './match';
@@ -87,10 +86,9 @@ export function planImport(
   today: CalendarDate,
   choices: ImportChoices = {},
 ): Step[] {
-  const addresses = new AddressBook();
-  const roster = new Roster(directory, addresses);
+  const roster = new Roster(directory);
   const byHome = homesById(source, directory);
-  const matches = matchPeople(source, roster, addresses, byHome);
+  const matches = matchPeople(source, roster, byHome);
   applyChoices(matches, choices);
   const placed = placeInFamilies(matches, source, roster, {
     byHome,

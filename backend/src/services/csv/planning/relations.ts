@@ -31,6 +31,7 @@ function linksByRole(household: Match[]): Link[] {
 
 /** All that the file says of who is related, whether or not those rows go in. */
 export function linksAmong(matches: Match[], placed: Map<Match, PlannedFamily>): Link[] {
+  if (!matches.some(({ entry }) => entry.relatives ?? entry.role)) return [];
   const byKey = new Map(matches.map((match) => [match.entry.key, match]));
   const named = matches.flatMap((match) =>
     (match.entry.relatives ?? []).flatMap(({ key, kind }): Link[] => {

@@ -1,7 +1,7 @@
 import { groupBy, personDetailFields, type PersonField } from '@church-directory/core';
-import type { AddressBook, Place } from '../addresses';
+import type { Place } from '../addresses';
 import { formerValues, type Directory, type StoredPerson } from '../directory';
-import { emailAndFirstName, identityOf, type Identity } from './identity';
+import { createIdentifier, emailAndFirstName, type Identity } from './identity';
 import type { Match } from './match';
 
 /** Someone in the directory, whom a row may be about. */
@@ -29,6 +29,8 @@ const FORMERS_SEARCHED = 12;
 
 /** The directory's people, by all that a row may know them by. */
 export class Roster {
+  /** For the file's rows too, so that their places compare with the directory's. */
+  readonly identify = createIdentifier();
   readonly all: Candidate[];
   readonly byId: Map<string, Candidate>;
   readonly byFamily: Index;
@@ -36,10 +38,7 @@ export class Roster {
   readonly byEmailAndFirstName: Index;
   private readonly indexes = new Map<keyof Identity, Index>();
 
-  constructor(
-    readonly directory: Directory,
-    private readonly addresses: AddressBook,
-  ) {
+  constructor(readonly directory: Directory) {
     this.all = directory.people.map((person) => this.candidateOf(person));
     this.byId = new Map(this.all.map((candidate) => [candidate.person.id, candidate]));
     this.byFamily = groupBy(this.all, ({ person }) => person.familyId);
@@ -80,13 +79,12 @@ export class Roster {
 
   private candidateOf(person: StoredPerson): Candidate {
     const family = this.directory.families.get(person.familyId ?? '')?.name;
-    const identify = (values: StoredPerson) =>
-      identityOf(values, this.addresses.placeOf(values.address), family);
+    const identify = (values: StoredPerson) => this.identify(values, values.address, family);
+    const identity = identify(person);
     const formers = (this.directory.formers.get(person.id) ?? [])
       .filter(({ field, value }) => value && IDENTIFYING.some((known) => known === field))
       .sort((a, b) => b.version - a.version || (a.field + a.value < b.field + b.value ? -1 : 1))
       .slice(0, FORMERS_SEARCHED);
-    const identity = identify(person);
     // Each is taken back in turn, which also gives the record as it was before several changes.
     let earlier = person;
     const past = formers.map(({ field, value }) =>

@@ -1,4 +1,5 @@
 import {
+  fullName,
   hasYear,
   inFieldOrder,
   isDateField,
@@ -13,7 +14,7 @@ import { formerValues, type Directory, type StoredPerson } from '../directory';
 import { nameKey } from '../nameKey';
 import type { Entry } from '../reading/entry';
 import type { Effect } from './effect';
-import { identityOf, phoneDigits } from './identity';
+import { phoneDigits } from './identity';
 import type { Match } from './match';
 
 /** "JOSE" and "Jose" say nothing new about "José". */
@@ -52,10 +53,9 @@ function newDetails(
       changed[field] = written;
   }
   if (!(changed.firstName ?? changed.lastName) || entry.id === person.id) return changed;
-  const stored = identityOf(person);
-  if (identity.name !== stored.name) return changed;
+  if (identity.name !== nameKey(fullName(person))) return changed;
   for (const field of ['firstName', 'lastName'] as const) {
-    const isResplit = identity.firstName !== stored.firstName;
+    const isResplit = identity.firstName !== nameKey(person.firstName);
     if (isResplit || isPoorerSpelling(changed[field] ?? '', person[field])) delete changed[field];
   }
   return changed;

@@ -23,6 +23,8 @@ const MONTHS = [
   'december|diciembre',
 ].map((names) => names.split('|'));
 
+/** Most of a list's dates, which need none of the tidying below. */
+const COMMONEST_FORM = /^(\d\d?)[/.-](\d\d?)[/.-](\d{4})$/;
 const TIME = /[t ,]+\d\d?:\d\d(:\d\d([.,]\d+)?)?\s*([ap]\.?\s?m\.?)?\s*(z|utc|[+-]\d\d:?\d\d)?$/;
 const FILLER =
   /^(st|nd|rd|th|of|the|del?|º|(mon|tues?|wed(nes)?|thu(rs?)?|fri|sat(ur)?|sun)(day)?|lunes|martes|mi[eé]rcoles|jueves|viernes|s[aá]bado|domingo)$/;
@@ -60,6 +62,9 @@ function dateOf(
 const inAnyOrder = (date?: CalendarDate): Readings => ({ mdy: date, dmy: date, ymd: date });
 
 export function readingsOf(text: string, today: CalendarDate): Readings {
+  const [, first, second, year] = COMMONEST_FORM.exec(text) ?? [];
+  if (year)
+    return { mdy: dateOf([second, first, year], today), dmy: dateOf([first, second, year], today) };
   if (text.length > 60) return {};
   if (isCalendarDate(text) && !NO_YEAR.includes(text.slice(0, 4))) return inAnyOrder(text);
   const bare = text

@@ -18,7 +18,7 @@ import { markHomes, type Block } from './homes';
 import { readTick } from './marks';
 import { mergeMentions } from './mentions';
 import { readRow } from './row';
-import { RowReader, type FileStyle } from './rowReader';
+import { createParser, RowReader, type FileStyle } from './rowReader';
 import type { Table, TableRow } from './table';
 
 export interface Answers {
@@ -139,6 +139,7 @@ export function readEntries(
         (row) => readTick(columns.first(row, 'listed')?.text ?? '') === false,
       ),
       omitsFaultyCells: answers.omitFaultyCells,
+      parse: createParser(columns),
     },
     addresses,
   );

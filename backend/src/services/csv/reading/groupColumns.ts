@@ -1,4 +1,5 @@
 import { readGroupCell, separatesWithoutCommas, type GroupEntry } from '../groupCell';
+import { memoized } from '../memoized';
 import { nameKey } from '../nameKey';
 import type { Cell, Columns } from './columns';
 import { readTick } from './marks';
@@ -35,8 +36,9 @@ export function groupReader(
     return [...parts, { ...group, name: last.name }];
   }
 
+  const readList = memoized((text: string) => readGroupCell(text).flatMap(split));
   return ({ column, header, text }) => {
-    if (listColumns.has(column)) return readGroupCell(text).flatMap(split);
+    if (listColumns.has(column)) return readList(text);
     return readTick(text) === false
       ? []
       : [{ name: header, isLeader: LEADER.test(text) || undefined }];

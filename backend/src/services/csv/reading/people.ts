@@ -44,7 +44,7 @@ function entryOf(
     ['firstName', firstCell],
     ['lastName', lastCell],
   ] as const) {
-    const { value, fault } = name[field] ? reader.parse(nameField, name[field]) : {};
+    const { value, fault } = name[field] ? reader.style.parse(nameField)(name[field]) : {};
     if (fault) reader.refuse(fault, cell);
     if (value) entry.details[field] = value;
   }

@@ -9,6 +9,7 @@ import {
 import type { z } from 'zod';
 import type { RowProblem, RowProblemCode } from '../../../i18n/rowProblems';
 import type { GroupEntry } from '../groupCell';
+import { memoized } from '../memoized';
 import { isGarbled, shortened } from './cells';
 import type { Cell, Columns } from './columns';
 import type { Readings } from './dates';
@@ -28,6 +29,23 @@ export interface FileStyle {
   /** A column of those to list has ticks and blanks, so that a blank is its no. */
   isBlankUnlisted: boolean;
   omitsFaultyCells: boolean;
+  parse: Parser;
+}
+
+type Rule = z.ZodType<string | null | undefined>;
+/** Gives the value as it would be stored, or what is wrong with it. */
+type Parser = (rule: Rule) => (text: string) => { value?: string; fault?: RowProblemCode };
+
+export function createParser({ isOwnExport }: Columns): Parser {
+  return memoized((rule) =>
+    memoized((text) => {
+      const parsed = rule.safeParse(text);
+      if (!parsed.success) return { fault: problemsOf(parsed.error)[''] ?? 'invalid' };
+      return !isOwnExport && isGarbled(text)
+        ? { fault: 'garbled' }
+        : { value: parsed.data ?? undefined };
+    }),
+  );
 }
 
 const REMARKS_KEPT = 8;
@@ -71,23 +89,8 @@ export class RowReader {
     this.add(this.problems, code, cell);
   }
 
-  /** The value as it would be stored, or what is wrong with it. */
-  parse(
-    rule: z.ZodType<string | null | undefined>,
-    text: string,
-  ): { value?: string; fault?: RowProblemCode } {
-    const parsed = rule.safeParse(text);
-    if (!parsed.success) return { fault: problemsOf(parsed.error)[''] ?? 'invalid' };
-    if (!this.isOwnExport && isGarbled(text)) return { fault: 'garbled' };
-    return { value: parsed.data ?? undefined };
-  }
-
-  checked(
-    rule: z.ZodType<string | null | undefined>,
-    cell: Cell,
-    text = cell.text,
-  ): string | undefined {
-    const { value, fault } = this.parse(rule, text);
+  checked(rule: Rule, cell: Cell, text = cell.text): string | undefined {
+    const { value, fault } = this.style.parse(rule)(text);
     return fault ? this.report(fault, cell) : value;
   }
 
