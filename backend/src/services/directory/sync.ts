@@ -10,7 +10,7 @@ import type { Context } from '../../context';
 import type { Queries } from '../../database/queries';
 import { Prisma, type Family as FamilyRow } from '../../generated/client';
 import type { Member } from '../auth/caller';
-import { isFamilyShown, seenBy, type Onlooker } from '../privacy/seenBy';
+import { isFamilyShown, seenBy, type ViewerRole } from '../privacy/seenBy';
 import { UNDECIDED } from '../requests/requestViews';
 import { DETAIL_COLUMNS } from './personColumns';
 import { viewFamily, viewPerson, type ViewablePerson } from './personView';
@@ -45,10 +45,10 @@ const ISO_TIME = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 /** One statement, so one snapshot. JSON built by the database crosses several times faster than rows. */
 export async function readDirectory(
   db: Queries,
-  onlooker: Onlooker,
+  viewer: ViewerRole,
   since: Date,
 ): Promise<Directory> {
-  const { churchId, role } = onlooker;
+  const { churchId, role } = viewer;
   // Members never get them, and reading them is a tenth of the work.
   const privacyColumns =
     role === 'admin' ? Prisma.sql`, "privateFields", "unlisted"` : Prisma.empty;
@@ -56,14 +56,14 @@ export async function readDirectory(
     WITH changed AS (
       SELECT "id", ${DETAIL_COLUMNS}, "photoId", "familyId", "status", "version",
         to_char("updatedAt", ${ISO_TIME}) AS "updatedAt", "hiddenFields" ${privacyColumns}
-      FROM "Person" p, ${seenBy(onlooker)}
+      FROM "Person" p, ${seenBy(viewer)}
       WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND "isShown"
     )
     SELECT
       (SELECT coalesce(json_agg(changed), '[]') FROM changed) AS "people",
       (SELECT coalesce(json_agg(item), '[]') FROM (
         SELECT "id", "name", "photoId" FROM "Family"
-        WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND ${isFamilyShown(onlooker)}
+        WHERE "churchId" = ${churchId} AND "stamp" > ${since} AND ${isFamilyShown(viewer)}
       ) item) AS "families",
       (SELECT coalesce(json_agg(item), '[]') FROM (
         SELECT "id", "name", "type", "description" FROM "Group"
@@ -73,7 +73,7 @@ export async function readDirectory(
         SELECT r."personId", r."relatedPersonId", r."kind"
         FROM changed
         JOIN "Relation" r ON r."personId" = changed."id"
-        JOIN "Person" p ON p."id" = r."relatedPersonId", ${seenBy(onlooker)}
+        JOIN "Person" p ON p."id" = r."relatedPersonId", ${seenBy(viewer)}
         WHERE "isShown"
       ) item) AS "relations",
       (SELECT coalesce(json_agg(item), '[]') FROM (

@@ -16,7 +16,7 @@ import { linkedPeople, useAccounts, type NamedAccount } from './useAccounts';
 
 const changing = (change: AccountChange) => (id: string) => changeAccount(id, change);
 
-const deeds = {
+const actions = {
   promote: { isHarmless: true, send: changing({ role: 'admin' }) },
   demote: { isHarmless: false, send: changing({ role: 'member' }) },
   suspend: { isHarmless: false, send: changing({ status: 'suspended' }) },
@@ -29,34 +29,40 @@ const deeds = {
     send: (id: string, person?: Person) => changeAccount(id, { personId: person?.id }),
   },
 };
-type Deed = keyof typeof deeds;
+type AccountAction = keyof typeof actions;
 
 /** Asks, does it, and says that it is done. */
-function useDeed(deed: Deed, account: NamedAccount) {
+function useAccountAction(action: AccountAction, account: NamedAccount) {
   const { t } = useTranslation();
   const isOwn = useViewer().userId === account.id;
   return useAction(async (person?: Person) => {
     const names = { name: account.name, email: account.email, person: person && fullName(person) };
-    const message = t(`admin.account.${deed}.message`, names);
+    const message = t(`admin.account.${action}.message`, names);
     const agreed = await askFirst({
-      title: t(`admin.account.${deed}.title`, names),
+      title: t(`admin.account.${action}.title`, names),
       message: isOwn ? `${t('admin.ownAccount')} ${message}` : message,
-      action: t(`admin.account.${deed}.action`),
-      isHarmless: deeds[deed].isHarmless,
+      action: t(`admin.account.${action}.action`),
+      isHarmless: actions[action].isHarmless,
     });
     if (!agreed) return;
-    await deeds[deed].send(account.id, person);
-    toast(t(`admin.account.${deed}.done`, names));
+    await actions[action].send(account.id, person);
+    toast(t(`admin.account.${action}.done`, names));
   });
 }
 
-function DeedButton({ deed, account }: { deed: Deed; account: NamedAccount }): ReactElement {
+function ActionButton({
+  action,
+  account,
+}: {
+  action: AccountAction;
+  account: NamedAccount;
+}): ReactElement {
   const { t } = useTranslation();
-  const { run, isBusy } = useDeed(deed, account);
+  const { run, isBusy } = useAccountAction(action, account);
   return (
     <Button
-      kind={deed === 'suspend' ? 'danger' : 'secondary'}
-      label={t(`admin.account.${deed}.action`)}
+      kind={action === 'suspend' ? 'danger' : 'secondary'}
+      label={t(`admin.account.${action}.action`)}
       isBusy={isBusy}
       onPress={run}
     />
@@ -92,22 +98,22 @@ export function AccountActions({ account }: { account: NamedAccount }): ReactEle
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
   const accounts = useAccounts().data;
-  const link = useDeed('link', account);
+  const link = useAccountAction('link', account);
   const { role, status, personId, email, newEmail } = account;
   return (
     <Row wrap>
-      <DeedButton deed={role === 'admin' ? 'demote' : 'promote'} account={account} />
+      <ActionButton action={role === 'admin' ? 'demote' : 'promote'} account={account} />
       <Button
         kind="secondary"
         label={t(personId ? 'admin.changeLink' : 'admin.account.link.action')}
         isBusy={link.isBusy}
         onPress={() => setPicking(true)}
       />
-      {personId ? <DeedButton deed="unlink" account={account} /> : null}
+      {personId ? <ActionButton action="unlink" account={account} /> : null}
       <MoveButton account={account} />
-      {newEmail ? <DeedButton deed="cancelMove" account={account} /> : null}
-      {status === 'active' && <DeedButton deed="signOut" account={account} />}
-      <DeedButton deed={status === 'active' ? 'suspend' : 'reactivate'} account={account} />
+      {newEmail ? <ActionButton action="cancelMove" account={account} /> : null}
+      {status === 'active' && <ActionButton action="signOut" account={account} />}
+      <ActionButton action={status === 'active' ? 'suspend' : 'reactivate'} account={account} />
       {isPicking && (
         <PersonPicker
           title={t('admin.pickPerson', { email })}
