@@ -47,6 +47,25 @@ test('devices that sync at the same moment each get what they would have got alo
   expect(JSON.stringify(together[1])).not.toContain('Hidden Lane');
 });
 
+test('devices that hold different stamps and sync at once each get all that they lack', async () => {
+  const church = await server.church();
+  const member = await church.addMember();
+  const steps = [];
+  for (let step = 0; step < 6; step++) {
+    const { stamp } = (await member.get('/sync')).body;
+    steps.push({ stamp, added: (await church.addPerson()).id });
+  }
+  const order = [3, 5, 0, 4, 1, 2];
+  const replies = await Promise.all(
+    order.map((step) => member.get(`/sync?since=${steps[step].stamp}`)),
+  );
+  for (const [turn, { body }] of replies.entries()) {
+    const lacking = steps.slice(order[turn]).map(({ added }) => added);
+    expect(body.full).toBe(false);
+    expect(body.people.map(({ id }) => id)).toEqual(expect.arrayContaining(lacking));
+  }
+});
+
 test.each([
   ['gzip, deflate, br', 'gzip'],
   ['br;q=1.0, gzip;q=0.9', 'gzip'],
