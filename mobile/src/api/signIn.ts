@@ -16,7 +16,7 @@ export function callPublic<Name extends EndpointName>(
   name: Name,
   ...[parts]: Arguments<Name, { baseURL?: string }>
 ): Promise<Reply<Name>> {
-  return send(axios, requestTo(name, parts as object));
+  return send(axios, requestTo(name, parts));
 }
 
 let spent: { proof: string; tokens: Tokens } | null = null;
