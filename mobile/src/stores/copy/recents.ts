@@ -11,7 +11,7 @@ async function read(own: UserStorage): Promise<string[]> {
   const stored = await own
     .get(KEY)
     .then((text) => JSON.parse(text ?? 'null') as { format: number; ids: string[] } | null)
-    .catch(() => null);
+    .catch(reportUnexpected);
   return stored?.format === FORMAT ? stored.ids : [];
 }
 

@@ -46,7 +46,10 @@ export function forgetCopy(): void {
 async function store(stored: StoredCopy): Promise<void> {
   const isUnsaved = await saveCopy(stored).then(
     () => false,
-    () => true,
+    (error: unknown) => {
+      reportUnexpected(error);
+      return true;
+    },
   );
   // The user may have signed out during the save.
   if (useSync.getState().copy === stored.copy) useSync.setState({ isUnsaved });
