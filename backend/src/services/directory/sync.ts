@@ -8,6 +8,7 @@ import {
 } from '@church-directory/core';
 import type { Context } from '../../context';
 import type { Queries } from '../../database/queries';
+import { MINUTE_MS, timeAfter } from '../../durations';
 import { Prisma, type Family as FamilyRow } from '../../generated/client';
 import type { Member } from '../auth/caller';
 import { isFamilyShown, seenBy, type ViewerRole } from '../privacy/seenBy';
@@ -92,20 +93,25 @@ export async function readDirectory(
 }
 
 const CROWD_MS = 3000;
-const reads = new Map<string, { changes: Promise<Directory>; askers: number }>();
+/** Devices poll each minute, so the stamps that they hold are about this close. */
+const NEARBY_MS = 2 * MINUTE_MS;
+const reads = new Set<{ key: string; since: Date; changes: Promise<Directory>; askers: number }>();
 
 /**
  * After an import, an archive or a restart, every device asks for the same large reply within a
  * minute. Those that ask while it is being read wait for that read, and a read that drew a crowd is
  * kept a moment longer. It cannot go stale, since every write changes the stamp in its key.
+ * A read from slightly earlier serves as well: a device takes no harm from a row that it already has.
  */
 function sharedChanges(context: Context, member: Member, since: Date): Promise<Directory> {
-  const { churchId, church, role } = member;
-  const key = JSON.stringify([churchId, church.stamp, role, since]);
-  const read = reads.get(key) ?? { changes: readDirectory(context.db, member, since), askers: 0 };
+  const key = JSON.stringify([member.churchId, member.church.stamp, member.role]);
+  const earliest = timeAfter(since, -NEARBY_MS);
+  const read = [...reads].find(
+    (other) => other.key === key && other.since >= earliest && other.since <= since,
+  ) ?? { key, since, changes: readDirectory(context.db, member, since), askers: 0 };
   if (++read.askers === 1) {
-    reads.set(key, read);
-    const forget = () => reads.delete(key);
+    reads.add(read);
+    const forget = () => reads.delete(read);
     void read.changes
       .then(() => (read.askers > 1 ? sleep(CROWD_MS, null, { ref: false }) : null))
       .then(forget, forget);
