@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { readConfig } from '../../backend/src/config';
@@ -9,6 +9,7 @@ import { addChurch } from '../../backend/src/services/church/churches';
 import { writeChurch } from '../../backend/src/services/write/churchWrite';
 import { insertPerson } from '../../backend/src/services/directory/personRecords';
 import { startSession } from '../../backend/src/services/auth/sessions';
+import { codeInOutbox } from '../../bench/outbox';
 import { freePort } from '../../scripts/freePort';
 
 export const newEmail = () => `${randomUUID().slice(0, 8)}@example.org`;
@@ -42,17 +43,7 @@ export async function startSite(settings = {}) {
       rmSync(dataDir, { recursive: true });
     },
 
-    /** The newest sign-in code in the outbox for this address. */
-    codeFor(email) {
-      const mails = readdirSync(outboxFolder(config))
-        .filter((name) => name.endsWith('.eml'))
-        .sort()
-        .map((name) => readFileSync(join(outboxFolder(config), name), 'utf8'));
-      return mails
-        .filter((mail) => mail.includes(`To: ${email}`))
-        .map((mail) => /^Subject: (\d{6})/m.exec(mail)?.[1])
-        .findLast(Boolean);
-    },
+    codeFor: (email) => codeInOutbox(outboxFolder(config), email),
 
     /** Calls the API as `user`, and throws unless it succeeds: `call(admin, 'PUT', path, body)`. */
     async call(user, method, path, body?) {
