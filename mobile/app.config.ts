@@ -18,7 +18,7 @@ const config: ExpoConfig = {
   name: 'Church Directory',
   slug: 'church-directory',
   scheme: 'churchdirectory',
-  version: '0.1.0',
+  version: '0.2.0',
   icon: './assets/icon.png',
   userInterfaceStyle: 'light',
   ios: {
