@@ -32,12 +32,12 @@ test('a sign-out made offline outlasts an eviction', async ({ site, device }) =>
   const { ana } = await churchWithAna(site);
   const page = await device(ana, { path: '/settings' });
   await untilReadyForOffline(page);
-  await page.context().setOffline(true);
+  await site.stop();
   await button(page, 'Sign out').click();
   await button(page.getByRole('dialog'), 'Sign out').click();
   await expect(box(page, 'E-mail')).toBeVisible();
   await evictStorage(page, site);
-  await page.context().setOffline(false);
+  await site.start();
   await page.goto('/');
   await expect(box(page, 'E-mail')).toBeVisible();
   expect(await site.context.db.session.count({ where: { userId: ana.id } })).toBe(1);
