@@ -22,7 +22,10 @@ export function dayOfBirthdayNotice(id: string): CalendarDate {
   return id.slice(id.lastIndexOf(':') + 1);
 }
 
-export function birthdayWords(person: Named, language: Language): { title: string; body: string } {
+export function birthdayMessage(
+  person: Named,
+  language: Language,
+): { title: string; body: string } {
   const values = { name: fullName(person) };
   return {
     title: fillIn(wording.title, language, values),

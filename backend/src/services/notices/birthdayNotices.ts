@@ -1,7 +1,7 @@
 import {
   BIRTHDAY_ALERT_HOUR,
   birthdayNoticeId,
-  birthdayWords,
+  birthdayMessage,
   monthDaysOn,
   wallClock,
   type CalendarDate,
@@ -44,7 +44,7 @@ async function tell({ tx, churchId, now }: ChurchWrite, day: CalendarDate): Prom
       userId,
       personId,
       createdAt: now,
-      ...birthdayWords(name, language),
+      ...birthdayMessage(name, language),
     })),
   });
 }

@@ -2,7 +2,7 @@ import {
   BIRTHDAY_ID_PREFIX,
   birthdayAlertTime,
   birthdayNoticeId,
-  birthdayWords,
+  birthdayMessage,
   churchToday,
   nextOccurrence,
   NOTICES_KEPT,
@@ -85,7 +85,7 @@ export function planAlerts(before: AlertRecord | null, situation: AlertSituation
   const ahead = birthdays.filter(({ id }) => !heard.has(id)).slice(0, situation.scheduleLimit);
   for (const { id, person, date } of ahead) {
     const time = birthdayAlertTime(church, date);
-    const { title } = birthdayWords(person, situation.language);
+    const { title } = birthdayMessage(person, situation.language);
     const held = waiting.includes(id) ? before?.scheduled[id] : undefined;
     if (time > now) {
       scheduled[id] = { time, title };

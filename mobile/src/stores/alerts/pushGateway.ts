@@ -1,7 +1,7 @@
 import {
   birthdayAlertTime,
   birthdayNoticeId,
-  birthdayWords,
+  birthdayMessage,
   type CalendarDate,
   type DeviceRegistration,
 } from '@church-directory/core';
@@ -43,7 +43,7 @@ export class LocalPushGateway implements PushGateway {
     const person = copy && findById(copy.people, personId);
     if (!person) return;
     await alerts.schedule(
-      { id: birthdayNoticeId(personId, date), ...birthdayWords(person, currentLanguage()) },
+      { id: birthdayNoticeId(personId, date), ...birthdayMessage(person, currentLanguage()) },
       birthdayAlertTime(copy.viewer.church, date),
     );
   }

@@ -26,7 +26,7 @@ const MOODS: Record<Outcome, Mood> = {
   leftOut: 'warning',
 };
 
-function inWords({ field, before, after }: ImportChange): string {
+function describeChange({ field, before, after }: ImportChange): string {
   return t(before ? 'csv.changed' : 'csv.added', {
     field: kindLabel(field),
     before: before && valueLabel(field, before),
@@ -47,7 +47,7 @@ function listValues(values: ImportRow['person']): string {
     .flatMap((field) => {
       const after = values[field];
       return after && field !== 'firstName' && field !== 'lastName'
-        ? inWords({ field, before: null, after })
+        ? describeChange({ field, before: null, after })
         : [];
     })
     .join('  ·  ');
@@ -118,7 +118,7 @@ export function RowCard(props: RowCardProps): ReactElement {
   const name = nameOf(row);
   const outcome = outcomeOf(row, choice);
   const isUpdate = outcome === 'update' || row.doubt === 'changed';
-  const changes = isUpdate ? (row.existing?.changes ?? []).map(inWords).join('\n') : '';
+  const changes = isUpdate ? (row.existing?.changes ?? []).map(describeChange).join('\n') : '';
   const values =
     !isUpdate && (outcome === 'create' || row.action === 'choice') && listValues(row.person);
   const isLeftOut = outcome === 'leftOut';

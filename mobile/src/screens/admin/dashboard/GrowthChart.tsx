@@ -25,7 +25,7 @@ const theme = {
 
 export function GrowthChart({ newMembers }: Pick<Dashboard, 'newMembers'>): ReactElement {
   const [width, setWidth] = useState(0);
-  const inWords = newMembers.map(
+  const spokenMonths = newMembers.map(
     ({ month, count }) =>
       `${formatDate(`${month}-01`, { month: 'long', year: 'numeric' })}: ${count}`,
   );
@@ -48,7 +48,7 @@ export function GrowthChart({ newMembers }: Pick<Dashboard, 'newMembers'>): Reac
           yTickCount={AXIS_STEPS}
           formatYLabel={String}
           showValuesOnTopOfBars
-          accessibilityLabel={inWords.join('; ')}
+          accessibilityLabel={spokenMonths.join('; ')}
         />
       )}
     </View>
