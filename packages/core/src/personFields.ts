@@ -57,6 +57,7 @@ const definitions: Record<PersonField, FieldDefinition> = personFields;
 const fieldsWhere = (holds: (definition: FieldDefinition) => unknown) =>
   personDetailFields.filter((field) => holds(definitions[field]));
 
+export const optionalFields = fieldsWhere(({ isRequired }) => !isRequired);
 export const hideableFields = fieldsWhere(({ isHideable }) => isHideable) as HideableField[];
 export const dateFields = fieldsWhere(
   ({ input }) => input === 'date' || input === 'birthday',

@@ -31,8 +31,8 @@ export const en = {
     noEmail: 'None, or one that someone else signs in with',
     children: 'Under 18, or living with a parent and no birth year',
   },
-  waiting_one: 'The e-mail to {{count}} is still to go out',
-  waiting_other: 'The e-mails to {{count}} are still to go out',
+  waiting_one: 'The e-mail to {{count}} person is still to go out',
+  waiting_other: 'The e-mails to {{count}} people are still to go out',
   state: {
     mail_waiting: 'The e-mail is still to go out',
     email_taken: 'Someone else signs in with this address',
@@ -81,8 +81,8 @@ export const es: typeof en = {
     noEmail: 'Ninguno, o uno con el que entra otra persona',
     children: 'Menos de 18 años, o viven con sus padres y no consta su año de nacimiento',
   },
-  waiting_one: 'Falta enviar el correo a {{count}}',
-  waiting_other: 'Falta enviar el correo a {{count}}',
+  waiting_one: 'Falta enviar el correo a {{count}} persona',
+  waiting_other: 'Falta enviar el correo a {{count}} personas',
   state: {
     mail_waiting: 'Falta enviar el correo',
     email_taken: 'Otra persona entra con este correo',

@@ -1,10 +1,11 @@
-import { ageOn, type HideableField, type Person } from '@church-directory/core';
+import { ageOn, optionalFields, type Person, type PersonField } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Avatar } from '@/components/directory/Avatar';
 import { Card } from '@/components/ui/Card';
 import { FollowToggle } from '@/components/directory/FollowToggle';
+import type { IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Stack';
 import { Text } from '@/components/ui/Text';
 import { useCopy, useIsAdmin, useToday, useViewer } from '@/hooks/useCopy';
@@ -18,6 +19,16 @@ import { missingContact } from './missingContact';
 import { isPrivate, PrivateMark } from './PrivateMark';
 
 const PHOTO_HEIGHT = 144;
+
+/** The number stands above, and the other two among the milestones. */
+const SHOWN_ELSEWHERE: PersonField[] = ['phone', 'baptismDate', 'joinDate'];
+const ICONS: Partial<Record<PersonField, IconName>> = {
+  otherNames: 'user',
+  email: 'mail',
+  address: 'map-pin',
+  birthday: 'gift',
+  anniversary: 'heart',
+};
 
 /** Their own photo, or else their family's, or else their initials. */
 function Likeness({ person }: { person: Person }): ReactElement {
@@ -37,14 +48,13 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const isAdmin = useIsAdmin();
-  const { phone, email, birthday, otherNames } = person;
+  const { phone, email, birthday } = person;
   const age = isAdmin && birthday ? ageOn(birthday, today) : null;
   const missing = missingContact(person, useViewer().hiddenFields, t);
-  const fact = (field: HideableField) => ({
-    label: t(`common.field.${field}`),
-    value: formatDetail(field, person[field]),
-    isPrivate: isPrivate(person, field),
-  });
+  const valueOf = (field: PersonField) =>
+    field === 'birthday' && birthday && age !== null
+      ? t('directory.withAge', { date: formatDate(birthday), age })
+      : formatDetail(field, person[field]);
   return (
     <Card>
       <Column gap="md" style={styles.top}>
@@ -71,16 +81,17 @@ export function ContactCard({ person }: { person: Person }): ReactElement {
           </Text>
         )}
       </Column>
-      <IconFact icon="user" label={t('common.field.otherNames')} value={otherNames} />
-      <IconFact icon="mail" {...fact('email')} />
-      <IconFact icon="map-pin" {...fact('address')} />
-      <IconFact
-        icon="gift"
-        {...fact('birthday')}
-        {...(birthday &&
-          age !== null && { value: t('directory.withAge', { date: formatDate(birthday), age }) })}
-      />
-      <IconFact icon="heart" {...fact('anniversary')} />
+      {optionalFields
+        .filter((field) => !SHOWN_ELSEWHERE.includes(field))
+        .map((field) => (
+          <IconFact
+            key={field}
+            icon={ICONS[field] ?? 'info'}
+            label={t(`common.field.${field}`)}
+            value={valueOf(field)}
+            isPrivate={isPrivate(person, field)}
+          />
+        ))}
       <FollowToggle person={person} />
     </Card>
   );

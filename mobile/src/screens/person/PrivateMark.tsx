@@ -1,11 +1,11 @@
-import type { HideableField, Person } from '@church-directory/core';
+import type { Person, PersonField } from '@church-directory/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge } from '@/components/ui/Badge';
 
 /** Only an admin, the person and their parent are told, and shown such a value. */
-export function isPrivate(person: Person, field: HideableField): boolean {
-  return person.privateFields?.includes(field) ?? false;
+export function isPrivate(person: Person, field: PersonField): boolean {
+  return person.privateFields?.some((own) => own === field) ?? false;
 }
 
 /** Marks what members do not see: one detail, or an unlisted person as a whole. */

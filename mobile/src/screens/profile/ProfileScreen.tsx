@@ -1,4 +1,10 @@
-import { fullName, hideableFields, type Family, type Person } from '@church-directory/core';
+import {
+  fullName,
+  optionalFields,
+  type Family,
+  type Person,
+  type PersonField,
+} from '@church-directory/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -52,10 +58,13 @@ function Portrait({ person, family }: { person: Person; family?: Family }): Reac
 
 function Details({ person, family }: { person: Person; family?: Family }): ReactElement {
   const { t } = useTranslation();
-  const hiddenFields = [...useViewer().hiddenFields, ...(person.privateFields ?? [])];
+  const hiddenFields: PersonField[] = [
+    ...useViewer().hiddenFields,
+    ...(person.privateFields ?? []),
+  ];
   return (
     <Card title={t('profile.details')}>
-      {hideableFields.map((field) => {
+      {optionalFields.map((field) => {
         if (person[field] === undefined) return null;
         const label = t(`common.field.${field}`);
         return (
