@@ -137,6 +137,8 @@ test('after any changes and syncs, nothing private or unlisted reaches another m
           expect(secrets.filter((secret) => text.includes(secret))).toEqual([]);
           expect(allowed.filter((value) => !text.includes(value))).toEqual([]);
         }
+        const { html } = (await world.admin.get('/admin/paper-directory')).body;
+        expect(secrets.filter((secret) => html.includes(secret))).toEqual([]);
         for (const url of [...allowed, ...secrets].filter((value) => value.startsWith('/photos/')))
           expect((await viewer.get(url)).status).toBe(
             isMember && secrets.includes(url) ? 404 : 200,
