@@ -2,14 +2,11 @@ import { IMPORT_LIMITS, MAX_PHOTO_BYTES, MAX_PHOTO_MEGABYTES } from '@church-dir
 import type { FastifyRequest } from 'fastify';
 import { Refusal } from '../refusal';
 
-const TEXT_PARTS = { fields: 8, fieldSize: 65_536 };
-
 /** A `preValidation` hook that makes a multipart form the body, for its schema to check. */
 function formReader(
-  files: { files: number; fileSize: number },
+  limits: { files: number; fileSize: number; fields: number; fieldSize: number },
   tooLarge: () => Refusal,
 ): (request: FastifyRequest) => Promise<void> {
-  const limits = { ...files, ...TEXT_PARTS };
   const mostBytes = limits.files * limits.fileSize + limits.fields * limits.fieldSize;
   return async (request) => {
     // The parser would read an oversized file to its end before refusing it.
@@ -28,11 +25,11 @@ function formReader(
 }
 
 export const readPhotoForm = formReader(
-  { files: 2, fileSize: MAX_PHOTO_BYTES },
+  { files: 2, fileSize: MAX_PHOTO_BYTES, fields: 4, fieldSize: 16_384 },
   () => new Refusal('photo_too_large', { values: { megabytes: MAX_PHOTO_MEGABYTES } }),
 );
 
 export const readCsvForm = formReader(
-  { files: 1, fileSize: IMPORT_LIMITS.bytes },
+  { files: 1, fileSize: IMPORT_LIMITS.bytes, fields: 8, fieldSize: 65_536 },
   () => new Refusal('csv_too_large'),
 );
