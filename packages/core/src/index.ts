@@ -11,6 +11,7 @@ export * from './personFields';
 export * from './privacy';
 export * from './problems';
 export * from './search';
+export * from './sortedBy';
 export * from './splitName';
 export * from './contracts/accounts';
 export * from './contracts/admin';

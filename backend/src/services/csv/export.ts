@@ -1,4 +1,4 @@
-import { groupBy, personDetailFields, type CalendarDate } from '@church-directory/core';
+import { groupBy, personDetailFields, sortedBy, type CalendarDate } from '@church-directory/core';
 import Papa from 'papaparse';
 import type { Context } from '../../context';
 import type { Member } from '../auth/caller';
@@ -50,24 +50,24 @@ function groupEntries({ groups }: Directory): Map<string, GroupEntry> {
 
 function writeCsv(directory: Directory): string {
   const groups = groupEntries(directory);
-  const rows = directory.people
-    .map((person) => ({ person, key: `${nameKey(person.lastName)} ${nameKey(person.firstName)}` }))
-    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
-    .map(({ person }) => {
-      const memberships = (directory.memberships.get(person.id) ?? []).flatMap((member) => {
-        const group = groups.get(member.groupId);
-        return group ? { ...group, isLeader: member.isLeader } : [];
-      });
-      const values = {
-        ...viewPerson(person, SEES_EVERYTHING),
-        family: directory.families.get(person.familyId ?? '')?.name,
-        groups: writeGroupCell(memberships),
-        privateFields: person.privateFields.join('; '),
-        unlisted: person.unlisted ? 'yes' : '',
-        updatedAt: new Date(person.updatedAt).toISOString(),
-      };
-      return EXPORT_HEADERS.map((header) => escapeFormula(String(values[header] ?? '')));
+  const rows = sortedBy(
+    directory.people,
+    ({ lastName, firstName }) => `${nameKey(lastName)} ${nameKey(firstName)}`,
+  ).map((person) => {
+    const memberships = (directory.memberships.get(person.id) ?? []).flatMap((member) => {
+      const group = groups.get(member.groupId);
+      return group ? { ...group, isLeader: member.isLeader } : [];
     });
+    const values = {
+      ...viewPerson(person, SEES_EVERYTHING),
+      family: directory.families.get(person.familyId ?? '')?.name,
+      groups: writeGroupCell(memberships),
+      privateFields: person.privateFields.join('; '),
+      unlisted: person.unlisted ? 'yes' : '',
+      updatedAt: new Date(person.updatedAt).toISOString(),
+    };
+    return EXPORT_HEADERS.map((header) => escapeFormula(String(values[header] ?? '')));
+  });
   // Some spreadsheets also split at these, which would start a new, unescaped cell.
   const quotes = (cell: string) => /[;\t]/.test(cell);
   return `${BYTE_ORDER_MARK}${Papa.unparse([[...EXPORT_HEADERS], ...rows], { quotes })}\r\n`;

@@ -2,7 +2,7 @@ import { fullName, personDetailFields, type UndoneImport } from '@church-directo
 import type { Context } from '../../context';
 import { Refusal } from '../../refusal';
 import type { Member } from '../auth/caller';
-import { archivePeople, restorePeople } from '../directory/archiving';
+import { archivePeople, logStatusChange, restorePeople } from '../directory/archiving';
 import { eraseFromLog } from '../directory/logErasure';
 import { writeAsAdmin, type ChurchWrite, type LogDraft } from '../write/churchWrite';
 import { beginImporting, putMemberships, rewritePeople } from './apply';
@@ -87,15 +87,7 @@ async function restoreStatuses(
     },
     data: { status: 'active' },
   });
-  const reinstated = users.map(({ id, email, personId }): LogDraft => ({
-    action: 'update',
-    entity: 'user',
-    entityId: id,
-    label: email,
-    before: { status: 'suspended' },
-    after: { status: 'active' },
-    about: personId ? [personId] : [],
-  }));
+  const reinstated = users.map((user) => logStatusChange(user, 'suspended', 'active'));
   return [...restored, ...reinstated, ...(await archivePeople(write, having('archived')))];
 }
 

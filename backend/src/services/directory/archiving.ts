@@ -1,4 +1,4 @@
-import { fullName, languages } from '@church-directory/core';
+import { fullName, languages, type User } from '@church-directory/core';
 import type { PersonStatus } from '../../generated/client';
 import { archivedReason } from '../../i18n/archivedReason';
 import type { ChurchWrite, LogDraft } from '../write/churchWrite';
@@ -43,15 +43,23 @@ async function suspendUsers(write: ChurchWrite, personIds: string[]): Promise<Lo
   await keepAnAdmin(write);
   const userIds = users.map(({ id }) => id);
   await signOutDevices(write.tx, userIds);
-  return users.map(({ id, email, personId }) => ({
+  return users.map((user) => logStatusChange(user, 'active', 'suspended'));
+}
+
+export function logStatusChange(
+  { id, email, personId }: Pick<User, 'id' | 'email' | 'personId'>,
+  before: User['status'],
+  after: User['status'],
+): LogDraft {
+  return {
     action: 'update',
     entity: 'user',
     entityId: id,
     label: email,
-    before: { status: 'active' },
-    after: { status: 'suspended' },
+    before: { status: before },
+    after: { status: after },
     about: personId ? [personId] : [],
-  }));
+  };
 }
 
 /**

@@ -2,6 +2,7 @@ import {
   foldName,
   groupBy,
   householdRank,
+  sortedBy,
   type LocalCopy,
   type Person,
 } from '@church-directory/core';
@@ -12,13 +13,6 @@ export interface Household {
   /** The address of all who have one to show, if it is the same. */
   address: string | null;
   people: Person[];
-}
-
-function sortedBy<Row>(rows: Row[], keyOf: (row: Row) => string): Row[] {
-  return rows
-    .map((row) => ({ row, key: keyOf(row) }))
-    .sort((left, right) => Number(left.key > right.key) - Number(left.key < right.key))
-    .map(({ row }) => row);
 }
 
 /** In alphabetical order. Someone without a family is a household of their own. */

@@ -1,6 +1,7 @@
 import {
   foldName,
   householdRank,
+  sortedBy,
   type LocalCopy,
   type Person,
   type RelationKind,
@@ -31,8 +32,8 @@ export function relativesAtHome(kin: Kin, { id, familyId }: Person): Relative[] 
 export function householdOf(kin: Kin, familyId: string): Person[] {
   const rank = (person: Person) =>
     householdRank(relativesAtHome(kin, person).map(({ kind }) => kind));
-  return peopleOfFamily(kin.people, familyId)
-    .map((person) => ({ person, order: `${rank(person)}${foldName(person.firstName)}` }))
-    .sort((left, right) => (left.order < right.order ? -1 : 1))
-    .map(({ person }) => person);
+  return sortedBy(
+    peopleOfFamily(kin.people, familyId),
+    (person) => `${rank(person)}${foldName(person.firstName)}`,
+  );
 }
