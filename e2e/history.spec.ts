@@ -1,3 +1,4 @@
+import { untilHistoryRests } from './support/historySteps';
 import { box, heading, smallParish } from './support/parish';
 import { button, churchWithAna, newApplicant } from './support/requests';
 import { expect, signIn, test } from './support/test';
@@ -5,7 +6,7 @@ import { expect, signIn, test } from './support/test';
 const row = (page, name) => page.getByRole('button', { name }).first();
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 /** Not `goBack`, which waits for an address to change. */
-const back = (page) => page.evaluate(() => history.back());
+const back = (page) => untilHistoryRests(page).then(() => page.evaluate(() => history.back()));
 
 for (const size of ['tablet', 'desktop'])
   test(`Back and Forward go through the people opened beside the list, on a ${size}`, async ({

@@ -1,5 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import { test as base, expect } from '@playwright/test';
+import { moveAfterHistorySteps } from './historySteps';
 import { startSite } from './site';
 
 export { expect };
@@ -41,6 +42,7 @@ export const test = base.extend({
         ...options,
       });
       contexts.push(context);
+      await moveAfterHistorySteps(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => faults.push(error.stack));
       page.on('request', (request) => {
