@@ -59,6 +59,16 @@ test('an address is printed once for all who share it, and else with each who sh
   );
 });
 
+test('two spellings are one address, and only whoever lives elsewhere gets a line of their own', async () => {
+  const { admin, addPerson, family } = await churchWithFamily();
+  await admin.put('/admin/visibility', { field: 'address', role: 'member', visible: true });
+  await addPerson({ familyId: family.id, firstName: 'Bea', address: '12 linden ln., Fairview' });
+  await addPerson({ familyId: family.id, firstName: 'Cal', address: '3 College Road' });
+  const [, ruiz] = householdsIn(await printed(admin));
+  expect(ruiz).toMatch(/^Ruiz 12 Linden .* Bea Ruiz Cal Ruiz 3 College Road/i);
+  expect(ruiz.match(/linden/gi)).toHaveLength(1);
+});
+
 test('the archived and the unlisted are left out, with their photos', async () => {
   const { admin, zoe, abel, loner } = await churchWithFamily();
   for (const { id } of [zoe, abel, loner])

@@ -1,6 +1,6 @@
+import { isSameAddress } from './addresses';
 import type { Person, Relation, RelationKind } from './contracts/directory';
 import { groupBy } from './multimap';
-import { foldName } from './search';
 
 const MIRRORED: Record<RelationKind, RelationKind> = {
   spouse: 'spouse',
@@ -65,11 +65,6 @@ export function partnerOf<Row extends Marriageable & Pick<Person, 'status'>>(
   return couplesAmong(present, relations)
     .find((couple) => couple.some(({ id }) => id === personId))
     ?.find(({ id }) => id !== personId);
-}
-
-/** Whatever their case, accents, punctuation and line breaks. */
-export function isSameAddress(one: Person['address'], other: Person['address']): boolean {
-  return Boolean(one && other && foldName(one) === foldName(other));
 }
 
 /** Those who may move when the person does. The other residents of a care home are not among them. */

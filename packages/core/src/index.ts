@@ -1,3 +1,4 @@
+export * from './addresses';
 export * from './birthdayAlerts';
 export * from './calendar';
 export * from './celebrations';

@@ -1,5 +1,6 @@
 import {
   fullName,
+  isSameAddress,
   photoIdOf,
   type CalendarDate,
   type Language,
@@ -54,7 +55,9 @@ export function directoryPage({
       person.otherNames && markup`<p>(<bdi>${person.otherNames}</bdi>)</p>`,
       person.phone && markup`<p>${person.phone}</p>`,
       person.email && markup`<p><small>${person.email}</small></p>`,
-      !address && person.address && markup`<p><bdi>${oneLine(person.address)}</bdi></p>`,
+      person.address &&
+        !isSameAddress(person.address, address) &&
+        markup`<p><bdi>${oneLine(person.address)}</bdi></p>`,
     ];
     return markup`<div class="person">${photo(person)}<div><b><bdi>${fullName(person)}</bdi></b>${lines}</div></div>`;
   }

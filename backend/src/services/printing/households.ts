@@ -2,6 +2,7 @@ import {
   foldName,
   groupBy,
   householdRank,
+  peopleAtSharedAddress,
   sortedBy,
   type LocalCopy,
   type Person,
@@ -10,7 +11,7 @@ import {
 export interface Household {
   name: string;
   photoUrl: string | null;
-  /** The address of all who have one to show, if it is the same. */
+  /** The one that most of them have. */
   address: string | null;
   people: Person[];
 }
@@ -30,13 +31,10 @@ export function householdsOf({
           .filter(({ relatedPersonId }) => members.some((member) => member.id === relatedPersonId))
           .map(({ kind }) => kind);
       const family = familyById.get(id);
-      const [address = null, ...others] = new Set(
-        members.flatMap((member) => member.address ?? []),
-      );
       return {
         name: family?.name ?? members[0]?.lastName ?? '',
         photoUrl: family?.photoUrl ?? null,
-        address: others.length === 0 ? address : null,
+        address: peopleAtSharedAddress(members)[0]?.address ?? null,
         people: sortedBy(
           members,
           (person) => `${householdRank(kindsAtHome(person))}${foldName(person.firstName)}`,

@@ -1,4 +1,4 @@
-import type { RelationKind } from '@church-directory/core';
+import { peopleAtSharedAddress, type RelationKind } from '@church-directory/core';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -17,7 +17,6 @@ import { familyTitle } from './familyLabel';
 import { FamilyMember } from './FamilyMember';
 import { FamilyPhoto } from './FamilyPhoto';
 import { householdOf, relativesAtHome, type Relative } from './kinship';
-import { peopleAtSharedAddress } from './sharedAddress';
 
 const TOLD_IN_ORDER: RelationKind[] = ['spouse', 'child', 'parent', 'sibling', 'other'];
 
