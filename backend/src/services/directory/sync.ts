@@ -44,7 +44,7 @@ const NO_CHANGES: Directory = {
 const ISO_TIME = 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"';
 
 /** One statement, so one snapshot. JSON built by the database crosses several times faster than rows. */
-export async function readDirectory(
+export async function readChanges(
   db: Queries,
   viewer: ViewerRole,
   since: Date,
@@ -108,7 +108,7 @@ function sharedChanges(context: Context, member: Member, since: Date): Promise<D
   const earliest = timeAfter(since, -NEARBY_MS);
   const read = [...reads].find(
     (other) => other.key === key && other.since >= earliest && other.since <= since,
-  ) ?? { key, since, changes: readDirectory(context.db, member, since), askers: 0 };
+  ) ?? { key, since, changes: readChanges(context.db, member, since), askers: 0 };
   if (++read.askers === 1) {
     reads.add(read);
     const forget = () => reads.delete(read);
