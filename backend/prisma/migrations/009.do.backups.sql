@@ -85,6 +85,19 @@ CREATE TRIGGER record_end AFTER DELETE ON "Invitation" FOR EACH ROW
 CREATE TRIGGER record_replacement AFTER UPDATE ON "Invitation" FOR EACH ROW
   WHEN (OLD."email" <> NEW."email") EXECUTE FUNCTION record_ended_invitation();
 
+CREATE TRIGGER record_access AFTER INSERT ON "DeletionRequest" FOR EACH ROW
+  EXECUTE FUNCTION record_access('{userId}', '{id,churchId,status,createdAt}');
+
+-- A request that is withdrawn or declined is deleted, and leaves a record without an id.
+CREATE FUNCTION record_ended_request() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM store_access('DeletionRequest', OLD."userId", jsonb_build_object('userId', OLD."userId"));
+  RETURN NULL;
+END $$;
+
+CREATE TRIGGER record_end AFTER DELETE ON "DeletionRequest" FOR EACH ROW
+  WHEN (OLD."status" = 'open' AND NOT is_restoring()) EXECUTE FUNCTION record_ended_request();
+
 -- What was changed before there were triggers is dated by its church's last write. An older backup
 -- comes through here too, and so never outranks the database that it replaces.
 INSERT INTO "AccessChange"
@@ -110,4 +123,7 @@ FROM (
     OR "id" IN (SELECT "entityId" FROM "ActionLog" WHERE "entity" = 'user')
   UNION ALL
   SELECT 'Erasure', "id", "churchId", "at", to_jsonb(item) FROM "Erasure" item
+  UNION ALL
+  SELECT 'DeletionRequest', "userId", "churchId", "createdAt", to_jsonb(item)
+  FROM "DeletionRequest" item WHERE "status" = 'open' AND "userId" IS NOT NULL
 ) changed LEFT JOIN "Church" ON "Church"."id" = "churchId";

@@ -3,7 +3,7 @@ export interface Withdrawal {
   /** For the operator, before the number of rows that the first statement changed. */
   label: string;
   /** The table whose latest recorded rows the statements read as `later`. */
-  source: 'Church' | 'FieldVisibility' | 'Invitation' | 'Person' | 'User';
+  source: 'Church' | 'DeletionRequest' | 'FieldVisibility' | 'Invitation' | 'Person' | 'User';
   statements: [string, ...string[]];
 }
 
@@ -65,6 +65,23 @@ export const withdrawals: Withdrawal[] = [
     label: 'E-mails about requests turned off',
     source: 'User',
     statements: [turnOff('requestEmails')],
+  },
+  {
+    label: 'Deletion requests withdrawn or declined',
+    source: 'DeletionRequest',
+    statements: [
+      `DELETE FROM "DeletionRequest" d USING later
+       WHERE d."userId" = later."userId" AND d."status" = 'open' AND d."id" IS DISTINCT FROM later."id"`,
+    ],
+  },
+  {
+    label: 'Deletion requests still waiting',
+    source: 'DeletionRequest',
+    statements: [
+      `INSERT INTO "DeletionRequest"
+       SELECT later.* FROM later JOIN "User" u ON (u."id", u."churchId") = (later."userId", later."churchId")
+       ON CONFLICT DO NOTHING`,
+    ],
   },
   {
     label: 'Invitations withdrawn, used or lapsed',

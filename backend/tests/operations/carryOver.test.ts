@@ -103,6 +103,33 @@ describe.each([
     expect(await userOf(shy)).toMatchObject({ announcementEmails: false });
   });
 
+  test('a deletion request waits after a restore only if it waited before it', async () => {
+    const church = await server.church();
+    const [steady, relenting, declined, late, wavering, erased] = await Promise.all(
+      [1, 2, 3, 4, 5, 6].map(() => church.addMember()),
+    );
+    const ask = async (user) => (await user.post('/deletion-requests')).body.id;
+    const [first, , toDecline] = [await ask(steady), await ask(relenting), await ask(declined)];
+    const file = await backUp();
+
+    await relenting.delete('/deletion-requests');
+    await church.admin.post(`/admin/requests/${toDecline}/reject`, { reason: 'Asked by mistake' });
+    const second = await ask(late);
+    await ask(wavering);
+    await wavering.delete('/deletion-requests');
+    await erase(church.admin, erased);
+
+    for (let time = 0; time < 2; time++) {
+      expect((await restoreAfterLoss(file)).carried).toEqual({
+        'Erasures repeated': 1,
+        'Deletion requests withdrawn or declined': 2,
+        'Deletion requests still waiting': 1,
+      });
+      const { body } = await (await server.signIn(church.admin)).get('/admin/inbox');
+      expect(body.deletionRequests.map(({ id }) => id).sort()).toEqual([first, second].sort());
+    }
+  });
+
   test('an old address opens no account again, and an ended invitation stays ended', async () => {
     const church = await server.church();
     const [first, second] = [await church.addMember(), await church.addMember()];
