@@ -148,12 +148,41 @@ test.each([
   ['Juan y María Paz', 'Juan|Paz', 'María|Paz'],
   ['Juan Carlos y María Paz', 'Juan Carlos|Paz', 'María|Paz'],
   ['José Ortega y Gasset', 'José|Ortega y Gasset'],
+  ['Ortega y Gasset, José', 'José|Ortega y Gasset'],
   ['Robert (Bob) Reed', 'Robert|Reed'],
+  ['Paz, Juan y María', 'Juan|Paz', 'María|Paz'],
+  ['Vash, Owen, Greta & Sam', 'Owen|Vash', 'Greta|Vash', 'Sam|Vash'],
+  ['Vash, Owen, Greta, Sam', 'Owen|Vash', 'Greta|Vash', 'Sam|Vash'],
+  ['Vash, Owen & Greta; Sam, Jo', 'Owen|Vash', 'Greta|Vash', 'Sam|Vash', 'Jo|Vash'],
+  ['Owen & Greta Vash, Sam, Jo', 'Owen|Vash', 'Greta|Vash', 'Sam|Vash', 'Jo|Vash'],
+  ['Owen Vash; Greta Lind', 'Owen|Vash', 'Greta|Lind'],
+  ['Vash, Owen & Lind, Greta', 'Owen|Vash', 'Greta|Lind'],
+  ['Vash, Owen, Jr. & Greta', 'Owen|Vash Jr.', 'Greta|Vash'],
+  ['Vash, Owen, T. & Greta', 'Owen T.|Vash', 'Greta|Vash'],
+  ['Owen & Greta Vash and family', 'Owen|Vash', 'Greta|Vash'],
+  ['Juan Paz e hijos', 'Juan|Paz'],
+  ['The Van Dyke Family', 'noName'],
+  ['The Vash Family', 'noName'],
+  ['Familia Paz Soto', 'noName'],
+  ['Juan Familia', 'Juan|Familia'],
+  ['The Anh Nguyen', 'The Anh|Nguyen'],
 ])('the name cell "%s" holds %s', async (cell, ...names) => {
   expect(await namesIn('Name,Phone', `"${cell}",555-0100`)).toEqual(names);
 });
 
 test.each([
+  ['Nora Quill', 'Owen, Greta & Sam Vash', 'Owen|Vash', 'Greta|Vash', 'Sam|Vash'],
+  ['Nora Quill', 'Owen, Greta (Gigi), and Sam Vash', 'Owen|Vash', 'Greta|Vash', 'Sam|Vash'],
+  ['Nora Quill', 'Juan, María y Eva Paz', 'Juan|Paz', 'María|Paz', 'Eva|Paz'],
+  ['Nora Quill', 'Vash, Owen & Greta', 'Owen|Vash', 'Greta|Vash'],
+  ['Quill, Nora', 'Vash, Owen & Greta Lind', 'Owen|Vash', 'Greta|Lind'],
+])('in a list that writes "%s", the cell "%s" holds %s', async (above, cell, ...names) => {
+  const found = await namesIn('Name,Phone', `"${above}",555-0100`, `"${cell}",555-0101`);
+  expect(found).toEqual(['Nora|Quill', ...names]);
+});
+
+test.each([
+  ['Last,First', 'Vash,Owen & family', 'Owen|Vash'],
   ['Family,Names', 'The Vash Family,"Owen, Greta, Sam"', 'Owen|Vash', 'Greta|Vash', 'Sam|Vash'],
   ['Family,Names', 'Vash,Owen & Greta', 'Owen|Vash', 'Greta|Vash'],
   ['Family,Name', 'Vash,"Abra, Sam"', 'Sam|Abra'],

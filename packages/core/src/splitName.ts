@@ -16,7 +16,11 @@ export interface NameStyle {
 }
 
 const wordsOf = (text: string) => text.split(/[\s,]+/).filter(Boolean);
-const isAppended = (word: string) => SUFFIX.test(word) || DEGREE.test(word);
+
+/** A suffix such as `Jr.`, or a degree. */
+export function isAppended(word: string): boolean {
+  return SUFFIX.test(word) || DEGREE.test(word);
+}
 
 export function isTitle(word: string): boolean {
   return TITLE.test(word);

@@ -17,6 +17,7 @@ import { groupReader } from './groupColumns';
 import { markHomes, type Block } from './homes';
 import { readTick } from './marks';
 import { mergeMentions } from './mentions';
+import { doFirstNamesLead } from './nameLists';
 import { readRow } from './row';
 import { createParser, RowReader, type FileStyle } from './rowReader';
 import type { Table, TableRow } from './table';
@@ -137,6 +138,9 @@ export function readEntries(
       isArchivedStatus,
       isBlankUnlisted: !rows.some(
         (row) => readTick(columns.first(row, 'listed')?.text ?? '') === false,
+      ),
+      firstNamesLead: doFirstNamesLead(
+        rows.map((row) => columns.first(row, 'fullName')?.text ?? ''),
       ),
       omitsFaultyCells: answers.omitFaultyCells,
       parse: createParser(columns),

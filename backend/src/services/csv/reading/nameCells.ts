@@ -7,6 +7,7 @@ import {
   type NameStyle,
 } from '@church-directory/core';
 import { marksDeath, marksPrivacy } from './marks';
+import { AND, splitPeople, withoutUnnamedKin } from './nameLists';
 
 /** A person as a cell names them. The last name is empty where it gives none. */
 export interface WrittenName extends Named {
@@ -14,12 +15,12 @@ export interface WrittenName extends Named {
   asides: string[];
 }
 
-const AND = /\s?[&+/]\s?|\s(?:and|y)\s/i;
 const LIST = new RegExp(`[,;\\n]|${AND.source}`, 'i');
 const ASIDE = /\(([^()]*)\)|["“]([^"“”]*)["”]|([†✝]|^the late |^late )/gi;
 /** What offices write under Spouse or Children in place of a name. */
 const NO_NAME =
   /^(\P{L}.*|none|no|grown( up)?|adults?|several|married|single|widow(ed|er)?|divorced|separated|ningun[oa]|casad[oa]|solter[oa]|viud[oa])$/iu;
+const FAMILY_NAME = /\s(family|household)$|^the \S+s$|^(la )?familia [^,]+$/i;
 const TWO_SURNAMES = /^\p{Lu}\p{L}{3,} \p{Lu}/u;
 const PLAIN_WORD = /^[\p{L}'’-]+$/u;
 /** Where two words may be first and last name, these are more often a second first name. */
@@ -34,14 +35,19 @@ export function nameStyleOf(headerKey: string): NameStyle {
 }
 
 /** Splits outside brackets, and gives each piece the asides that stood in it. */
-function piecesOf(text: string, separator: RegExp): { text: string; asides: string[] }[] {
+function piecesOf(
+  text: string,
+  separator: RegExp | ((text: string) => string[]),
+): { text: string; asides: string[] }[] {
   const asides: string[] = [];
-  const bare = text.replace(ASIDE, (_, ...[bracket, quote, sign]: (string | undefined)[]) => {
-    asides.push(sign ? '†' : (bracket ?? quote ?? '').trim());
-    return ' \ue000 ';
-  });
-  return bare
-    .split(separator)
+  const bare = withoutUnnamedKin(text).replace(
+    ASIDE,
+    (_, ...[bracket, quote, sign]: (string | undefined)[]) => {
+      asides.push(sign ? '†' : (bracket ?? quote ?? '').trim());
+      return ' \ue000 ';
+    },
+  );
+  return (separator instanceof RegExp ? bare.split(separator) : separator(bare))
     .map((piece) => {
       const parts = piece.split('\ue000');
       return {
@@ -101,29 +107,39 @@ export function namesInParts(firstNames: string, lastNames: string): WrittenName
 }
 
 /** The people of a cell such as `Tarrow, Lyle and Petra` or `Owen & Greta Vash`. */
-export function namesInFull(text: string, style: NameStyle): WrittenName[] {
+export function namesInFull(
+  written: string,
+  style: NameStyle,
+  firstNamesLead: boolean,
+): WrittenName[] {
   // A line such as "Total: 81" under a list.
-  if (/:|\s\d+$|^\d+\s/.test(text)) return [];
-  const isOneSurname = /^\S+ [^,&]+ y \S+$/.test(text);
-  const pieces = piecesOf(text, isOneSurname ? /$^/ : AND);
+  if (/:|\s\d+$|^\d+\s/.test(written)) return [];
+  const text = withoutUnnamedKin(written);
+  if (FAMILY_NAME.test(text)) return [];
+  const ownName = (piece: string) => withLastName(piece.replaceAll('\ue000', '').trim(), '', style);
+  const pieces = piecesOf(text, (bare) =>
+    splitPeople(bare, (names) => firstNamesLead && names.some((name) => ownName(name).lastName)),
+  );
   const [first, ...others] = pieces.filter(
     (piece) => pieces.length === 1 || !isOnlyTitles(piece.text),
   );
   if (!first) return [];
 
-  const written = first.text.includes(',') && splitName(first.text);
+  const inverted = first.text.includes(',') && splitName(first.text);
   const last = others.at(-1);
-  if (written && last && isOnlyTitles(written.firstName)) {
+  if (inverted && last && isOnlyTitles(inverted.firstName)) {
     // "Tarrow, Mr. and Mrs. Lyle"
-    return [{ ...asFirstName(last.text, written.lastName), asides: last.asides }];
+    return [{ ...asFirstName(last.text, inverted.lastName), asides: last.asides }];
   }
-  const lastOwn =
-    last && !written && !style.lastFirst ? withLastName(last.text, '', style) : undefined;
-  const head = lastOwn?.lastName
-    ? withLastName(first.text, withoutSuffix(lastOwn.lastName), style)
+  const nextFull =
+    inverted || style.lastFirst
+      ? undefined
+      : others.map((other) => ownName(other.text)).find(({ lastName }) => lastName);
+  const head = nextFull
+    ? withLastName(first.text, withoutSuffix(nextFull.lastName), style)
     : splitName(first.text, style);
   if (isOnlyTitles(head.firstName) && pieces.length > 1) return [];
-  const shared = withoutSuffix(lastOwn?.lastName || head.lastName);
+  const shared = withoutSuffix((nextFull ?? head).lastName);
   return [
     { ...head, asides: first.asides },
     ...others.map((other) => ({

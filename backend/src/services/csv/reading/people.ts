@@ -71,7 +71,11 @@ function namesOf(reader: RowReader, first?: Cell, last?: Cell, full?: Cell): Wri
   if (source && familyName && hasOnlyFirstNames(source.text, familyName))
     return namesInParts(source.text, familyName);
   if (!full) return namesInParts(first?.text ?? '', last?.text ?? '');
-  const names = namesInFull(full.text, nameStyleOf(headerKey(full.header)));
+  const names = namesInFull(
+    full.text,
+    nameStyleOf(headerKey(full.header)),
+    reader.style.firstNamesLead,
+  );
   if (names.length === 0) reader.refuse('noName', full);
   return names.map((name) => ({
     ...name,

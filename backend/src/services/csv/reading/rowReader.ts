@@ -28,6 +28,8 @@ export interface FileStyle {
   isArchivedStatus(status: string): boolean;
   /** A column of those to list has ticks and blanks, so that a blank is its no. */
   isBlankUnlisted: boolean;
+  /** Most full names are like `Lyle Tarrow`, so a comma is more likely a list's. */
+  firstNamesLead: boolean;
   omitsFaultyCells: boolean;
   parse: Parser;
 }
