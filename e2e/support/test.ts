@@ -64,16 +64,12 @@ export const test = base.extend({
 export async function signIn(page, site, email) {
   await page.getByRole('textbox').fill(email);
   await page.keyboard.press('Enter');
-  await page
-    .getByRole('textbox', { name: /^(Code|Código)$/ })
-    .fill(await untilSent(page, site, email));
+  const codeBox = page.getByRole('textbox', { name: /^(Code|Código)$/ });
+  await codeBox.waitFor();
+  await codeBox.fill(await site.codeFor(email));
   await page.keyboard.press('Enter');
+  await expect(codeBox).toBeHidden();
   await expect(page).not.toHaveURL(/sign-in/);
-}
-
-async function untilSent(page, site, email) {
-  await page.getByRole('textbox', { name: /^(Code|Código)$/ }).waitFor();
-  return site.codeFor(email);
 }
 
 /** Waits until a reload would work with no server. */
