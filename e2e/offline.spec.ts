@@ -53,6 +53,19 @@ test('in airplane mode the app starts and searches, and it syncs when the networ
   await expect(offlineBadge(page)).toBeHidden();
 });
 
+test('a network that is announced before it works is tried again within seconds', async ({
+  site,
+  device,
+}) => {
+  const { page } = await readyDevice(site, device);
+  await page.context().setOffline(true);
+  await expect(offlineBadge(page)).toBeVisible();
+
+  await page.route(/\/sync/, (route) => route.abort(), { times: 1 });
+  await page.context().setOffline(false);
+  await expect(offlineBadge(page)).toBeHidden();
+});
+
 test('on a network that never answers the copy shows at once, and the badge after 15 seconds', async ({
   site,
   device,
