@@ -20,6 +20,24 @@ test('the Admin tab shows the join code, and renewing it asks first', async ({ s
   await expect(page.getByText(church.joinCode)).toHaveCount(0);
 });
 
+test('once the admin’s code has arrived, its pages open with no spinner between', async ({
+  site,
+  device,
+}) => {
+  const page = await device((await site.church()).admin, {
+    size: 'desktop',
+    path: '/manage/people',
+  });
+  await page.getByRole('heading', { name: 'People', level: 1 }).waitFor();
+  await page.evaluate(() => {
+    const watch = () => (window.hasSpun ||= document.body.innerText.includes('Loading'));
+    new MutationObserver(watch).observe(document.body, { childList: true, subtree: true });
+  });
+  await page.getByRole('tab', { name: 'Paper directory' }).click();
+  await page.getByRole('heading', { name: 'Paper directory', level: 1 }).waitFor();
+  expect(await page.evaluate(() => window.hasSpun)).toBe(false);
+});
+
 test('saving the church’s name keeps the time zone that another admin set meanwhile', async ({
   site,
   device,
