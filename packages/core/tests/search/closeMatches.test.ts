@@ -37,7 +37,8 @@ test.each(
   rahman=রহমান, somchai=สมชาย, manukyan=Մանուկյան, beridze=ბერიძე, tesfaye=ተስፋዬ, kim=김, lee=이,
   park=박, choi=최, chung=정, yoon=윤, minsoo=민수, sungwoo=성우, jiyoung=지영, xiaoming=小明, wong=黄,
   cheung=張, chihhao=志豪, sato=佐藤, yamaguchi=山口, sasaki=佐々木, shota=しょうた, kyoko=きょうこ,
-  hattori=はっとり, kenji=ケンジ`),
+  hattori=はっとり, kenji=ケンジ, horhay=Jorge, wakeen=Joaquín, haysoos=Jesús, hwan=Juan, trooheeyo=Trujillo,
+  heel=Gil, shivon=Siobhán, neve=Niamh, voitek=Wojciech, joe=Giuseppe, elizabeth=Isabel`),
 )('%s offers %s', (typed, name) => {
   expect(isOffered(typed, name)).toBe(true);
 });

@@ -1,6 +1,7 @@
 /**
  * Model-labelled. An entry is `name/other form:nickname,nickname`, folded. The forms of one entry
- * count as one name, also across languages, since a Francisco may be Frank to his neighbours.
+ * count as one name, also across languages, since a Francisco may be Frank to his neighbours. A name
+ * whose spelling hides its sound has that sound for a nickname.
  */
 export const NICKNAMES = `
   aaron:ron abigail:abby,abbie,gail abraham:abe,bram ada/adelaide/adeline:addie,della,heidi
@@ -12,15 +13,15 @@ export const NICKNAMES = `
   barnabas/barnaby:barney bartholomew:bart beatrice:bea,trixie benedict:ben benjamin:ben,benny,benji
   bernadette/bernice:bernie bernard:bernie,barney bethany:beth beverly:bev bradley/bradford:brad
   brian/bryan:bri bridget:bridie,biddy calvin:cal cameron:cam candace:candy caroline/carolyn:carol,carrie,lynn
-  cassandra:cassie,cass,sandy catherine/katherine/kathryn/katharine:kate,katie,kathy,kat,kay,kit,kitty
-  cecilia:cece,celia,cissy charles:charlie,chuck,chas,chip charlotte:lottie,charlie chester:chet
+  cassandra:cassie,cass,sandy catherine/katherine/kathryn/katharine:kate,katie,kathy,kat,kay,kit,kitty,cassie
+  cecilia:cece,celia,cissy charles:charlie,chuck,chas,chip charlotte:lottie,lotta,charlie chester:chet
   christian:chris christina/christine/kristin/kristen:chris,chrissy,christy,tina christopher:chris,kit,topher
   clarence:clare clifford/clifton:cliff clinton:clint constance:connie cornelius:neil,con curtis:curt
   cynthia:cindy daniel:dan,danny,dani danielle/daniela:dani david:dave,davy deborah/debra:deb,debbie
   delores:dee,lori dennis:denny desmond:des diana/diane:di dominic:dom,nick donald:don,donnie
   dorothy/dorothea:dot,dottie,dolly,dora douglas:doug dustin:dusty ebenezer:eben edgar:ed,eddie edith:edie
-  edmund:ed,ned,ted edward:ed,eddie,ted,teddy,ned edwin:ed,eddie eleanor:ellie,nell,nora,ella elijah/elias:eli
-  elizabeth:liz,lizzie,beth,betty,betsy,bess,bessie,eliza,libby,lisa,elsie ellen:nell,nellie,ellie
+  edmund/edmond:ed,eddie,ned,ted edward:ed,eddie,ted,teddy,ned edwin:ed,eddie eleanor:ellie,nell,nora,ella elijah/elias:eli
+  elizabeth:liz,lizzie,beth,betty,betsy,bess,bessie,eliza,libby,lisa,elsie,elsa,lib ellen:nell,nellie,ellie
   emily/emma:em,emmy,millie emmanuel:manny ernest:ernie esther:essie,hettie eugene:gene evelyn:evie,eve
   ezekiel:zeke florence:flo,flossie frances:fran,frannie,fanny,frankie francis/franklin:frank,frankie
   frederick:fred,freddie,fritz,rick gabriel:gabe,gabo,gabi gabriela/gabrielle:gabby,gaby,ella genevieve:gen,ginny
@@ -35,7 +36,7 @@ export const NICKNAMES = `
   kenneth:ken,kenny kimberly:kim laura/lauren:laurie,lori lawrence/laurence:larry,laurie leonard:leo,len,lenny
   leslie/lester:les lillian:lily,lil linda/belinda/melinda:lindy,mindy,lynn lorraine:lori louis/lewis:lou,louie
   louise/louisa:lou,lulu lucas:luke lucille/lucinda:lucy,cindy madeline/madeleine/madison:maddie
-  magdalene/magdalena:magda,lena,malena malcolm:mal marcus:mark margaret:maggie,meg,peg,peggy,marge,margie,madge,daisy,greta,rita,margo
+  magdalene/magdalena:magda,lena,malena malcolm:mal marcus:mark margaret:maggie,mags,meg,peg,peggy,marge,margie,madge,daisy,greta,rita,margo
   marjorie:marge,margie martha:marty,mattie martin:marty marvin:marv mary:molly,polly,mae,mamie
   matilda:tilly,mattie matthew:matt,matty maurice:mo,morrie maureen:mo maximilian/maxwell:max megan/meghan:meg
   melanie:mel melissa:mel,missy,lissa melvin:mel michael:mike,mikey,mick,mickey michelle:shelly,chelle
@@ -136,5 +137,22 @@ export const NICKNAMES = `
   ivan:vanya maria:masha mikhail:misha nikolai:kolya olga:olya tatiana:tanya vladimir:vova,volodya
   konstantinos/constantine:kostas,dino,gus georgios/george:giorgos ioannis/john:giannis,yannis
   dimitrios:dimitris,mitsos nikolaos:nikos giuseppe:beppe,peppe giovanni:gianni johannes:hans
-  katarzyna:kasia malgorzata:gosia
+  katarzyna:kasia malgorzata:gosia joanna:asia barbara:basia zofia:zosia stanislaw:stan,staszek tadeusz:ted,tadek
+  elena/yelena:lena natalia:natasha sergei:seryozha yuri:yura pavel:pasha svetlana:sveta lyudmila:lyuda,mila
+  francisco:xico jose:ze,zeca sebastiao:tiao conceicao:sao,ceicao aparecida:cida corazon:cora teresita:tess,tessie
+
+  joao/giovanni/johann/johannes/yohannes/janos:john,johnny giuseppe/josef/jozef/yusuf/youssef:joseph,joe
+  pierre/pietro/piotr/petros/boutros:peter,pete paolo/pawel/paulo/pavlos:paul jacques/giacomo/tiago:james,jack
+  wilhelm/willem/guillaume:william,bill heinrich/hendrik/henri/enrico:henry luigi/ludwig:louis,lou
+  krzysztof/cristobal/cristoforo:christopher,chris mateo/matteo/mateusz:matthew,matt marcos/marco/marek:mark
+  michele/michel/michal/mikhail:michael,mike andrzej/andrei/andreas:andrew,andy carlo/karl/karol:charles
+  etienne/istvan/stefano:stephen,steve jerzy/giorgio/jurgen:george francesco/francois/franz:frank,francis
+  isabel/elzbieta/elisabetta:elizabeth catalina/caterina/katarzyna/ekaterina:catherine,kathy,kate elena/eleni:helen
+
+  siobhan:shivon,shavonne sinead:shinade niamh:neev,neve saoirse:seersha,sersha aoife:eefa caoimhe:keeva,kweeva
+  aisling:ashling grainne:grawnya roisin:rosheen orlaith:orla clodagh:cloda sadhbh:sive meadhbh/medb:maeve
+  mairead:maraid aine:awnya eoin/eoghan:owen tadhg:tige,taig oisin:osheen padraig:porrig,patrick,paddy
+  cian:keean cillian:killian diarmuid:dermot daithi:dahee ruairi/ruaridh:rory eilidh:aylee mhairi:varee
+  sian:shan,sharn rhys:reece ieuan:yayan dafydd:david,dai eunice:yunis hugh/huw:hew,hue yves:eev jacques:zhak
+  wojciech:voytek jacek:yatsek maciej:machay grzegorz:gjegosh,greg xochitl:sochil,sochee
 `;

@@ -25,6 +25,25 @@ export function soundsOf(words: string[]): string[] {
   return rewriteAll(words, SAME_SOUND);
 }
 
+const SPANISH_FOR_ENGLISH: Rewrites = [
+  [/^h?w(?=a)/gm, 'ju'],
+  [/ah(?![aeiou])/gm, 'a'],
+  [/(?<![cs])h/gm, 'j'],
+  [/[ae]y(?![aeiou])/gm, 'e'],
+  [/ee/gm, 'i'],
+  [/oo/gm, 'u'],
+  [/ny(?=[aeiou])/gm, 'n'],
+  [/y(?=[aeiou])/gm, 'll'],
+];
+
+/** How Spanish may write what an English ear heard: Jorge for `horhay`, Trujillo for `trooheeyo`. */
+export function spanishSoundsOf(word: string): string[] {
+  const spelled = rewrite(word, SPANISH_FOR_ENGLISH);
+  if (spelled === word) return [];
+  const others = [spelled.replace(/j(?=[ei])/g, 'g'), spelled.replace(/^jua/, 'joa')];
+  return soundsOf([...new Set([spelled, ...others])]);
+}
+
 const CONSONANTS: Rewrites = [
   [/^[aeiou]+/gm, 'A'],
   [/^h/gm, 'H'],

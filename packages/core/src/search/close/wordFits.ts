@@ -2,7 +2,7 @@ import { otherGroupWords } from './groupWords';
 import type { Field } from './names';
 import { relatedNames } from './relatedNames';
 import { similarity, type Spelled } from './similarity';
-import { skeletonsOf, soundsOf } from './sounds';
+import { skeletonsOf, soundsOf, spanishSoundsOf } from './sounds';
 import { EAST_ASIAN, spellingsOf } from './spellings';
 import { ONLY_LETTERS, VAGUE_VOWELS, type Form, type Vocabulary } from './vocabulary';
 
@@ -24,6 +24,7 @@ const GROUP_INITIALS = 0.9;
 const SAME_MEANING = 0.85;
 const OTHER_NICKNAME = 0.72;
 const SAME_CONSONANTS = 0.7;
+const HEARD_IN_SPANISH = 0.75;
 /** For a name's other spelling: Bill for Wiliam. */
 const RESPELLED = 0.9;
 /** A slip is never quite as good as the start of a word. */
@@ -83,6 +84,11 @@ class Fits {
   sameSound(typed: Spelled, weight: number): void {
     for (const form of this.vocabulary.bySound.get(typed.sound) ?? [])
       this.add(form, weight * similarity(typed, form, FAINTEST));
+  }
+
+  heardInSpanish(word: string): void {
+    for (const sound of spanishSoundsOf(word))
+      this.vocabulary.bySound.get(sound)?.forEach((form) => this.add(form, HEARD_IN_SPANISH));
   }
 
   slips(typed: Spelled, weight: number): void {
@@ -169,6 +175,7 @@ export function wordFits(term: string, vocabulary: Vocabulary, leeway: Leeway): 
 
   fits.endings(folded);
   fits.particles(folded);
+  fits.heardInSpanish(folded);
   fits.consonants(
     latin.filter(({ length }) => length >= SHORTEST_WORD),
     VAGUE_VOWELS.test(term),
