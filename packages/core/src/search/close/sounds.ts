@@ -28,7 +28,7 @@ export function soundsOf(words: string[]): string[] {
 const SPANISH_FOR_ENGLISH: Rewrites = [
   [/^h?w(?=a)/gm, 'ju'],
   [/ah(?![aeiou])/gm, 'a'],
-  [/(?<![cs])h/gm, 'j'],
+  [/(^|[^cs])h/gm, '$1j'],
   [/[ae]y(?![aeiou])/gm, 'e'],
   [/ee/gm, 'i'],
   [/oo/gm, 'u'],
