@@ -86,6 +86,7 @@ CREATE TRIGGER record_replacement AFTER UPDATE ON "Invitation" FOR EACH ROW
   WHEN (OLD."email" <> NEW."email") EXECUTE FUNCTION record_ended_invitation();
 
 CREATE TRIGGER record_access AFTER INSERT ON "DeletionRequest" FOR EACH ROW
+  WHEN (NEW."userId" IS NOT NULL)
   EXECUTE FUNCTION record_access('{userId}', '{id,churchId,status,createdAt}');
 
 -- A request that is withdrawn or declined is deleted, and leaves a record without an id.
@@ -96,7 +97,7 @@ BEGIN
 END $$;
 
 CREATE TRIGGER record_end AFTER DELETE ON "DeletionRequest" FOR EACH ROW
-  WHEN (OLD."status" = 'open' AND NOT is_restoring()) EXECUTE FUNCTION record_ended_request();
+  WHEN (OLD."userId" IS NOT NULL AND NOT is_restoring()) EXECUTE FUNCTION record_ended_request();
 
 -- What was changed before there were triggers is dated by its church's last write. An older backup
 -- comes through here too, and so never outranks the database that it replaces.
