@@ -8,20 +8,19 @@ import {
   type LogQuery,
 } from '@church-directory/core';
 import type { Context } from '../../context';
-import { DAY_MS } from '../../durations';
+import { DAY_MS, MINUTE_MS } from '../../durations';
 import { Prisma } from '../../generated/client';
 import { found } from '../../refusal';
 import type { Member } from '../auth/caller';
 import { churchTimeOf } from './churchTime';
 
 const PAGE_SIZE = 50;
-const MINUTE = 60_000;
 
 /** Where clocks change at midnight, a day may start at 01:00, or have two midnights. */
 function startOfDay(timeZone: string, date: CalendarDate): Date {
   const midnight = Date.parse(date);
   const byNearbyOffsets = [-DAY_MS, DAY_MS].map(
-    (shift) => midnight - utcOffsetMinutes(timeZone, new Date(midnight + shift)) * MINUTE,
+    (shift) => midnight - utcOffsetMinutes(timeZone, new Date(midnight + shift)) * MINUTE_MS,
   );
   const earlier = new Date(Math.min(...byNearbyOffsets));
   return wallClock(timeZone, earlier).date === date

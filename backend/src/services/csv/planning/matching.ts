@@ -1,6 +1,5 @@
 import { groupBy } from '@church-directory/core';
 import { Refusal } from '../../../refusal';
-
 import { nameMark } from '../nameKey';
 import { streetAddressOf, type Entry } from '../reading/entry';
 import { doubtAbout } from './doubts';

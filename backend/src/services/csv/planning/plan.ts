@@ -10,7 +10,6 @@ import {
   type ImportChoices,
 } from '@church-directory/core';
 import { Refusal } from '../../../refusal';
-
 import type { Directory, StoredPerson } from '../directory';
 import { householdMark } from '../layouts';
 import { changesOf, type Effect } from './effect';

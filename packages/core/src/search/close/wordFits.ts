@@ -67,6 +67,10 @@ class Fits {
     this.add(this.vocabulary.bySpelling.get(spelling), quality, onlyIn);
   }
 
+  sounding(sound: string, quality: number, onlyIn?: Field[]): void {
+    for (const form of this.vocabulary.bySound.get(sound) ?? []) this.add(form, quality, onlyIn);
+  }
+
   /** The word itself, its start, and its inside: `leod`, `beth`. One Han character is a part already. */
   parts(part: string, isStartOnly: boolean): void {
     const isShort = part.length < SHORTEST_WORD && !EAST_ASIAN.test(part);
@@ -86,11 +90,6 @@ class Fits {
       this.add(form, weight * similarity(typed, form, FAINTEST));
   }
 
-  heardInSpanish(word: string): void {
-    for (const sound of spanishSoundsOf(word))
-      this.vocabulary.bySound.get(sound)?.forEach((form) => this.add(form, HEARD_IN_SPANISH));
-  }
-
   slips(typed: Spelled, weight: number): void {
     let misses = 0;
     this.vocabulary.visitLikely(typed.spelling, (form) => {
@@ -107,9 +106,7 @@ class Fits {
     for (const name of direct) this.whole(name, weight * NICKNAME, GIVEN);
     for (const name of indirect) this.whole(name, weight * OTHER_NICKNAME, GIVEN);
     for (const other of soundsOf(direct)) {
-      if (other.length < SHORTEST_WORD) continue;
-      for (const form of this.vocabulary.bySound.get(other) ?? [])
-        this.add(form, weight * NICKNAME * RESPELLED, GIVEN);
+      if (other.length >= SHORTEST_WORD) this.sounding(other, weight * NICKNAME * RESPELLED, GIVEN);
     }
   }
 
@@ -175,7 +172,7 @@ export function wordFits(term: string, vocabulary: Vocabulary, leeway: Leeway): 
 
   fits.endings(folded);
   fits.particles(folded);
-  fits.heardInSpanish(folded);
+  for (const sound of spanishSoundsOf(folded)) fits.sounding(sound, HEARD_IN_SPANISH);
   fits.consonants(
     latin.filter(({ length }) => length >= SHORTEST_WORD),
     VAGUE_VOWELS.test(term),
